@@ -1,0 +1,10 @@
+export const LANGUAGES = ['en', 'hi', 'gu'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+/** Each language's name in its own script. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  hi: 'हिन्दी',
+  gu: 'ગુજરાતી',
+};

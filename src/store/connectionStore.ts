@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+
+interface ConnectionState {
+  /** Whether the phone has a network. */
+  isConnected: boolean;
+  /** False after a timeout, a network error or a 5xx, until the next other response. */
+  isServerReachable: boolean;
+}
+
+export const useConnectionStore = create<ConnectionState>()(() => ({
+  isConnected: true,
+  isServerReachable: true,
+}));
+
+/** Whether the phone has a network. Use it to disable an action that needs the server. */
+export function useIsOnline(): boolean {
+  return useConnectionStore(state => state.isConnected);
+}
