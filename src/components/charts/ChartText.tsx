@@ -1,0 +1,39 @@
+import { useContext, type ReactElement } from 'react';
+import { Text, type StyleProp, type TextStyle } from 'react-native';
+import { getFontStyle, type FontWeight } from '../../theme';
+import { IsPosterChartContext, useChartColors } from './chartAppearance';
+
+/** Larger text would no longer fit inside a ring or under an axis. */
+const MAX_FONT_SCALE = 1.3;
+
+interface ChartTextProps {
+  children: string;
+  fontSize?: number;
+  weight?: FontWeight;
+  isEmphasized?: boolean;
+  style?: StyleProp<TextStyle>;
+}
+
+export function ChartText({
+  children,
+  fontSize = 12,
+  weight = 400,
+  isEmphasized = false,
+  style,
+}: ChartTextProps): ReactElement {
+  const colors = useChartColors();
+  const isPosterChart = useContext(IsPosterChartContext);
+  return (
+    <Text
+      allowFontScaling={!isPosterChart}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        getFontStyle(children, fontSize, weight),
+        { color: isEmphasized ? colors.text : colors.textSecondary },
+        style,
+      ]}
+    >
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,84 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import type { SeriesColorName } from '../../theme/chartColors';
+import { useChartColors } from './chartAppearance';
+
+export interface RingSegment {
+  color: SeriesColorName;
+  value: number;
+}
+
+interface RingChartProps {
+  /** Drawn clockwise from the top. */
+  segments: RingSegment[];
+  /** The value of a full ring. Defaults to the sum of the segments. */
+  total?: number;
+  size?: number;
+  strokeWidth?: number;
+  accessibilityLabel: string;
+}
+
+function sumValues(segments: RingSegment[]): number {
+  return segments.reduce((sum, { value }) => sum + value, 0);
+}
+
+/** Centres its children inside the ring. */
+export function RingChart({
+  segments,
+  total = sumValues(segments),
+  size = 130,
+  strokeWidth = 12,
+  accessibilityLabel,
+  children,
+}: PropsWithChildren<RingChartProps>): ReactElement {
+  const colors = useChartColors();
+  const center = size / 2;
+  const radius = center - strokeWidth / 2;
+  const circumference = 2 * Math.PI * radius;
+  const getLength = (value: number): number =>
+    total > 0 ? (value / total) * circumference : 0;
+  const circle = {
+    cx: center,
+    cy: center,
+    r: radius,
+    fill: 'none',
+    strokeWidth,
+  };
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={{ width: size, height: size }}
+    >
+      <Svg width={size} height={size}>
+        <Circle {...circle} stroke={colors.track} />
+        {segments.map(({ color, value }, index) => (
+          <Circle
+            key={index}
+            {...circle}
+            stroke={colors.series[color]}
+            strokeDasharray={[getLength(value), circumference]}
+            strokeDashoffset={-getLength(sumValues(segments.slice(0, index)))}
+            transform={`rotate(-90 ${center} ${center})`}
+          />
+        ))}
+      </Svg>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.center,
+          { padding: strokeWidth },
+        ]}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { alignItems: 'center', justifyContent: 'center' },
+});

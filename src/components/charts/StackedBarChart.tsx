@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { useChartColors, type ChartSeries } from './chartAppearance';
+import { ChartText } from './ChartText';
+
+/** Up to this many bars each get a label; more get the first, middle and last. */
+const MAX_LABELLED_BAR_COUNT = 6;
+const MAX_BAR_WIDTH = 56;
+
+interface StackedBarChartProps {
+  /** One per bar. */
+  labels: string[];
+  /** Stacked from the bottom up. A negative value counts as zero. */
+  series: ChartSeries[];
+  /** One per bar, shown above it. */
+  valueLabels?: string[];
+  /** The height of the tallest bar. */
+  height?: number;
+  accessibilityLabel: string;
+}
+
+function getBarGap(barCount: number): number {
+  return Math.max(1, Math.min(spacing.md, Math.floor(90 / barCount)));
+}
+
+function selectAxisLabels(labels: string[]): string[] {
+  const lastIndex = labels.length - 1;
+  return [0, Math.floor(lastIndex / 2), lastIndex].map(
+    index => labels[index] ?? '',
+  );
+}
+
+/** Built from views: chart-kit rounds every segment of a stack and always pads its plot. */
+export function StackedBarChart({
+  labels,
+  series,
+  valueLabels,
+  height = 128,
+  accessibilityLabel,
+}: StackedBarChartProps): ReactElement {
+  const colors = useChartColors();
+  const stacks = labels.map((_, barIndex) =>
+    series.map(({ color, values }) => ({
+      color: colors.series[color],
+      value: Math.max(0, values[barIndex] ?? 0),
+    })),
+  );
+  const maxTotal = Math.max(
+    ...stacks.map(stack => stack.reduce((sum, { value }) => sum + value, 0)),
+  );
+  const getHeight = (value: number): number =>
+    maxTotal > 0 ? (value / maxTotal) * height : 0;
+  const gap = getBarGap(labels.length);
+  const hasLabelPerBar = labels.length <= MAX_LABELLED_BAR_COUNT;
+
+  return (
+    <View accessible role="img" aria-label={accessibilityLabel}>
+      <View style={[styles.plot, { gap, minHeight: height }]}>
+        {stacks.map((stack, barIndex) => (
+          <View key={barIndex} style={styles.slot}>
+            {valueLabels && (
+              <ChartText weight={700} isEmphasized style={styles.centered}>
+                {valueLabels[barIndex] ?? ''}
+              </ChartText>
+            )}
+            <View style={[styles.bar, { backgroundColor: colors.track }]}>
+              {stack.map(({ color, value }, seriesIndex) => (
+                <View
+                  key={seriesIndex}
+                  style={{ height: getHeight(value), backgroundColor: color }}
+                />
+              ))}
+            </View>
+          </View>
+        ))}
+      </View>
+      <View style={[styles.axis, { gap }]}>
+        {(hasLabelPerBar ? labels : selectAxisLabels(labels)).map(
+          (label, index) => (
+            <ChartText
+              key={index}
+              style={[
+                styles.axisLabel,
+                !hasLabelPerBar && index === 0 && styles.firstLabel,
+                !hasLabelPerBar && index === 2 && styles.lastLabel,
+              ]}
+            >
+              {label}
+            </ChartText>
+          ),
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { flexDirection: 'row', alignItems: 'flex-end' },
+  slot: { flex: 1, alignItems: 'center', gap: spacing.xxs },
+  bar: {
+    width: '100%',
+    maxWidth: MAX_BAR_WIDTH,
+    minHeight: 2,
+    flexDirection: 'column-reverse',
+    borderTopLeftRadius: 4,
+    borderTopRightRadius: 4,
+    overflow: 'hidden',
+  },
+  centered: { textAlign: 'center' },
+  axis: { flexDirection: 'row', marginTop: spacing.xs },
+  axisLabel: { flex: 1, textAlign: 'center' },
+  firstLabel: { textAlign: 'left' },
+  lastLabel: { textAlign: 'right' },
+});
