@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+const MAX_PAGE_NUMBER = 100_000;
+
+export interface Page<Item> {
+  items: Item[];
+  nextPage: number | null;
+}
+
+/** The `page` query parameter. The first page is 1. */
+export const pageNumberSchema = z.coerce
+  .number()
+  .int()
+  .min(1)
+  .max(MAX_PAGE_NUMBER)
+  .default(1);
+
+/** Creates the `{items, nextPage}` response schema as the OpenAPI component `id`. */
+export function createPageSchema<Item extends z.ZodType>(
+  id: string,
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextPage: z.ZodNullable<z.ZodInt> }> {
+  return z
+    .object({ items: z.array(itemSchema), nextPage: z.int().nullable() })
+    .meta({ id });
+}
+
+/** Loads one page. It requests one extra row to find out whether a next page exists. */
+export async function loadPage<Item>(
+  pageNumber: number,
+  pageSize: number,
+  loadItems: (range: { limit: number; offset: number }) => Promise<Item[]>,
+): Promise<Page<Item>> {
+  const items = await loadItems({
+    limit: pageSize + 1,
+    offset: (pageNumber - 1) * pageSize,
+  });
+  return {
+    items: items.slice(0, pageSize),
+    nextPage: items.length > pageSize ? pageNumber + 1 : null,
+  };
+}

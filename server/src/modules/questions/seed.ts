@@ -1,0 +1,3 @@
+import type { Seeder } from '../../seed/types.js';
+
+export const seedQuestions: Seeder = () => Promise.resolve();
