@@ -1,0 +1,90 @@
+// Matches a name across Latin, Devanagari and Gujarati by its sound.
+// A key is lower-case Latin in which `A` marks an Indic consonant's inherent vowel:
+// Latin spellings keep it (Kamal) or drop it (Kamlesh), so it is optional in a match.
+
+/** The Gujarati block repeats the Devanagari block's layout at this distance. */
+const GUJARATI_OFFSET = 0x180;
+const INHERENT_VOWEL = 'A';
+const VIRAMA = '्';
+
+function createSoundMap(table: string): Map<string, string> {
+  const entries = table.split(' ').flatMap(entry => {
+    const [sound = '', letters = ''] = entry.split(':');
+    return [...letters].map((letter): [string, string] => [letter, sound]);
+  });
+  return new Map(entries);
+}
+
+const CONSONANTS = createSoundMap(
+  'k:क kh:ख g:ग gh:घ c:चछ j:जझ t:टठतथ d:डढदध n:ङञणन p:पफ b:बभ m:म y:य r:र l:लळ v:व s:शषस h:ह',
+);
+const VOWEL_SIGNS = createSoundMap('a:ा i:िी u:ुू ri:ृ e:ेॅ ai:ै o:ोॉ au:ौ');
+const OTHER_LETTERS = createSoundMap(
+  'a:अआ i:इई u:उऊ ri:ऋ e:एऍ ai:ऐ o:ओऑ au:औ n:ंँ h:ः',
+);
+
+/** Spellings that stand for one sound, in the order of application. */
+const SPELLING_VARIANTS: [RegExp, string][] = [
+  [/ee/g, 'i'],
+  [/oo/g, 'u'],
+  [/w/g, 'v'],
+  [/z/g, 'j'],
+  [/f/g, 'p'],
+  [/q/g, 'k'],
+  [/x/g, 'ks'],
+  [/ngh/g, 'nh'],
+  [/m(?=[bp])/g, 'n'],
+  [/([bcdgjkpst])h+/g, '$1'],
+  [/([a-z])\1+/g, '$1'],
+];
+
+function toDevanagari(letter: string): string {
+  const codePoint = letter.charCodeAt(0);
+  return codePoint >= 0x0a80 && codePoint <= 0x0aff
+    ? String.fromCharCode(codePoint - GUJARATI_OFFSET)
+    : letter;
+}
+
+function transliterateWord(indicWord: string): string {
+  const letters = [...indicWord].map(toDevanagari);
+  return letters
+    .map((letter, index) => {
+      const consonant = CONSONANTS.get(letter);
+      if (!consonant) {
+        return VOWEL_SIGNS.get(letter) ?? OTHER_LETTERS.get(letter) ?? '';
+      }
+      const nextLetter = letters[index + 1] ?? '';
+      const hasInherentVowel =
+        nextLetter !== VIRAMA && !VOWEL_SIGNS.has(nextLetter);
+      return hasInherentVowel ? consonant + INHERENT_VOWEL : consonant;
+    })
+    .join('');
+}
+
+/** `normalizedText` is the output of `normalizeName`. */
+export function createPhoneticKey(normalizedText: string): string {
+  return SPELLING_VARIANTS.reduce(
+    (key, [pattern, replacement]) => key.replace(pattern, replacement),
+    normalizedText.replace(/[\u0900-\u097F\u0A80-\u0AFF]+/g, transliterateWord),
+  );
+}
+
+function createSoundPattern(sound: string): string {
+  if (sound === 'a') {
+    return '[aA]';
+  }
+  return sound.endsWith(INHERENT_VOWEL) ? `${sound[0]}[aA]?` : `${sound}A?`;
+}
+
+/**
+ * Returns a pattern for the phonetic keys that have a word starting like `normalizedWord`,
+ * or null when the word has characters without a sound.
+ */
+export function createPhoneticPattern(normalizedWord: string): RegExp | null {
+  const key = createPhoneticKey(normalizedWord);
+  if (!/^[a-zA]+$/.test(key)) {
+    return null;
+  }
+  const sounds = key.match(/[a-z]A?/g) ?? [];
+  return new RegExp(`(?:^| )${sounds.map(createSoundPattern).join('')}`);
+}

@@ -1,0 +1,75 @@
+import { compareText, groupItems } from '../../../utils/collections';
+import type { CalendarDate } from '../../../utils/dates';
+import { compareKinds, type AgendaItem } from './agenda';
+
+/** Today first, then upcoming dates, then the most recently missed ones. */
+function compareUrgency(
+  first: AgendaItem,
+  second: AgendaItem,
+  today: CalendarDate,
+): number {
+  const isFirstPast = first.date < today;
+  const isSecondPast = second.date < today;
+  if (isFirstPast !== isSecondPast) {
+    return isFirstPast ? 1 : -1;
+  }
+  return isFirstPast
+    ? compareText(second.date, first.date)
+    : compareText(first.date, second.date);
+}
+
+/**
+ * Chooses at most `maxCount` items for Home. The kinds take turns, so that many due dates
+ * hide no birthday or task, and contacted items give way to the rest.
+ */
+export function selectHighlights(
+  items: readonly AgendaItem[],
+  options: {
+    today: CalendarDate;
+    maxCount: number;
+    isContacted: (item: AgendaItem) => boolean;
+  },
+): AgendaItem[] {
+  const { today, maxCount, isContacted } = options;
+  const orderedItems = [...items].sort(
+    (first, second) =>
+      compareKinds(first, second) || compareUrgency(first, second, today),
+  );
+  const pendingItems = orderedItems.filter(item => !isContacted(item));
+  const interleavedItems = [
+    ...groupItems(pendingItems, item => item.kind).values(),
+  ]
+    .flatMap(kindItems =>
+      kindItems.slice(0, maxCount).map((item, rank) => ({ item, rank })),
+    )
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ item }) => item);
+  const selectedItems = new Set(
+    [...interleavedItems, ...orderedItems.filter(isContacted)].slice(
+      0,
+      maxCount,
+    ),
+  );
+  return orderedItems.filter(item => selectedItems.has(item));
+}
+
+export interface AgendaSection {
+  /** Null for the section of everything before today. */
+  date: CalendarDate | null;
+  items: AgendaItem[];
+}
+
+/** Groups an agenda into today, overdue, and each later day, in that order. */
+export function groupAgendaByDay(
+  items: readonly AgendaItem[],
+  today: CalendarDate,
+): AgendaSection[] {
+  const orderedItems = [
+    ...items.filter(item => item.date === today),
+    ...items.filter(item => item.date < today).reverse(),
+    ...items.filter(item => item.date > today),
+  ];
+  return [
+    ...groupItems(orderedItems, item => (item.date < today ? null : item.date)),
+  ].map(([date, dayItems]) => ({ date, items: dayItems }));
+}

@@ -1,0 +1,85 @@
+import { addDays, addMonths, differenceInCalendarMonths } from 'date-fns';
+import type { Policy } from '../database/records';
+import { parseCalendarDate, toCalendarDate, type CalendarDate } from './dates';
+
+export type PaymentMode = Policy['mode'];
+
+const MONTHS_PER_INSTALMENT: Record<Exclude<PaymentMode, 'single'>, number> = {
+  yearly: 12,
+  half: 6,
+  quarterly: 3,
+  monthly: 1,
+};
+
+export interface DueDateQuery {
+  startDate: CalendarDate;
+  mode: PaymentMode;
+  afterDate: CalendarDate;
+}
+
+/**
+ * Returns the first due date later than `afterDate`, or null for a single premium.
+ * Due dates are whole periods after `startDate`, so the 31st returns after a shorter month.
+ */
+export function getNextDueDate({
+  startDate,
+  mode,
+  afterDate,
+}: DueDateQuery): CalendarDate | null {
+  if (mode === 'single') {
+    return null;
+  }
+  const start = parseCalendarDate(startDate);
+  const periodMonthCount = MONTHS_PER_INSTALMENT[mode];
+  const getDueDate = (periodCount: number): CalendarDate =>
+    toCalendarDate(addMonths(start, periodCount * periodMonthCount));
+
+  const elapsedMonthCount = differenceInCalendarMonths(
+    parseCalendarDate(afterDate),
+    start,
+  );
+  const periodCount = Math.max(
+    1,
+    Math.floor(elapsedMonthCount / periodMonthCount),
+  );
+  const dueDate = getDueDate(periodCount);
+  return dueDate > afterDate ? dueDate : getDueDate(periodCount + 1);
+}
+
+type PolicySchedule = Pick<Policy, 'startDate' | 'mode' | 'maturityDate'>;
+
+/** Like `getNextDueDate`, but null once the policy has matured. */
+export function getDueDateBeforeMaturity(
+  { startDate, mode, maturityDate }: PolicySchedule,
+  afterDate: CalendarDate,
+): CalendarDate | null {
+  const dueDate = getNextDueDate({ startDate, mode, afterDate });
+  return dueDate && maturityDate && dueDate >= maturityDate ? null : dueDate;
+}
+
+/**
+ * Returns the due date that follows `policy.nextDue`, or null when none remains.
+ * A date that the agent entered off the start date's schedule starts a schedule of its own.
+ */
+export function getFollowingDueDate(
+  policy: PolicySchedule & Pick<Policy, 'nextDue'>,
+): CalendarDate | null {
+  const { nextDue } = policy;
+  if (!nextDue) {
+    return null;
+  }
+  const isOnSchedule =
+    getNextDueDate({ ...policy, afterDate: addCalendarDays(nextDue, -1) }) ===
+    nextDue;
+  return getDueDateBeforeMaturity(
+    isOnSchedule ? policy : { ...policy, startDate: nextDue },
+    nextDue,
+  );
+}
+
+export function addCalendarDays(
+  date: CalendarDate,
+  dayCount: number,
+): CalendarDate {
+  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+}
