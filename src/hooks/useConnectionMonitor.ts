@@ -1,4 +1,8 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useApiClient } from '../api/client';
@@ -12,6 +16,7 @@ const HEALTH_CHECK_INTERVAL_MS = 15_000;
 export function useConnectionMonitor(): void {
   const { networkStatus } = usePlatform();
   const apiClient = useApiClient();
+  const queryClient = useQueryClient();
   const { isConnected, isServerReachable } = useConnectionStore();
 
   useEffect(
@@ -26,8 +31,8 @@ export function useConnectionMonitor(): void {
   );
 
   useEffect(() => {
-    onlineManager.setOnline(isConnected && isServerReachable);
-  }, [isConnected, isServerReachable]);
+    onlineManager.setOnline(isConnected);
+  }, [isConnected]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', status =>
@@ -42,9 +47,13 @@ export function useConnectionMonitor(): void {
     }
     // The API client records the outcome in the connection store.
     const timer = setInterval(
-      () => checkHealth(apiClient).catch(() => undefined),
+      () =>
+        checkHealth(apiClient).then(
+          () => queryClient.refetchQueries({ type: 'active', stale: true }),
+          () => undefined,
+        ),
       HEALTH_CHECK_INTERVAL_MS,
     );
     return () => clearInterval(timer);
-  }, [apiClient, isConnected, isServerReachable]);
+  }, [apiClient, queryClient, isConnected, isServerReachable]);
 }

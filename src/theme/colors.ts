@@ -34,6 +34,7 @@ export interface Colors {
   info: string;
   skeleton: string;
   scrim: string;
+  shadow: string;
   accents: Record<AccentName, string>;
   hero: HeroColors;
 }
@@ -77,6 +78,7 @@ export const lightColors: Colors = {
   info: '#2563EB',
   skeleton: '#E8ECF0',
   scrim: '#0F172A99',
+  shadow: '#0F172A33',
   accents: {
     emerald: '#047857',
     green: '#166534',
@@ -113,6 +115,7 @@ export const darkColors: Colors = {
   info: '#60A5FA',
   skeleton: '#273449',
   scrim: '#020617B3',
+  shadow: '#00000066',
   accents: {
     emerald: '#34D399',
     green: '#4ADE80',

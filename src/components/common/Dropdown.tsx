@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import DropDownPicker from 'react-native-dropdown-picker';
+import {
+  createStyles,
+  getFontStyle,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../theme';
+import { AppText } from './AppText';
+import type { Option } from './ChipGroup';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface DropdownProps<Value extends string> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  width?: number;
+}
+
+function ChevronIcon(): ReactElement {
+  return <Icon name="chevron-down" size={16} />;
+}
+
+/** A compact picker whose list opens over the content below. Give its row a `zIndex`. */
+export function Dropdown<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  width,
+}: DropdownProps<Value>): ReactElement {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedLabel =
+    options.find(option => option.value === value)?.label ?? '';
+  return (
+    <DropDownPicker<Value>
+      items={options.map(option => ({
+        value: option.value,
+        label: option.label,
+      }))}
+      value={value}
+      setValue={getValue => onChange(getValue(value))}
+      open={isOpen}
+      setOpen={setIsOpen}
+      listMode="SCROLLVIEW"
+      maxHeight={MIN_TOUCH_SIZE * 6}
+      closeOnBackPressed
+      props={{
+        role: 'button',
+        'aria-label': `${label}: ${selectedLabel}`,
+        'aria-expanded': isOpen,
+      }}
+      labelProps={{ numberOfLines: 1, maxFontSizeMultiplier: 1.3 }}
+      ArrowDownIconComponent={ChevronIcon}
+      ArrowUpIconComponent={ChevronIcon}
+      renderListItem={item => (
+        <Touchable
+          label={item.label}
+          role="radio"
+          aria-checked={item.isSelected}
+          style={[styles.item, item.isSelected && styles.selectedItem]}
+          onPress={() => {
+            setIsOpen(false);
+            onChange(item.value);
+          }}
+        >
+          <AppText
+            variant="smallStrong"
+            tone={item.isSelected ? 'primary' : 'text'}
+            maxFontSizeMultiplier={1.3}
+          >
+            {item.label}
+          </AppText>
+        </Touchable>
+      )}
+      containerStyle={width === undefined ? undefined : { width }}
+      style={styles.box}
+      textStyle={[getFontStyle(selectedLabel, 13, 600), styles.text]}
+      dropDownContainerStyle={styles.list}
+    />
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  box: {
+    minHeight: MIN_TOUCH_SIZE,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.sm,
+    backgroundColor: colors.card,
+  },
+  text: { color: colors.text },
+  list: { borderColor: colors.inputBorder, backgroundColor: colors.card },
+  item: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
+  selectedItem: { backgroundColor: colors.primaryTint },
+}));

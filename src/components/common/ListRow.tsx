@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useTheme, type AccentName } from '../../theme';
+import { joinDetails } from '../../utils/text';
+import { AppText, type TextTone } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  subtitleTone?: TextTone;
+  icon?: IconName;
+  accent?: AccentName;
+  /** Replaces the icon badge, such as an avatar. */
+  leading?: ReactNode;
+  /** Short text at the end of the row. */
+  value?: string;
+  /** A control beside the row's own touch target. Replaces the chevron. */
+  trailing?: ReactNode;
+  /** Extra content under the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+}
+
+/** Put it in a `RowGroup`, or alone in a `Card` with `isPadded={false}`. */
+export function ListRow({
+  title,
+  subtitle,
+  subtitleTone = 'textSecondary',
+  icon,
+  accent,
+  leading,
+  value,
+  trailing,
+  children,
+  onPress,
+}: ListRowProps): ReactElement {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {leading ?? (icon && <IconBadge icon={icon} accent={accent} size={38} />)}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {!!subtitle && (
+          <AppText variant="caption" tone={subtitleTone}>
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {!!value && (
+        <AppText
+          variant="smallStrong"
+          tone="textSecondary"
+          align="right"
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+      )}
+      {onPress && !trailing && (
+        <Icon name="chevron-forward" size={16} color={colors.textSecondary} />
+      )}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          label={joinDetails([title, subtitle, value])}
+          onPress={onPress}
+          style={styles.main}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '45%' },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '45%',
+    paddingRight: spacing.md,
+  },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow, Screen, showToast } from '../common';
+import { useLeaveGuard } from './useLeaveGuard';
+
+interface FormScreenProps<
+  Values extends FieldValues,
+  Output,
+  Result,
+> extends PropsWithChildren {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Stores the validated values. If it rejects, the form stays open with its input. */
+  onSave: (values: Output) => Promise<Result>;
+  /** Leaves the screen after a save. The default goes back. */
+  onSaved?: (result: Result) => void;
+  saveLabel?: string;
+  headerActions?: ReactNode;
+}
+
+/** A form modal with Cancel and Save that asks before discarding unsaved input. */
+export function FormScreen<Values extends FieldValues, Output, Result>({
+  title,
+  form,
+  onSave,
+  onSaved,
+  saveLabel,
+  headerActions,
+  children,
+}: FormScreenProps<Values, Output, Result>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const disableLeaveGuard = useLeaveGuard(isDirty);
+
+  const submitForm = form.handleSubmit(
+    async values => {
+      let result: Result;
+      try {
+        result = await onSave(values);
+      } catch {
+        showToast(t('errors.saveFailed'), { tone: 'error' });
+        return;
+      }
+      disableLeaveGuard();
+      if (onSaved) {
+        onSaved(result);
+      } else {
+        navigation.goBack();
+      }
+    },
+    () => showToast(t('validation.formInvalid'), { tone: 'error' }),
+  );
+
+  return (
+    <Screen
+      kind="modal"
+      title={title}
+      headerActions={headerActions}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="outline"
+            label={t('actions.cancel')}
+            onPress={navigation.goBack}
+          />
+          <Button
+            label={saveLabel ?? t('actions.save')}
+            onPress={submitForm}
+            isLoading={isSubmitting}
+          />
+        </ButtonRow>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type AuthParamList = Record<never, never>;
+
+export const authRoutes: RouteTable<AuthParamList> = {};

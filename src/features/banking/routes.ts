@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type BankingParamList = Record<never, never>;
+
+export const bankingRoutes: RouteTable<BankingParamList> = {};

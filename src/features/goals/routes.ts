@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type GoalParamList = Record<never, never>;
+
+export const goalRoutes: RouteTable<GoalParamList> = {};

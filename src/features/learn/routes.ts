@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type LearnParamList = Record<never, never>;
+
+export const learnRoutes: RouteTable<LearnParamList> = {};

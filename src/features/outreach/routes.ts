@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type OutreachParamList = Record<never, never>;
+
+export const outreachRoutes: RouteTable<OutreachParamList> = {};

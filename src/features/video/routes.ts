@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type VideoParamList = Record<never, never>;
+
+export const videoRoutes: RouteTable<VideoParamList> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation/routeTable';
+
+export type WebsiteParamList = Record<never, never>;
+
+export const websiteRoutes: RouteTable<WebsiteParamList> = {};
