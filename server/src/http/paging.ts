@@ -7,6 +7,11 @@ export interface Page<Item> {
   nextPage: number | null;
 }
 
+export interface RowRange {
+  limit: number;
+  offset: number;
+}
+
 /** The `page` query parameter. The first page is 1. */
 export const pageNumberSchema = z.coerce
   .number()
@@ -29,7 +34,7 @@ export function createPageSchema<Item extends z.ZodType>(
 export async function loadPage<Item>(
   pageNumber: number,
   pageSize: number,
-  loadItems: (range: { limit: number; offset: number }) => Promise<Item[]>,
+  loadItems: (range: RowRange) => Promise<Item[]>,
 ): Promise<Page<Item>> {
   const items = await loadItems({
     limit: pageSize + 1,

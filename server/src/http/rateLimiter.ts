@@ -15,6 +15,7 @@ export interface RateLimiter {
   consume(limit: RateLimit, key: string): Promise<void>;
   /** Takes back one use, after an operation that failed through no fault of the caller. */
   refund(limit: RateLimit, key: string): Promise<void>;
+  deleteExpiredCounts(): Promise<void>;
 }
 
 /** Keys are stored as HMACs, so the table holds no phone number or IP address. */
@@ -63,6 +64,11 @@ export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
     },
     async refund(limit, key) {
       await createStore(limit).reward(hashKey(key));
+    },
+    async deleteExpiredCounts() {
+      await pool.query('delete from rate_limits where expire < $1', [
+        Date.now(),
+      ]);
     },
   };
 }

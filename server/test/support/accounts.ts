@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Database } from '../../src/database/connection.js';
+import { upsertAccount } from '../../src/modules/auth/repository.js';
 import { createSession } from '../../src/modules/auth/sessions.js';
 
 export interface TestAccount {
@@ -16,14 +17,7 @@ export async function createSignedInAccount(
   database: Database,
   identifier = `${randomUUID()}@pehchaan.test`,
 ): Promise<TestAccount> {
-  const { id: accountId } = await database
-    .insertInto('accounts')
-    .values({ identifier })
-    .onConflict(conflict =>
-      conflict.column('identifier').doUpdateSet({ identifier }),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const accountId = await upsertAccount(database, identifier);
   const token = await createSession(database, accountId);
   return {
     accountId,

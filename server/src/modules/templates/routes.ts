@@ -1,6 +1,39 @@
-import type { Dependencies } from '../../dependencies.js';
-import type { Route } from '../../http/route.js';
+import { z } from 'zod';
 
-export function createTemplatesRoutes(_dependencies: Dependencies): Route[] {
-  return [];
+import type { Dependencies } from '../../dependencies.js';
+import { defineRoute, type Route } from '../../http/route.js';
+import { contentIdSchema } from '../../schemas/common.js';
+import {
+  templatePageSchema,
+  templateQuerySchema,
+  templateSchema,
+} from './schemas.js';
+import { getTemplate, listTemplates } from './service.js';
+
+export function createTemplatesRoutes(dependencies: Dependencies): Route[] {
+  return [
+    defineRoute({
+      method: 'get',
+      path: '/templates',
+      operationId: 'listTemplates',
+      summary:
+        'List published templates; the category `new` lists recent ones of every category',
+      auth: 'none',
+      query: templateQuerySchema,
+      response: templatePageSchema,
+      handler: ({ query: { page, ...filter } }) =>
+        listTemplates(dependencies, filter, page),
+    }),
+    defineRoute({
+      method: 'get',
+      path: '/templates/:id',
+      operationId: 'getTemplate',
+      summary: 'Get one published template',
+      auth: 'none',
+      params: z.object({ id: contentIdSchema }),
+      response: templateSchema,
+      errors: { 404: 'The template does not exist or is not published' },
+      handler: ({ params }) => getTemplate(dependencies, params.id),
+    }),
+  ];
 }
