@@ -1,0 +1,190 @@
+import type { Insertable } from 'kysely';
+
+import type { DB } from '../src/database/schema.js';
+
+const COMPILATION_DATE = '2027-01-10';
+
+/**
+ * A number is listed only if a dated source reports it from the bank's own site (`verifiedDate`),
+ * or if at least four published lists agree and none conflicts. No number was dialled.
+ */
+const BANKS: Insertable<DB['banks']>[] = [
+  {
+    id: 'sbi',
+    name: 'State Bank of India',
+    aliases: ['SBI', 'भारतीय स्टेट बैंक', 'સ્ટેટ બેંક ઓફ ઇન્ડિયા'],
+    missedCallNo: '09223766666',
+    smsFormat: 'BAL',
+    smsNumber: '09223766666',
+    verifiedDate: '2026-12-14',
+    netBankingUrl: 'https://onlinesbi.sbi.bank.in',
+  },
+  {
+    id: 'hdfc',
+    name: 'HDFC Bank',
+    aliases: ['एचडीएफसी बैंक', 'એચડીએફસી બેંક'],
+    missedCallNo: '18002703333',
+    netBankingUrl: 'https://www.hdfc.bank.in',
+  },
+  {
+    id: 'icici',
+    name: 'ICICI Bank',
+    aliases: ['आईसीआईसीआई बैंक', 'આઈસીઆઈસીઆઈ બેંક'],
+    missedCallNo: '9594612612',
+    smsFormat: 'IBAL',
+    smsNumber: '9215676766',
+    verifiedDate: '2026-12-14',
+    netBankingUrl: 'https://www.icici.bank.in',
+  },
+  {
+    id: 'axis',
+    name: 'Axis Bank',
+    aliases: ['एक्सिस बैंक', 'એક્સિસ બેંક'],
+    missedCallNo: '18004195959',
+    verifiedDate: '2026-07-20',
+    netBankingUrl: 'https://www.axis.bank.in',
+  },
+  {
+    id: 'kotak',
+    name: 'Kotak Mahindra Bank',
+    aliases: ['कोटक महिंद्रा बैंक', 'કોટક મહિન્દ્રા બેંક'],
+    missedCallNo: '18002740110',
+    netBankingUrl: 'https://www.kotak.bank.in',
+  },
+  {
+    id: 'pnb',
+    name: 'Punjab National Bank',
+    aliases: [
+      'PNB',
+      'पंजाब नेशनल बैंक',
+      'પંજાબ નેશનલ બેંક',
+      'Oriental Bank of Commerce',
+      'United Bank of India',
+    ],
+    netBankingUrl: 'https://pnb.bank.in',
+  },
+  {
+    id: 'bank-of-baroda',
+    name: 'Bank of Baroda',
+    aliases: ['BOB', 'बैंक ऑफ बड़ौदा', 'બેંક ઓફ બરોડા', 'Dena Bank', 'Vijaya Bank'],
+    missedCallNo: '9966066511',
+    verifiedDate: '2026-09-18',
+    netBankingUrl: 'https://bankofbaroda.bank.in',
+  },
+  {
+    id: 'canara',
+    name: 'Canara Bank',
+    aliases: ['केनरा बैंक', 'કેનેરા બેંક', 'Syndicate Bank'],
+    missedCallNo: '8886610360',
+    verifiedDate: '2026-11-07',
+    netBankingUrl: 'https://www.canarabank.bank.in',
+  },
+  {
+    id: 'union',
+    name: 'Union Bank of India',
+    aliases: [
+      'यूनियन बैंक ऑफ इंडिया',
+      'યુનિયન બેંક ઓફ ઇન્ડિયા',
+      'Andhra Bank',
+      'Corporation Bank',
+    ],
+    missedCallNo: '9152379484',
+    smsFormat: 'UBAL',
+    smsNumber: '9152980440',
+    verifiedDate: '2026-11-05',
+    netBankingUrl: 'https://www.unionbankofindia.bank.in',
+  },
+  {
+    id: 'bank-of-india',
+    name: 'Bank of India',
+    aliases: ['BOI', 'बैंक ऑफ इंडिया', 'બેંક ઓફ ઇન્ડિયા'],
+    missedCallNo: '9811255430',
+    verifiedDate: '2026-12-14',
+    netBankingUrl: 'https://bankofindia.bank.in',
+  },
+  {
+    id: 'indian-bank',
+    name: 'Indian Bank',
+    aliases: ['इंडियन बैंक', 'ઇન્ડિયન બેંક', 'Allahabad Bank'],
+    missedCallNo: '7827170170',
+    verifiedDate: '2026-09-18',
+    netBankingUrl: 'https://indianbank.bank.in',
+  },
+  {
+    id: 'central-bank',
+    name: 'Central Bank of India',
+    aliases: ['सेंट्रल बैंक ऑफ इंडिया', 'સેન્ટ્રલ બેંક ઓફ ઇન્ડિયા'],
+    missedCallNo: '9555244442',
+    verifiedDate: '2026-12-12',
+    netBankingUrl: 'https://www.centralbank.bank.in',
+  },
+  {
+    id: 'iob',
+    name: 'Indian Overseas Bank',
+    aliases: ['IOB', 'इंडियन ओवरसीज़ बैंक', 'ઇન્ડિયન ઓવરસીઝ બેંક'],
+    netBankingUrl: 'https://www.iob.bank.in',
+  },
+  {
+    id: 'uco',
+    name: 'UCO Bank',
+    aliases: ['यूको बैंक', 'યુકો બેંક'],
+    netBankingUrl: 'https://uco.bank.in',
+  },
+  {
+    id: 'bank-of-maharashtra',
+    name: 'Bank of Maharashtra',
+    aliases: ['BOM', 'बैंक ऑफ महाराष्ट्र', 'બેંક ઓફ મહારાષ્ટ્ર'],
+    missedCallNo: '9833335555',
+    verifiedDate: '2026-07-20',
+    netBankingUrl: 'https://bankofmaharashtra.bank.in',
+  },
+  {
+    id: 'punjab-and-sind',
+    name: 'Punjab & Sind Bank',
+    aliases: ['PSB', 'पंजाब एंड सिंध बैंक', 'પંજાબ એન્ડ સિંધ બેંક'],
+    missedCallNo: '7039035156',
+    verifiedDate: '2026-08-08',
+    netBankingUrl: 'https://punjabandsind.bank.in',
+  },
+  {
+    id: 'idbi',
+    name: 'IDBI Bank',
+    aliases: ['आईडीबीआई बैंक', 'આઈડીબીઆઈ બેંક'],
+    netBankingUrl: 'https://www.idbi.bank.in',
+  },
+  {
+    id: 'indusind',
+    name: 'IndusInd Bank',
+    aliases: ['इंडसइंड बैंक', 'ઇન્ડસઇન્ડ બેંક'],
+    missedCallNo: '18002741000',
+    verifiedDate: '2026-07-20',
+    netBankingUrl: 'https://www.indusind.bank.in',
+  },
+  {
+    id: 'yes',
+    name: 'Yes Bank',
+    aliases: ['यस बैंक', 'યસ બેંક'],
+    netBankingUrl: 'https://www.yes.bank.in',
+  },
+  {
+    id: 'idfc-first',
+    name: 'IDFC FIRST Bank',
+    aliases: ['आईडीएफसी फर्स्ट बैंक', 'આઈડીએફસી ફર્સ્ટ બેંક'],
+    missedCallNo: '18002700720',
+    verifiedDate: '2026-09-18',
+    netBankingUrl: 'https://www.idfcfirst.bank.in',
+  },
+  {
+    id: 'federal',
+    name: 'Federal Bank',
+    aliases: ['फेडरल बैंक', 'ફેડરલ બેંક'],
+    missedCallNo: '8431900900',
+    verifiedDate: '2026-09-18',
+    netBankingUrl: 'https://www.federal.bank.in',
+  },
+];
+
+export const STARTER_BANKS = BANKS.map(bank => ({
+  ...bank,
+  asOfDate: COMPILATION_DATE,
+}));

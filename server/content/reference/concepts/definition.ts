@@ -1,0 +1,40 @@
+import type { ContentInput } from '../../../src/modules/content/schemas.js';
+import { createTranslationKeys } from '../translation.js';
+
+interface ConceptText {
+  title: string;
+  summary: string;
+  explanation: string;
+  example: string;
+  tip: string;
+}
+
+export interface ConceptDefinition {
+  id: string;
+  en: ConceptText;
+  hi: ConceptText;
+}
+
+const HEADINGS = {
+  en: { example: 'Example', tip: 'With the client' },
+  hi: { example: 'उदाहरण', tip: 'ग्राहक से बात करते समय' },
+};
+
+export function buildConceptRows(concept: ConceptDefinition): ContentInput[] {
+  return (['en', 'hi'] as const).map(language => {
+    const { title, summary, explanation, example, tip } = concept[language];
+    return {
+      ...createTranslationKeys(concept.id, language),
+      kind: 'concept',
+      title,
+      summary,
+      body: [
+        explanation,
+        `## ${HEADINGS[language].example}`,
+        example,
+        `## ${HEADINGS[language].tip}`,
+        tip,
+      ].join('\n'),
+    };
+  });
+}

@@ -1,0 +1,128 @@
+import type {
+  ContentInput,
+  PlanType,
+} from '../../../src/modules/content/schemas.js';
+import { createTranslationKeys } from '../translation.js';
+
+const FACT_NAMES = [
+  'entryAge',
+  'term',
+  'minimumSumAssured',
+  'minimumPremium',
+  'minimumPurchasePrice',
+] as const;
+
+type FactName = (typeof FACT_NAMES)[number];
+
+interface PlanText extends Partial<Record<FactName, string>> {
+  title: string;
+  /** Addressed to a client: an agent's website shows it. */
+  summary: string;
+  features: string[];
+  audience: string;
+  caution: string;
+}
+
+export interface PlanDefinition {
+  planType: PlanType;
+  en: PlanText;
+  hi: PlanText;
+}
+
+export interface LicPlanDefinition extends PlanDefinition {
+  planNumber: string;
+  uin: string;
+}
+
+export interface GenericPlanDefinition extends PlanDefinition {
+  id: string;
+}
+
+const LABELS = {
+  en: {
+    entryAge: 'Entry age',
+    term: 'Policy term',
+    minimumSumAssured: 'Minimum sum assured',
+    minimumPremium: 'Minimum premium',
+    minimumPurchasePrice: 'Minimum purchase price',
+    features: 'How it works',
+    audience: 'Who it suits',
+    caution: 'Tell the client',
+    brochureNote:
+      'Limits can depend on the term and option chosen. Read the sales brochure before you quote.',
+    licSource: 'LIC plan list and sales brochures, via secondary sources',
+  },
+  hi: {
+    entryAge: 'प्रवेश आयु',
+    term: 'पॉलिसी अवधि',
+    minimumSumAssured: 'न्यूनतम बीमा राशि',
+    minimumPremium: 'न्यूनतम प्रीमियम',
+    minimumPurchasePrice: 'न्यूनतम खरीद मूल्य',
+    features: 'योजना कैसे काम करती है',
+    audience: 'किसके लिए ठीक है',
+    caution: 'ग्राहक को ज़रूर बताएँ',
+    brochureNote:
+      'सीमाएँ चुनी गई अवधि और विकल्प के अनुसार बदल सकती हैं। कोटेशन देने से पहले सेल्स ब्रोशर पढ़ें।',
+    licSource: 'LIC की योजना सूची और सेल्स ब्रोशर (द्वितीयक स्रोतों से)',
+  },
+};
+
+const PLAN_LANGUAGES = ['en', 'hi'] as const;
+type PlanLanguage = (typeof PLAN_LANGUAGES)[number];
+
+function buildBody(text: PlanText, language: PlanLanguage): string {
+  const labels = LABELS[language];
+  return [
+    `## ${labels.features}`,
+    ...text.features.map(feature => `- ${feature}`),
+    `## ${labels.audience}`,
+    text.audience,
+    `## ${labels.caution}`,
+    text.caution,
+    labels.brochureNote,
+  ].join('\n');
+}
+
+function listFacts(
+  text: PlanText,
+  language: PlanLanguage,
+): { label: string; value: string }[] {
+  return FACT_NAMES.flatMap(name => {
+    const value = text[name];
+    return value ? [{ label: LABELS[language][name], value }] : [];
+  });
+}
+
+export function buildLicPlanRows(plan: LicPlanDefinition): ContentInput[] {
+  const { planType, planNumber, uin } = plan;
+  return PLAN_LANGUAGES.map(language => ({
+    ...createTranslationKeys(`lic-${planNumber}`, language),
+    kind: 'plan',
+    title: plan[language].title,
+    summary: plan[language].summary,
+    body: buildBody(plan[language], language),
+    tags: ['LIC', planNumber, uin],
+    sourceName: LABELS[language].licSource,
+    asOfDate: '2026-09-16',
+    details: {
+      planType,
+      insurer: 'LIC',
+      planNumber,
+      uin,
+      facts: listFacts(plan[language], language),
+    },
+  }));
+}
+
+export function buildGenericPlanRows(
+  plan: GenericPlanDefinition,
+): ContentInput[] {
+  return PLAN_LANGUAGES.map(language => ({
+    ...createTranslationKeys(plan.id, language),
+    kind: 'plan',
+    title: plan[language].title,
+    summary: plan[language].summary,
+    body: buildBody(plan[language], language),
+    details: { planType: plan.planType },
+  }));
+}

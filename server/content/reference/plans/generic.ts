@@ -1,0 +1,222 @@
+import type { GenericPlanDefinition } from './definition.js';
+
+/** Product types that most insurers sell, without any insurer's names or limits. */
+export const GENERIC_PLANS: GenericPlanDefinition[] = [
+  {
+    id: 'term-plan',
+    planType: 'term',
+    en: {
+      title: 'Term insurance',
+      summary:
+        'The most life cover for the premium, to replace an earner’s income.',
+      features: [
+        'The nominee receives the sum assured on death during the term, as a lump sum or an income.',
+        'Riders can add accident, disability or critical illness cover.',
+      ],
+      audience:
+        'Anyone whose family depends on their income, or who has a loan.',
+      caution:
+        'A plain term plan pays nothing on survival. The return-of-premium version costs more and refunds without interest.',
+    },
+    hi: {
+      title: 'टर्म बीमा',
+      summary: 'कम प्रीमियम में सबसे बड़ा जीवन बीमा, ताकि परिवार की आय बनी रहे।',
+      features: [
+        'अवधि के दौरान मृत्यु होने पर नॉमिनी को बीमा राशि एकमुश्त या आय के रूप में मिलती है।',
+        'राइडर से दुर्घटना, विकलांगता या गंभीर बीमारी का कवर जुड़ सकता है।',
+      ],
+      audience: 'हर वह व्यक्ति जिसकी आय पर परिवार निर्भर है या जिस पर कर्ज़ है।',
+      caution:
+        'साधारण टर्म योजना में अवधि पूरी होने पर कुछ नहीं मिलता। प्रीमियम वापसी वाला विकल्प महँगा है और उसमें ब्याज नहीं मिलता।',
+    },
+  },
+  {
+    id: 'guaranteed-income-plan',
+    planType: 'endowment',
+    en: {
+      title: 'Guaranteed income plan',
+      summary:
+        'Life cover with payouts that are fixed when you buy. Conditions apply.',
+      features: [
+        'Premiums are paid for a limited period, often followed by a gap before income starts.',
+        'The plan is non-participating: benefits are written in the policy and there is no bonus.',
+      ],
+      audience: 'A saver who values certainty more than growth.',
+      caution:
+        'The guarantee needs every premium to be paid. Income as a percentage of premium is not the yearly return.',
+    },
+    hi: {
+      title: 'गारंटीड आय योजना',
+      summary: 'जीवन बीमा के साथ खरीदते समय ही तय भुगतान। शर्तें लागू।',
+      features: [
+        'प्रीमियम सीमित समय तक भरना होता है; आय अक्सर कुछ अंतराल के बाद शुरू होती है।',
+        'यह नॉन-पार्टिसिपेटिंग योजना है: लाभ पॉलिसी में लिखे होते हैं, बोनस नहीं मिलता।',
+      ],
+      audience: 'जिनके लिए बढ़त से ज़्यादा निश्चितता मायने रखती है।',
+      caution:
+        'गारंटी के लिए सभी प्रीमियम भरना ज़रूरी है। प्रीमियम के प्रतिशत में बताई गई आय सालाना रिटर्न नहीं है।',
+    },
+  },
+  {
+    id: 'participating-plan',
+    planType: 'endowment',
+    en: {
+      title: 'Savings plan with bonuses',
+      summary:
+        'Life cover and long-term saving that shares in the insurer’s surplus.',
+      features: [
+        'The maturity amount has a guaranteed part and a bonus part.',
+        'Bonuses are added to the policy or, in some plans, paid in cash.',
+      ],
+      audience: 'A long-term saver who does not want to follow markets.',
+      caution:
+        'Future bonuses are not guaranteed. The 4% and 8% in the illustration are assumptions, not promises.',
+    },
+    hi: {
+      title: 'बोनस वाली बचत योजना',
+      summary: 'जीवन बीमा और लंबी बचत, कंपनी के अधिशेष में हिस्सेदारी के साथ।',
+      features: [
+        'परिपक्वता राशि में एक हिस्सा गारंटीड होता है और एक बोनस का।',
+        'बोनस पॉलिसी में जुड़ता है या कुछ योजनाओं में नकद मिलता है।',
+      ],
+      audience: 'लंबी बचत करने वाले, जो बाज़ार पर नज़र नहीं रखना चाहते।',
+      caution:
+        'भविष्य के बोनस की गारंटी नहीं है। उदाहरण-पत्र के 4% और 8% अनुमान हैं, वादा नहीं।',
+    },
+  },
+  {
+    id: 'unit-linked-plan',
+    planType: 'ulip',
+    en: {
+      title: 'Unit-linked insurance (ULIP)',
+      summary:
+        'Life cover with a market-linked fund. The policyholder bears the investment risk.',
+      features: [
+        'Premiums, less charges, buy units in equity, debt or balanced funds.',
+        'The policyholder can switch funds, and withdraw part after the five-year lock-in.',
+      ],
+      audience:
+        'A client who already has enough term cover and can stay for ten years or more.',
+      caution:
+        'It differs from a traditional plan: the value can fall. Go through every charge in the illustration.',
+    },
+    hi: {
+      title: 'यूनिट-लिंक्ड बीमा (यूलिप)',
+      summary:
+        'बाज़ार से जुड़े फ़ंड के साथ जीवन बीमा। निवेश का जोखिम पॉलिसीधारक का होता है।',
+      features: [
+        'शुल्क काटकर प्रीमियम से इक्विटी, डेट या संतुलित फ़ंड की यूनिटें खरीदी जाती हैं।',
+        'फ़ंड बदले जा सकते हैं और पाँच साल के लॉक-इन के बाद आंशिक निकासी हो सकती है।',
+      ],
+      audience: 'जिनके पास पर्याप्त टर्म बीमा है और जो दस साल या अधिक टिक सकते हैं।',
+      caution:
+        'यह पारंपरिक योजना से अलग है: मूल्य घट सकता है। उदाहरण-पत्र का हर शुल्क समझाएँ।',
+    },
+  },
+  {
+    id: 'child-plan',
+    planType: 'child',
+    en: {
+      title: 'Child education plan',
+      summary:
+        'Saves for a child’s future, and can continue if the parent is not there.',
+      features: [
+        'Payouts are timed for college or marriage.',
+        'With a premium waiver, the insurer funds the remaining premiums after the parent’s death.',
+      ],
+      audience: 'Parents of a young child with a goal ten or more years away.',
+      caution:
+        'Check whose life is insured and whether the waiver is built in. Size the plan on future fees, not today’s.',
+    },
+    hi: {
+      title: 'बच्चों की शिक्षा योजना',
+      summary: 'बच्चे के भविष्य की बचत, जो अभिभावक के न रहने पर भी चल सकती है।',
+      features: [
+        'भुगतान कॉलेज या शादी के समय के हिसाब से तय होते हैं।',
+        'प्रीमियम वेवर होने पर अभिभावक की मृत्यु के बाद बाकी प्रीमियम कंपनी भरती है।',
+      ],
+      audience: 'छोटे बच्चों के माता-पिता, जिनका लक्ष्य दस साल या अधिक दूर है।',
+      caution:
+        'देखें कि बीमा किसका है और वेवर शामिल है या नहीं। रकम आज की नहीं, भविष्य की फ़ीस से तय करें।',
+    },
+  },
+  {
+    id: 'annuity-plan',
+    planType: 'pension',
+    en: {
+      title: 'Annuity (pension) plan',
+      summary: 'A regular income for as long as you live.',
+      features: [
+        'An immediate annuity starts at once; a deferred one starts on a chosen date.',
+        'Options can continue the income to a spouse or return the price to a nominee.',
+      ],
+      audience: 'Someone at or near retirement with no other assured income.',
+      caution:
+        'The decision is largely permanent and the income is taxable. Keep emergency money outside the annuity.',
+    },
+    hi: {
+      title: 'एन्युटी (पेंशन) योजना',
+      summary: 'जब तक जीवन, तब तक नियमित आय।',
+      features: [
+        'तत्काल एन्युटी तुरंत शुरू होती है और स्थगित एन्युटी चुनी हुई तारीख से।',
+        'जीवनसाथी को पेंशन या नॉमिनी को मूलधन वापसी के विकल्प मिलते हैं।',
+      ],
+      audience: 'रिटायर हो चुके या होने वाले लोग, जिनकी कोई और पक्की आय नहीं है।',
+      caution: 'यह फ़ैसला लगभग स्थायी है और आय कर योग्य है। आपात खर्च का पैसा अलग रखें।',
+    },
+  },
+  {
+    id: 'family-health-plan',
+    planType: 'health',
+    en: {
+      title: 'Family health insurance',
+      summary: 'Pays hospital bills for the whole family from one sum insured.',
+      features: [
+        'Treatment is cashless at network hospitals, or reimbursed afterwards.',
+        'The sum insured is shared, and renews each policy year.',
+      ],
+      audience: 'Every family, including one with cover from an employer.',
+      caution:
+        'Explain waiting periods, room limits, co-payment and exclusions. Declare every existing illness.',
+    },
+    hi: {
+      title: 'परिवार का स्वास्थ्य बीमा',
+      summary: 'एक ही बीमा राशि से पूरे परिवार का अस्पताल खर्च।',
+      features: [
+        'नेटवर्क अस्पताल में इलाज कैशलेस होता है, या खर्च बाद में लौटाया जाता है।',
+        'बीमा राशि सब सदस्यों में साझा होती है और हर पॉलिसी वर्ष में नई मिलती है।',
+      ],
+      audience: 'हर परिवार, चाहे नौकरी से बीमा मिला हो।',
+      caution:
+        'प्रतीक्षा अवधि, कमरे की सीमा, को-पेमेंट और अपवाद समझाएँ। हर मौजूदा बीमारी बताना ज़रूरी है।',
+    },
+  },
+  {
+    id: 'critical-illness-plan',
+    planType: 'health',
+    en: {
+      title: 'Critical illness cover',
+      summary: 'A lump sum on diagnosis of a listed serious illness.',
+      features: [
+        'The amount is fixed and does not depend on hospital bills.',
+        'It can replace income or pay EMIs during recovery.',
+      ],
+      audience:
+        'An earner, especially a self-employed one, who already has hospital cover.',
+      caution:
+        'Only listed illnesses of the defined severity are paid, after the waiting and survival periods.',
+    },
+    hi: {
+      title: 'गंभीर बीमारी बीमा',
+      summary: 'सूची में शामिल गंभीर बीमारी का पता चलने पर एकमुश्त राशि।',
+      features: [
+        'राशि तय होती है, अस्पताल के बिल पर निर्भर नहीं।',
+        'इलाज के दौरान इससे घर का खर्च या EMI चल सकती है।',
+      ],
+      audience:
+        'कमाने वाले, खासकर अपना काम करने वाले, जिनके पास अस्पताल का बीमा पहले से है।',
+      caution:
+        'भुगतान केवल सूचीबद्ध बीमारी और तय गंभीरता पर, प्रतीक्षा और सर्वाइवल अवधि के बाद होता है।',
+    },
+  },
+];

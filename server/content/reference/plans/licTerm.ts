@@ -1,0 +1,205 @@
+import type { LicPlanDefinition } from './definition.js';
+
+export const LIC_TERM_PLANS: LicPlanDefinition[] = [
+  {
+    planNumber: '875',
+    uin: '512N355V02',
+    planType: 'term',
+    en: {
+      title: 'Yuva Term',
+      summary: 'Large life cover for young earners.',
+      entryAge: '18–45 years',
+      term: 'From 15 years',
+      minimumSumAssured: '₹50 lakh',
+      features: [
+        'The death benefit is paid if the life assured dies during the term.',
+        'Cover is level or increasing, as chosen at the start.',
+      ],
+      audience: 'A young earner with dependants, or expecting them.',
+      caution:
+        'Nothing is paid at maturity. Tobacco use and health history must be declared in full.',
+    },
+    hi: {
+      title: 'युवा टर्म',
+      summary: 'कमाई शुरू करने वाले युवाओं के लिए बड़ा जीवन बीमा।',
+      entryAge: '18–45 वर्ष',
+      term: '15 वर्ष से',
+      minimumSumAssured: '₹50 लाख',
+      features: [
+        'अवधि के दौरान मृत्यु होने पर मृत्यु लाभ मिलता है।',
+        'शुरू में स्थिर या बढ़ता हुआ कवर चुना जाता है।',
+      ],
+      audience: 'जिन युवाओं पर परिवार निर्भर है या आगे होगा।',
+      caution:
+        'परिपक्वता पर कुछ नहीं मिलता। तंबाकू की आदत और बीमारियों की पूरी जानकारी देना ज़रूरी है।',
+    },
+  },
+  {
+    planNumber: '877',
+    uin: '512N357V01',
+    planType: 'term',
+    en: {
+      title: 'Yuva Credit Life',
+      summary:
+        'Life cover that follows a loan, so that the family does not inherit it.',
+      entryAge: '18–45 years',
+      term: '5–30 years',
+      minimumSumAssured: '₹50 lakh',
+      features: [
+        'Cover decreases over the term, on a schedule fixed at the start.',
+        'Premiums are paid once or for a limited period.',
+      ],
+      audience: 'A borrower with a home loan or another large loan.',
+      caution:
+        'If the loan’s rate rises or an EMI is missed, the balance can exceed the cover. Nothing is paid at maturity.',
+    },
+    hi: {
+      title: 'युवा क्रेडिट लाइफ़',
+      summary: 'लोन के हिसाब से बीमा, ताकि कर्ज़ परिवार पर न आए।',
+      entryAge: '18–45 वर्ष',
+      term: '5–30 वर्ष',
+      minimumSumAssured: '₹50 लाख',
+      features: [
+        'शुरू में तय तालिका के अनुसार कवर घटता जाता है।',
+        'प्रीमियम एक बार या सीमित समय तक भरना होता है।',
+      ],
+      audience: 'होम लोन या कोई और बड़ा लोन लेने वाले।',
+      caution:
+        'ब्याज बढ़ने या EMI छूटने पर बकाया लोन कवर से अधिक हो सकता है। परिपक्वता पर कुछ नहीं मिलता।',
+    },
+  },
+  {
+    planNumber: '955',
+    uin: '512N350V02',
+    planType: 'term',
+    en: {
+      title: 'New Jeevan Amar',
+      summary:
+        'Pure life cover, level or increasing, for a wide range of ages.',
+      entryAge: '18–65 years',
+      term: '10–40 years',
+      minimumSumAssured: '₹25 lakh',
+      features: [
+        'Premiums are regular, limited or single.',
+        'An accident benefit rider can be added.',
+      ],
+      audience:
+        'A main earner who needs to replace their income for the family.',
+      caution:
+        'Nothing is paid at maturity. The final premium depends on underwriting.',
+    },
+    hi: {
+      title: 'न्यू जीवन अमर',
+      summary: 'शुद्ध जीवन बीमा, स्थिर या बढ़ते कवर के साथ।',
+      entryAge: '18–65 वर्ष',
+      term: '10–40 वर्ष',
+      minimumSumAssured: '₹25 लाख',
+      features: [
+        'प्रीमियम नियमित, सीमित अवधि या एकमुश्त भर सकते हैं।',
+        'दुर्घटना लाभ राइडर जोड़ा जा सकता है।',
+      ],
+      audience: 'घर के मुख्य कमाने वाले, जिनकी आय पर परिवार चलता है।',
+      caution:
+        'परिपक्वता पर कुछ नहीं मिलता। अंतिम प्रीमियम अंडरराइटिंग के बाद तय होता है।',
+    },
+  },
+  {
+    planNumber: '859',
+    uin: '512N341V01',
+    planType: 'term',
+    en: {
+      title: 'Saral Jeevan Bima',
+      summary: 'Simple term cover that starts from a small sum assured.',
+      entryAge: '18–65 years',
+      term: '5–40 years',
+      minimumSumAssured: '₹5 lakh',
+      features: [
+        'A standard term product, with the same main features at every insurer.',
+        'Premiums are regular, limited or single.',
+      ],
+      audience:
+        'A client whose income or budget does not reach the minimum of other term plans.',
+      caution:
+        'Only accidental death is covered in the initial waiting period. Nothing is paid at maturity.',
+    },
+    hi: {
+      title: 'सरल जीवन बीमा',
+      summary: 'छोटी बीमा राशि से शुरू होने वाला आसान टर्म बीमा।',
+      entryAge: '18–65 वर्ष',
+      term: '5–40 वर्ष',
+      minimumSumAssured: '₹5 लाख',
+      features: [
+        'यह मानक टर्म योजना है; मुख्य शर्तें हर कंपनी में एक जैसी हैं।',
+        'प्रीमियम नियमित, सीमित अवधि या एकमुश्त भर सकते हैं।',
+      ],
+      audience: 'जिनकी आय या बजट दूसरी टर्म योजनाओं की न्यूनतम सीमा तक नहीं पहुँचता।',
+      caution:
+        'शुरुआती प्रतीक्षा अवधि में केवल दुर्घटना से मृत्यु कवर होती है। परिपक्वता पर कुछ नहीं मिलता।',
+    },
+  },
+  {
+    planNumber: '887',
+    uin: '512N360V01',
+    planType: 'term',
+    en: {
+      title: 'Bima Kavach',
+      summary: 'High-value term cover that can run to age 100.',
+      entryAge: '18–65 years',
+      term: '10–82 years',
+      minimumSumAssured: '₹2 crore',
+      features: [
+        'Cover is level or increasing.',
+        'Under a life-stage option, eligible clients can raise cover on marriage and on a child’s birth.',
+      ],
+      audience:
+        'A professional or business owner with a high income and large liabilities.',
+      caution:
+        'Expect income documents and medical tests. Nothing is paid at maturity.',
+    },
+    hi: {
+      title: 'बीमा कवच',
+      summary: 'बड़ी राशि का टर्म बीमा, 100 वर्ष की आयु तक के विकल्प के साथ।',
+      entryAge: '18–65 वर्ष',
+      term: '10–82 वर्ष',
+      minimumSumAssured: '₹2 करोड़',
+      features: [
+        'कवर स्थिर या बढ़ता हुआ चुन सकते हैं।',
+        'लाइफ़ स्टेज विकल्प में पात्र ग्राहक शादी और बच्चे के जन्म पर कवर बढ़ा सकते हैं।',
+      ],
+      audience: 'ऊँची आय और बड़ी देनदारियों वाले पेशेवर या कारोबारी।',
+      caution:
+        'आय के कागज़ और मेडिकल जाँच के लिए तैयार रहें। परिपक्वता पर कुछ नहीं मिलता।',
+    },
+  },
+  {
+    planNumber: '894',
+    uin: '512N368V01',
+    planType: 'term',
+    en: {
+      title: 'Jeevan Raksha',
+      summary: 'Straightforward life cover for a modest budget.',
+      entryAge: '18–45 years',
+      term: '15–42 years',
+      minimumSumAssured: '₹5 lakh',
+      features: [
+        'A fixed death benefit is paid on death during the term.',
+        'Premiums are regular, limited or single.',
+      ],
+      audience: 'A family buying its first protection.',
+      caution: 'Nothing is paid at maturity. Review the cover as income grows.',
+    },
+    hi: {
+      title: 'जीवन रक्षा',
+      summary: 'छोटे बजट में सीधा-सादा जीवन बीमा।',
+      entryAge: '18–45 वर्ष',
+      term: '15–42 वर्ष',
+      minimumSumAssured: '₹5 लाख',
+      features: [
+        'अवधि के दौरान मृत्यु होने पर तय राशि मिलती है।',
+        'प्रीमियम नियमित, सीमित अवधि या एकमुश्त भर सकते हैं।',
+      ],
+      audience: 'पहली बार सुरक्षा लेने वाले परिवार।',
+      caution: 'परिपक्वता पर कुछ नहीं मिलता। आय बढ़ने पर कवर दोबारा जाँचें।',
+    },
+  },
+];

@@ -1,0 +1,82 @@
+import type { Dependencies } from '../../dependencies.js';
+import { loadPage } from '../../http/paging.js';
+import type { MediaStorage } from '../../storage/mediaStorage.js';
+import { listChanges, loadVisibleRows } from './repository.js';
+import {
+  type ContentRow,
+  describeRowError,
+  parseContentRow,
+} from './rowParser.js';
+import type { Content, ContentPage, ContentQuery } from './schemas.js';
+
+export const CONTENT_PAGE_SIZE = 200;
+
+function resolveUrls(content: Content, mediaStorage: MediaStorage): Content {
+  const fileUrl = content.fileUrl && mediaStorage.getUrl(content.fileUrl);
+  if (content.kind !== 'wallpaper') {
+    return { ...content, fileUrl };
+  }
+  const { thumbUrl, files } = content.details;
+  const resolveFile = (file: typeof files.hd): typeof files.hd => ({
+    ...file,
+    url: mediaStorage.getUrl(file.url),
+  });
+  return {
+    ...content,
+    fileUrl,
+    details: {
+      ...content.details,
+      thumbUrl: mediaStorage.getUrl(thumbUrl),
+      files: {
+        hd: resolveFile(files.hd),
+        qhd: resolveFile(files.qhd),
+        uhd: resolveFile(files.uhd),
+      },
+    },
+  };
+}
+
+/** An edit can move a row to another kind or language, which withdraws it from the first list. */
+function matchesQuery(row: ContentRow, query: ContentQuery): boolean {
+  return (
+    row.kind === (query.kind ?? row.kind) &&
+    row.language === (query.language ?? row.language)
+  );
+}
+
+/**
+ * Lists the current state of the rows that changed after `query.since`. A row that changes between
+ * the two reads has a change later than `nextSince`, so the next request repeats it.
+ */
+export async function listContentChanges(
+  { database, logger, mediaStorage }: Dependencies,
+  query: ContentQuery,
+): Promise<ContentPage> {
+  const { items: changes, nextPage } = await loadPage(
+    query.page,
+    CONTENT_PAGE_SIZE,
+    range => listChanges(database, query, range),
+  );
+  const changedIds = [...new Set(changes.map(change => change.contentId))];
+  const rowsById = await loadVisibleRows(database, changedIds);
+
+  const items: Content[] = [];
+  const withdrawnIds: string[] = [];
+  for (const id of changedIds) {
+    const row = rowsById.get(id);
+    const result =
+      row && matchesQuery(row, query) ? parseContentRow(row) : undefined;
+    if (result?.error) {
+      logger.warn(describeRowError(id, result.error));
+    }
+    if (result?.success) {
+      items.push(resolveUrls(result.data, mediaStorage));
+    } else {
+      withdrawnIds.push(id);
+    }
+  }
+
+  const nextSince =
+    changes.at(-1)?.changedAt.toISOString() ?? query.since ?? null;
+  return { items, withdrawnIds, nextSince, nextPage };
+}
