@@ -1,0 +1,141 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/connection.js';
+import type { Fund } from './schemas.js';
+
+export type SeriesTable = 'fundNavs' | 'fundDividends';
+
+export interface DatedAmount {
+  date: string;
+  amount: number;
+}
+
+export interface FundAmount extends DatedAmount {
+  code: number;
+}
+
+export interface FundDetails {
+  code: number;
+  name: string;
+  fundHouse: string | null;
+  category: string | null;
+  date: string;
+}
+
+interface RowRange {
+  limit: number;
+  offset: number;
+}
+
+function buildContainsPattern(word: string): string {
+  return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+/** Lists funds that have a NAV, by name. Every one of `words` must occur in the name. */
+export function listFunds(
+  database: Database,
+  filter: { code?: number; words?: string[] },
+  { limit, offset }: RowRange,
+): Promise<Fund[]> {
+  let query = database
+    .selectFrom('funds')
+    .innerJoinLateral(
+      builder =>
+        builder
+          .selectFrom('fundNavs')
+          .select(['amount', 'date'])
+          .whereRef('fundCode', '=', 'funds.code')
+          .orderBy('date', 'desc')
+          .limit(1)
+          .as('latest'),
+      join => join.onTrue(),
+    )
+    .select([
+      'code',
+      'name',
+      'fundHouse',
+      'category',
+      'latest.amount as latestNav',
+      'latest.date as latestNavDate',
+    ]);
+  if (filter.code !== undefined) {
+    query = query.where('code', '=', filter.code);
+  }
+  for (const word of filter.words ?? []) {
+    query = query.where('name', 'ilike', buildContainsPattern(word));
+  }
+  return query
+    .orderBy('name')
+    .orderBy('code')
+    .limit(limit)
+    .offset(offset)
+    .execute();
+}
+
+export function listAmounts(
+  database: Database,
+  table: SeriesTable,
+  code: number,
+  { limit, offset }: RowRange,
+): Promise<DatedAmount[]> {
+  return database
+    .selectFrom(table)
+    .select(['date', 'amount'])
+    .where('fundCode', '=', code)
+    .orderBy('date')
+    .limit(limit)
+    .offset(offset)
+    .execute();
+}
+
+export async function listMissingFundCodes(
+  database: Database,
+  codes: number[],
+): Promise<number[]> {
+  const { rows } = await sql<{ code: number }>`
+    select unnest(${codes}::integer[]) as code except select code from funds
+  `.execute(database);
+  return rows.map(row => row.code);
+}
+
+/** `funds` must not repeat a code. Older details never replace newer ones. */
+export async function upsertFunds(
+  database: Database,
+  funds: FundDetails[],
+): Promise<void> {
+  await sql`
+    insert into funds (code, name, fund_house, category, details_date)
+    select * from unnest(
+      ${funds.map(fund => fund.code)}::integer[],
+      ${funds.map(fund => fund.name)}::text[],
+      ${funds.map(fund => fund.fundHouse)}::text[],
+      ${funds.map(fund => fund.category)}::text[],
+      ${funds.map(fund => fund.date)}::date[]
+    )
+    on conflict (code) do update set
+      name = excluded.name,
+      fund_house = coalesce(excluded.fund_house, funds.fund_house),
+      category = coalesce(excluded.category, funds.category),
+      details_date = excluded.details_date
+    where excluded.details_date > funds.details_date
+  `.execute(database);
+}
+
+/** `rows` must not repeat a code and date. Returns the number of rows added or changed. */
+export async function upsertAmounts(
+  database: Database,
+  table: SeriesTable,
+  rows: FundAmount[],
+): Promise<number> {
+  const { numAffectedRows } = await sql`
+    insert into ${sql.table(table)} as stored (fund_code, date, amount)
+    select * from unnest(
+      ${rows.map(row => row.code)}::integer[],
+      ${rows.map(row => row.date)}::date[],
+      ${rows.map(row => row.amount)}::double precision[]
+    )
+    on conflict (fund_code, date) do update set amount = excluded.amount
+    where stored.amount <> excluded.amount
+  `.execute(database);
+  return Number(numAffectedRows);
+}
