@@ -1,0 +1,43 @@
+import path from 'node:path';
+import sharp, { type Sharp } from 'sharp';
+import { CACHE_DIRECTORY } from '../../../src/paths.js';
+import { writeFileAtomically } from '../../../src/utils/files.js';
+import { FONT_FACES } from './fonts.js';
+import { escapeXml } from './svg.js';
+
+let fontConfiguration: Promise<void> | undefined;
+
+/** Restricts sharp to the bundled fonts. fontconfig reads the variable once, on the first text render. */
+async function configureFonts(): Promise<void> {
+  const faces = Object.values(FONT_FACES).flatMap(facesByLanguage =>
+    Object.values(facesByLanguage),
+  );
+  const directories = [...new Set(faces.map(face => path.dirname(face.path)))];
+  const configuration = `<?xml version="1.0"?>
+<fontconfig>
+  ${directories.map(directory => `<dir>${escapeXml(directory)}</dir>`).join('\n  ')}
+  <cachedir>${escapeXml(path.join(CACHE_DIRECTORY, 'fontconfig'))}</cachedir>
+</fontconfig>`;
+  const configurationPath = path.join(CACHE_DIRECTORY, 'fonts.conf');
+  await writeFileAtomically(configurationPath, configuration);
+  process.env.FONTCONFIG_FILE = configurationPath;
+  // On macOS, Pango otherwise uses Core Text, which ignores FONTCONFIG_FILE.
+  process.env.PANGOCAIRO_BACKEND = 'fontconfig';
+}
+
+/** Renders an SVG document once; `clone()` the result for each output. `scale` multiplies its size. */
+export async function rasterizeSvg(
+  document: string,
+  scale = 1,
+): Promise<Sharp> {
+  fontConfiguration ??= configureFonts();
+  await fontConfiguration;
+  const { data, info } = await sharp(Buffer.from(document), {
+    density: 72 * scale,
+  })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return sharp(data, {
+    raw: { width: info.width, height: info.height, channels: info.channels },
+  });
+}

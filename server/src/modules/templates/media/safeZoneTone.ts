@@ -1,0 +1,70 @@
+import type { Sharp } from 'sharp';
+import { z } from 'zod';
+
+export const safeZoneToneSchema = z.enum(['light', 'dark', 'mixed']);
+export type SafeZoneTone = z.infer<typeof safeZoneToneSchema>;
+
+const MIN_CONTRAST_RATIO = 4.5;
+/** Pixels are averaged over cells of about one stroke of text, so that a hairline does not decide the tone. */
+const CELL_SIZE = 8;
+
+function linearizeChannel(channel: number): number {
+  const value = channel / 255;
+  return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+}
+
+/** WCAG relative luminance. */
+function getLuminance([
+  red = 0,
+  green = 0,
+  blue = 0,
+]: Iterable<number>): number {
+  return (
+    0.2126 * linearizeChannel(red) +
+    0.7152 * linearizeChannel(green) +
+    0.0722 * linearizeChannel(blue)
+  );
+}
+
+function getContrastRatio(first: number, second: number): number {
+  return (Math.max(first, second) + 0.05) / (Math.min(first, second) + 0.05);
+}
+
+const LIGHT_TEXT_LUMINANCE = getLuminance([0xff, 0xff, 0xff]);
+const DARK_TEXT_LUMINANCE = getLuminance([0x1e, 0x29, 0x3b]);
+
+/** `dark`: white text has 4.5:1 throughout `safeZone`. `light`: #1E293B has. Otherwise `mixed`. */
+export async function measureSafeZoneTone(
+  image: Sharp,
+  { x, y, w, h }: { x: number; y: number; w: number; h: number },
+): Promise<SafeZoneTone> {
+  const pixels = await image
+    .clone()
+    .extract({ left: x, top: y, width: w, height: h })
+    .resize(Math.ceil(w / CELL_SIZE), Math.ceil(h / CELL_SIZE), {
+      fit: 'fill',
+      kernel: 'linear',
+    })
+    .removeAlpha()
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer();
+  const luminances = Array.from({ length: pixels.length / 3 }, (_, index) =>
+    getLuminance(pixels.subarray(index * 3, index * 3 + 3)),
+  );
+  const isLegible = (textLuminance: number): boolean =>
+    luminances.every(
+      luminance =>
+        getContrastRatio(luminance, textLuminance) >= MIN_CONTRAST_RATIO,
+    );
+  if (isLegible(LIGHT_TEXT_LUMINANCE)) {
+    return 'dark';
+  }
+  return isLegible(DARK_TEXT_LUMINANCE) ? 'light' : 'mixed';
+}
+
+/** The tone that holds for all of `tones`, such as those of a video's frames. */
+export function combineTones(tones: SafeZoneTone[]): SafeZoneTone {
+  const [firstTone = 'mixed'] = tones;
+  return tones.every(tone => tone === firstTone) ? firstTone : 'mixed';
+}
