@@ -1,0 +1,33 @@
+create table sync_epoch (
+  is_singleton boolean primary key default true check (is_singleton),
+  epoch uuid not null default gen_random_uuid()
+);
+comment on table sync_epoch is 'Change epoch after restoring a backup: phones then push their records again and pull from 0';
+insert into sync_epoch default values;
+
+create table sync_revisions (
+  account_id uuid primary key references accounts (id) on delete cascade,
+  revision integer not null default 0
+);
+comment on table sync_revisions is 'A write locks its account''s row, so revisions commit in ascending order';
+
+create table sync_records (
+  account_id uuid not null references accounts (id) on delete cascade,
+  entity text collate "C" not null,
+  id uuid not null,
+  revision integer not null,
+  client_id uuid,
+  data json not null,
+  primary key (account_id, entity, id)
+);
+create unique index sync_records_revision_index on sync_records (account_id, revision);
+create index sync_records_client_id_index on sync_records (account_id, client_id) where client_id is not null;
+comment on column sync_records.data is 'The validated record, or a tombstone with only id, updatedAt and deleted';
+comment on column sync_records.client_id is 'Copy of data.clientId. Not a foreign key: a record may arrive before its client';
+
+create table sync_mutations (
+  account_id uuid not null references accounts (id) on delete cascade,
+  id text collate "C" not null,
+  primary key (account_id, id)
+);
+comment on table sync_mutations is 'Ids of applied mutations, so that a replayed batch changes nothing';

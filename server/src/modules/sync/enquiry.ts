@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Database } from '../../database/connection.js';
+import type { Language } from '../../schemas/common.js';
+import { parseMutation } from './changes.js';
+import type { Entity } from './recordSchemas.js';
+import { lockRevision, selectClientsByPhone } from './repository.js';
+import type { Change } from './schemas.js';
+import { writeChanges } from './service.js';
+
+export interface Enquiry {
+  /** At most 100 graphemes. */
+  name: string;
+  /** E.164. */
+  phone: string;
+  language: Language | null;
+  /** At most 120 graphemes. */
+  taskTitle: string;
+  /** At most 1,000 graphemes. */
+  message: string | null;
+}
+
+function createChange(entity: Entity, fields: object): Change {
+  const parsed = parseMutation({
+    entity,
+    record: {
+      id: randomUUID(),
+      updatedAt: new Date().toISOString(),
+      ...fields,
+    },
+  });
+  if ('rejection' in parsed) {
+    throw new Error(
+      `Enquiry has an invalid ${entity}.${parsed.rejection.field}: ${parsed.rejection.message}`,
+    );
+  }
+  return parsed.change;
+}
+
+/**
+ * Writes a task that is due now, and a prospect unless a client has that phone number.
+ * A visitor cannot change an existing client. Phones receive both with their next pull.
+ */
+export async function recordEnquiry(
+  database: Database,
+  accountId: string,
+  enquiry: Enquiry,
+): Promise<{ clientId: string; taskId: string }> {
+  const { name, phone, language, taskTitle, message } = enquiry;
+  return database.transaction().execute(async transaction => {
+    const lastRevision = await lockRevision(transaction, accountId);
+    const clients = await selectClientsByPhone(transaction, accountId, phone);
+    const knownClient =
+      clients.find(
+        client => client.name.toLowerCase() === name.toLowerCase(),
+      ) ?? clients[0];
+    const prospect = createChange('client', {
+      name,
+      phone,
+      language,
+      pipelineStage: 'prospect',
+    });
+    const clientId = knownClient?.id ?? prospect.record.id;
+    const due = new Date().toISOString();
+    const task = createChange('task', {
+      title: taskTitle,
+      notes: message,
+      clientId,
+      due,
+      done: false,
+      source: 'enquiry',
+    });
+    await writeChanges(
+      transaction,
+      accountId,
+      lastRevision,
+      knownClient ? [task] : [prospect, task],
+    );
+    return { clientId, taskId: task.record.id };
+  });
+}

@@ -1,0 +1,156 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/connection.js';
+import { getClientId, type RecordKey } from './changes.js';
+import type { Client } from './recordSchemas.js';
+import type { Change } from './schemas.js';
+
+const MAX_PAGE_ROW_COUNT = 1000;
+/** A page must arrive within the app's 10 s timeout on a slow network. Its last record may exceed this. */
+const MAX_PAGE_BYTE_COUNT = 512 * 1024;
+
+export interface ChangePage {
+  changes: Change[];
+  cursor: number;
+  hasMore: boolean;
+}
+
+export async function getSyncEpoch(database: Database): Promise<string> {
+  const { epoch } = await database
+    .selectFrom('syncEpoch')
+    .select('epoch')
+    .executeTakeFirstOrThrow();
+  return epoch;
+}
+
+export async function rotateSyncEpoch(database: Database): Promise<string> {
+  const { epoch } = await database
+    .updateTable('syncEpoch')
+    .set({ epoch: sql`gen_random_uuid()` })
+    .returning('epoch')
+    .executeTakeFirstOrThrow();
+  return epoch;
+}
+
+/** Returns the account's last revision and holds its row lock until the transaction ends. */
+export async function lockRevision(
+  transaction: Database,
+  accountId: string,
+): Promise<number> {
+  const { revision } = await transaction
+    .insertInto('syncRevisions')
+    .values({ accountId })
+    .onConflict(conflict =>
+      conflict
+        .column('accountId')
+        .doUpdateSet({ revision: sql`sync_revisions.revision` }),
+    )
+    .returning('revision')
+    .executeTakeFirstOrThrow();
+  return revision;
+}
+
+/** Selects the records with `keys`, and the records that refer to one of `clientIds`. */
+export async function selectRecords(
+  database: Database,
+  accountId: string,
+  keys: RecordKey[],
+  clientIds: string[],
+): Promise<Change[]> {
+  // LATERAL with LIMIT forces an index lookup per key. Statistics lag during a first upload,
+  // and the planner would otherwise scan the whole account for every batch.
+  const { rows } = await sql<Change>`
+    select stored.* from unnest(${keys.map(key => key.entity)}::text[], ${keys.map(key => key.id)}::uuid[]) as key (entity, id),
+      lateral (
+        select entity, data as record from sync_records
+        where account_id = ${accountId} and entity = key.entity and id = key.id limit 1
+      ) as stored
+    union all
+    select entity, data from sync_records where account_id = ${accountId} and client_id = any(${clientIds}::uuid[])
+  `.execute(database);
+  return rows;
+}
+
+/** Stores `changes` under the revisions that follow `lastRevision`. Their keys must be distinct. */
+export async function upsertRecords(
+  transaction: Database,
+  accountId: string,
+  lastRevision: number,
+  changes: Change[],
+): Promise<void> {
+  await sql`
+    with new_revision as (
+      update sync_revisions set revision = ${lastRevision + changes.length} where account_id = ${accountId}
+    )
+    insert into sync_records (account_id, entity, id, client_id, data, revision)
+    select ${accountId}, entity, id, client_id, data, ${lastRevision} + position
+    from rows from (
+      unnest(${changes.map(change => change.entity)}::text[]),
+      unnest(${changes.map(change => change.record.id)}::uuid[]),
+      unnest(${changes.map(change => getClientId(change.record))}::uuid[]),
+      json_array_elements(${JSON.stringify(changes.map(change => change.record))}::json)
+    ) with ordinality as change (entity, id, client_id, data, position)
+    on conflict (account_id, entity, id) do update
+      set client_id = excluded.client_id, data = excluded.data, revision = excluded.revision
+  `.execute(transaction);
+}
+
+/** Stores `mutationIds` and returns those that were not stored before. */
+export async function insertMutationIds(
+  transaction: Database,
+  accountId: string,
+  mutationIds: string[],
+): Promise<Set<string>> {
+  const { rows } = await sql<{ id: string }>`
+    insert into sync_mutations (account_id, id) select ${accountId}, unnest(${mutationIds}::text[])
+    on conflict do nothing returning id
+  `.execute(transaction);
+  return new Set(rows.map(row => row.id));
+}
+
+export async function deleteMutationIds(
+  transaction: Database,
+  accountId: string,
+  mutationIds: string[],
+): Promise<void> {
+  await sql`delete from sync_mutations where account_id = ${accountId} and id = any(${mutationIds}::text[])`.execute(
+    transaction,
+  );
+}
+
+export async function selectChangePage(
+  database: Database,
+  accountId: string,
+  cursor: number,
+): Promise<ChangePage> {
+  const { rows } = await sql<
+    Change & { revision: number; lastRevision: number }
+  >`
+    select entity, record, revision, (select revision from sync_revisions where account_id = ${accountId}) as last_revision
+    from (
+      select entity, data as record, revision,
+        sum(octet_length(data::text)) over (order by revision rows between unbounded preceding and 1 preceding) as byte_offset
+      from sync_records
+      where account_id = ${accountId} and revision > ${cursor} order by revision limit ${MAX_PAGE_ROW_COUNT}
+    ) as candidate
+    where coalesce(byte_offset, 0) < ${MAX_PAGE_BYTE_COUNT}
+    order by revision
+  `.execute(database);
+  const lastRow = rows.at(-1);
+  return {
+    changes: rows.map(({ entity, record }) => ({ entity, record })),
+    cursor: lastRow?.revision ?? cursor,
+    hasMore: lastRow !== undefined && lastRow.revision < lastRow.lastRevision,
+  };
+}
+
+export async function selectClientsByPhone(
+  database: Database,
+  accountId: string,
+  phone: string,
+): Promise<Client[]> {
+  const { rows } = await sql<{ data: Client }>`
+    select data from sync_records where account_id = ${accountId} and entity = 'client' and data ->> 'phone' = ${phone} order by revision
+  `.execute(database);
+  return rows.map(row => row.data);
+}

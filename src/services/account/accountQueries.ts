@@ -1,0 +1,42 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Account } from './openAccount';
+
+export function getAccountQueryKey(
+  account: Account | null,
+  ...parts: unknown[]
+): QueryKey {
+  return ['account', account?.userId ?? null, ...parts];
+}
+
+/** Cancels first, because invalidation alone lets a first read that began before the write finish as fresh. */
+export async function refreshQueries(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Keeps the account's queries current. The returned function stops that and drops their data. */
+export function connectAccountQueries(
+  account: Account,
+  queryClient: QueryClient,
+): () => void {
+  const unsubscribers = [
+    account.recordStore.subscribe(({ entities }) => {
+      for (const entity of entities) {
+        refreshQueries(
+          queryClient,
+          getAccountQueryKey(account, 'records', entity),
+        );
+      }
+    }),
+    account.profileStore.subscribe(() => {
+      refreshQueries(queryClient, getAccountQueryKey(account, 'profile'));
+    }),
+  ];
+  return () => {
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+    queryClient.removeQueries({ queryKey: getAccountQueryKey(account) });
+  };
+}

@@ -1,0 +1,116 @@
+import type { Schemas } from '../../api/types';
+import {
+  deleteMutations,
+  deleteMutationsOfRecords,
+  markMutationRejected,
+  selectQueuedKeys,
+  selectRejectedMutations,
+  updateServerRecord,
+  type Mutation,
+} from '../../database/outboxTable';
+import { upsertRecords } from '../../database/recordTable';
+import { isOwnedByClient, writeRecords } from '../../database/recordWriter';
+import {
+  ENTITIES,
+  formatRecordKey,
+  getRecordKey,
+  type RecordChange,
+  type StoredRecord,
+} from '../../database/records';
+import type { SqlExecutor } from '../../platform/storage';
+
+function isSameRecord(
+  sent: StoredRecord | undefined,
+  pulled: StoredRecord,
+): boolean {
+  return (
+    sent !== undefined &&
+    Object.keys(pulled).every(
+      field =>
+        sent[field] === pulled[field] ||
+        JSON.stringify(sent[field]) === JSON.stringify(pulled[field]),
+    )
+  );
+}
+
+async function applyResults(
+  transaction: SqlExecutor,
+  results: Schemas['SyncResult'][],
+): Promise<void> {
+  const acknowledgedIds: string[] = [];
+  for (const { id, reason } of results) {
+    if (reason) {
+      await markMutationRejected(transaction, id, reason);
+    } else {
+      acknowledgedIds.push(id);
+    }
+  }
+  await deleteMutations(transaction, acknowledgedIds);
+}
+
+/** The server deletes every other record of a deleted client, but has never stored these. */
+async function removeRejectedOrphans(
+  transaction: SqlExecutor,
+  tombstones: RecordChange[],
+  currentTime: number,
+): Promise<RecordChange[]> {
+  const clientIds = new Set<unknown>(
+    tombstones
+      .filter(({ entity }) => entity === 'client')
+      .map(({ record }) => record.id),
+  );
+  const removals = (await selectRejectedMutations(transaction))
+    .filter(
+      ({ entity, record }) =>
+        isOwnedByClient(entity) && clientIds.has(record.clientId),
+    )
+    .map(getRecordKey);
+  return writeRecords(transaction, { removals }, currentTime);
+}
+
+/**
+ * Stores the outcome of one exchange and returns the records that changed on the phone.
+ * A pulled record yields to a queued edit, which the server will rule on; a tombstone does not.
+ */
+export async function applyResponse(
+  transaction: SqlExecutor,
+  batch: Mutation[],
+  response: Schemas['SyncResponse'],
+  currentTime: number,
+): Promise<RecordChange[]> {
+  await applyResults(transaction, response.results);
+
+  // A newer server may know entities that this version of the app does not.
+  const pulledChanges: RecordChange[] = response.changes.filter(({ entity }) =>
+    ENTITIES.includes(entity),
+  );
+  const tombstones = pulledChanges.filter(({ record }) => record.deleted);
+  await deleteMutationsOfRecords(transaction, tombstones.map(getRecordKey));
+
+  const queuedKeys = await selectQueuedKeys(
+    transaction,
+    pulledChanges.map(getRecordKey),
+  );
+  const queuedMapKeys = new Set(
+    queuedKeys.map(({ entity, id }) => formatRecordKey(entity, id)),
+  );
+  const sentRecords = new Map(
+    batch.map(({ entity, record }) => [
+      formatRecordKey(entity, record.id),
+      record,
+    ]),
+  );
+  const changes: RecordChange[] = [];
+  for (const change of pulledChanges) {
+    const mapKey = formatRecordKey(change.entity, change.record.id);
+    if (queuedMapKeys.has(mapKey)) {
+      await updateServerRecord(transaction, change);
+    } else if (!isSameRecord(sentRecords.get(mapKey), change.record)) {
+      changes.push(change);
+    }
+  }
+  await upsertRecords(transaction, changes);
+  return changes.concat(
+    await removeRejectedOrphans(transaction, tombstones, currentTime),
+  );
+}
