@@ -1,0 +1,5 @@
+export {
+  useMessages,
+  type Message,
+  type MessageCategory,
+} from './hooks/useMessages';
