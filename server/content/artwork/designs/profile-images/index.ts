@@ -1,0 +1,16 @@
+import type { Design } from '../../pipeline/index.js';
+import { blueArcs } from './blueArcs.js';
+import { goldLaurel } from './goldLaurel.js';
+import { flowerWreath } from './flowerWreath.js';
+import { rangoliFrame } from './rangoliFrame.js';
+import { tricolourFrame } from './tricolourFrame.js';
+import { umbrellaFrame } from './umbrellaFrame.js';
+
+export const profileImageDesigns: Design[] = [
+  goldLaurel,
+  rangoliFrame,
+  umbrellaFrame,
+  blueArcs,
+  flowerWreath,
+  tricolourFrame,
+];
