@@ -64,6 +64,6 @@ const ROWS: ContentInput[] = [
 
 /** Model-written, and not yet reviewed by a subject expert or a native speaker. */
 export const STARTER_CONTENT = ROWS.map((row): ContentInput => ({
-  asOfDate: WRITING_DATE,
   ...row,
+  asOfDate: row.asOfDate ?? WRITING_DATE,
 }));
