@@ -1,0 +1,5 @@
+import type { FakeRoute } from '../fakeRoute';
+
+export function createContentRoutes(): FakeRoute[] {
+  return [];
+}

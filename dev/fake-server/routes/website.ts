@@ -1,0 +1,5 @@
+import type { FakeRoute } from '../fakeRoute';
+
+export function createWebsiteRoutes(): FakeRoute[] {
+  return [];
+}

@@ -1,0 +1,4 @@
+export { expect, test } from './fixtures';
+export type { InputFile, Phone, ReceivedFile } from './phone';
+export { forEachVariant, takeScreenshot } from './screenshots';
+export { createPhoneNumber, type TestServer } from './testServer';
