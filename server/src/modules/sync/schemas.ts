@@ -24,14 +24,10 @@ const mutationSchema = z
 export const syncRequestSchema = z
   .object({
     cursor: z.int32().min(0),
-    syncEpoch: z
-      .string()
-      .max(100)
-      .optional()
-      .meta({
-        description:
-          'The epoch that cursor belongs to. With a stale one, the pull starts at 0',
-      }),
+    syncEpoch: z.string().max(100).optional().meta({
+      description:
+        'The epoch that cursor belongs to. With a stale one, the pull starts at 0',
+    }),
     mutations: z.array(mutationSchema).max(MAX_MUTATION_COUNT),
   })
   .meta({ id: 'SyncRequest' });

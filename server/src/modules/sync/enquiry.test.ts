@@ -1,0 +1,60 @@
+import { expect, it } from 'vitest';
+
+import {
+  buildClientMutation,
+  postSync,
+} from '../../../test/support/syncClient.js';
+import { startTestServer } from '../../../test/support/testServer.js';
+import { recordEnquiry, type Enquiry } from './enquiry.js';
+
+const server = await startTestServer();
+const enquiry: Enquiry = {
+  name: 'Rohit Desai',
+  phone: '+919876543210',
+  language: 'gu',
+  taskTitle: 'Call Rohit Desai',
+  message: 'Term plan',
+};
+
+it('delivers a prospect and an open task with the next pull', async () => {
+  const account = await server.signIn();
+
+  const { clientId } = await recordEnquiry(
+    server.database,
+    account.accountId,
+    enquiry,
+  );
+
+  expect((await postSync(server, account)).changes).toMatchObject([
+    {
+      entity: 'client',
+      record: { id: clientId, name: 'Rohit Desai', pipelineStage: 'prospect' },
+    },
+    {
+      entity: 'task',
+      record: { clientId, source: 'enquiry', notes: 'Term plan', done: false },
+    },
+  ]);
+});
+
+it('links the task to a client with that number and leaves the client unchanged', async () => {
+  const account = await server.signIn();
+  const client = buildClientMutation();
+  const { cursor } = await postSync(server, account, { mutations: [client] });
+
+  await recordEnquiry(server.database, account.accountId, enquiry);
+
+  expect((await postSync(server, account, { cursor })).changes).toMatchObject([
+    { entity: 'task', record: { clientId: client.record.id } },
+  ]);
+});
+
+it('creates one client for two simultaneous enquiries', async () => {
+  const { accountId } = await server.signIn();
+
+  const [first, second] = await Promise.all(
+    [1, 2].map(() => recordEnquiry(server.database, accountId, enquiry)),
+  );
+
+  expect(first?.clientId).toBe(second?.clientId);
+});
