@@ -1,5 +1,9 @@
-import type { RouteTable } from '../../navigation/routeTable';
+import { defineScreen, type RouteTable } from '../../navigation/routeTable';
 
-export type SyncParamList = Record<never, never>;
+export type SyncParamList = {
+  SyncStatus: undefined;
+};
 
-export const syncRoutes: RouteTable<SyncParamList> = {};
+export const syncRoutes: RouteTable<SyncParamList> = {
+  SyncStatus: defineScreen(() => import('./screens/SyncStatusScreen')),
+};

@@ -1,0 +1,3 @@
+export { SyncMarker } from './components/SyncMarker';
+export { SyncStatusRow } from './components/SyncStatusRow';
+export { useSignOut } from './hooks/useSignOut';
