@@ -12,6 +12,7 @@ import { createOccasionsRoutes } from './modules/occasions/routes.js';
 import { createProfileRoutes } from './modules/profile/routes.js';
 import { createQuestionsRoutes } from './modules/questions/routes.js';
 import { createRatesRoutes } from './modules/rates/routes.js';
+import { createSiteRoutes } from './modules/site/routes.js';
 import { createSyncRoutes } from './modules/sync/routes.js';
 import { createTemplatesRoutes } from './modules/templates/routes.js';
 import { createVideosRoutes } from './modules/videos/routes.js';
@@ -35,6 +36,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...createSyncRoutes(dependencies),
     ...createVideosRoutes(dependencies),
     ...createWebsiteRoutes(dependencies),
+    ...createSiteRoutes(dependencies),
     ...createFeedbackRoutes(dependencies),
   ];
 }

@@ -11,6 +11,12 @@ import { getRequestContentType } from './requestBody.js';
 import type { Route } from './route.js';
 import { getSuccessStatus } from './router.js';
 
+const SECURITY_BY_AUTH: Record<Route['auth'], RouteConfig['security']> = {
+  none: [],
+  optional: [{}, { bearerToken: [] }],
+  required: [{ bearerToken: [] }],
+};
+
 const binarySchema = z.string().meta({ format: 'binary' });
 
 function getBodySchema({ body, upload }: Route): z.ZodType | undefined {
@@ -44,7 +50,7 @@ function listErrors(route: Route): NonNullable<Route['errors']> {
   if (hasBody || route.params || route.query) {
     errors[400] = 'The request is invalid';
   }
-  if (route.auth === 'required') {
+  if (route.auth !== 'none') {
     errors[401] = 'The token is missing, unknown or expired';
     errors[410] = 'The account has been deleted';
   }
@@ -85,7 +91,7 @@ export function createOpenApiDocument(routes: Route[]): object {
       path: route.path.replace(/:(\w+)/g, '{$1}'),
       operationId: route.operationId,
       summary: route.summary,
-      security: route.auth === 'required' ? [{ bearerToken: [] }] : [],
+      security: SECURITY_BY_AUTH[route.auth],
       request: {
         params: route.params,
         query: route.query,

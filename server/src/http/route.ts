@@ -18,7 +18,13 @@ export interface UploadOptions<FileField extends string = string> {
   maxFileBytes: number;
 }
 
-type Auth = 'none' | 'required';
+/** With `optional`, a request may omit the token, but a token that it sends must be valid. */
+type Auth = 'none' | 'optional' | 'required';
+interface SessionByAuth {
+  none: undefined;
+  optional: Session | undefined;
+  required: Session;
+}
 type OptionalSchema = z.ZodType | undefined;
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
@@ -90,7 +96,7 @@ export function defineRoute<
       query: Parsed<Query>;
       body: Parsed<Body>;
       files: Record<FileField, Buffer>;
-      session: RouteAuth extends 'required' ? Session : undefined;
+      session: SessionByAuth[RouteAuth];
       headers: IncomingHttpHeaders;
       ipAddress: string;
     }) => NoInfer<

@@ -63,10 +63,13 @@ function createRequestHandler(
 
   return async (request, response) => {
     // Authentication comes first, so that an anonymous caller cannot make the server buffer an upload.
-    const session =
-      route.auth === 'required'
-        ? await authenticate(request.get('Authorization'))
-        : undefined;
+    const authorization = request.get('Authorization');
+    const needsSession =
+      route.auth === 'required' ||
+      (route.auth === 'optional' && authorization !== undefined);
+    const session = needsSession
+      ? await authenticate(authorization)
+      : undefined;
     const files = await readBody(request, response);
     const result = await route.handler({
       params: parseInput('params', route.params, request.params),

@@ -9,6 +9,15 @@ export function splitGraphemes(text: string): string[] {
   return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
 }
 
+/** Shortens `text` to at most `maxGraphemeCount` graphemes, of which the last is an ellipsis. */
+export function truncateText(text: string, maxGraphemeCount: number): string {
+  return isWithinGraphemeLimit(text, maxGraphemeCount)
+    ? text
+    : `${splitGraphemes(text)
+        .slice(0, maxGraphemeCount - 1)
+        .join('')}…`;
+}
+
 function isWithinGraphemeLimit(
   text: string,
   maxGraphemeCount: number,
