@@ -7,6 +7,7 @@ import {
   type DrawingContext,
   type Localized,
   type Markup,
+  type Point,
   svg,
   type TextOptions,
 } from '../pipeline/index.js';
@@ -41,8 +42,21 @@ interface GreetingDefinition extends Omit<DesignMetadata, 'category'> {
   draw: (context: GreetingContext) => Markup;
 }
 
+type LineStyle = Omit<TextOptions, 'box'>;
+
+interface FittedLine {
+  text: string;
+  style: LineStyle;
+  fontSize: number;
+  height: number;
+  marginTop: number;
+}
+
 const LINE_GAP = 16;
-const WISH_MARGIN = 10;
+const WISH_GAP = 28;
+const MIN_WISH_SIZE = 37;
+const MAX_WISH_SIZE = 48;
+const ACCENT_SIZE_RATIO = 0.54;
 
 export function getGreetingTitle({
   prefix,
@@ -56,38 +70,49 @@ export function getGreetingTitle({
   );
 }
 
-export function drawGreetingLines(
-  { copy, language, drawText }: DrawingContext<GreetingCopy>,
+function fitLine(
+  text: string,
+  language: Language,
+  maxSize: Point,
+  style: LineStyle,
+  marginTop = LINE_GAP,
+): FittedLine {
+  const { fontSize, bounds } = layoutText(text, language, {
+    ...style,
+    box: [0, 0, ...maxSize],
+  });
+  return {
+    text,
+    style: { ...style, size: fontSize },
+    fontSize,
+    height: Math.ceil(bounds.h) + 1,
+    marginTop,
+  };
+}
+
+function getTotalHeight(lines: FittedLine[]): number {
+  return lines.reduce((sum, line) => sum + line.marginTop + line.height, 0);
+}
+
+/** Sizes the lines to fill the box. They are spaced by their glyph outlines, which keeps every script tight. */
+function fitGreetingLines(
+  copy: GreetingCopy,
+  language: Language,
   {
-    box: [x, y, width, height],
+    box: [, , width, height],
     accentFill,
     wishFill,
     wishLineCount = 1,
     ...nameStyle
   }: GreetingStyle,
-): string {
+): FittedLine[] {
   const { font, align } = nameStyle;
-  const wishSize = Math.min(46, Math.max(34, height / 9.5));
-  const fitLine = (
-    text: string,
-    maxHeight: number,
-    style: Omit<TextOptions, 'box'>,
-    marginTop = 0,
-  ): FittedLine => {
-    const { fontSize, bounds } = layoutText(text, language, {
-      ...style,
-      box: [x, y, width, maxHeight],
-    });
-    return {
-      text,
-      style: { ...style, size: fontSize },
-      height: Math.ceil(bounds.h) + 1,
-      marginTop,
-    };
-  };
+  const maxSize: Point = [width, height];
+  const wishSize = Math.min(MAX_WISH_SIZE, Math.max(MIN_WISH_SIZE, width / 19));
   const wish = fitLine(
     copy.wish,
-    height,
+    language,
+    maxSize,
     {
       font: 'roundedMedium',
       fill: wishFill,
@@ -95,51 +120,59 @@ export function drawGreetingLines(
       size: wishSize,
       maxLines: wishLineCount,
     },
-    WISH_MARGIN,
+    WISH_GAP,
   );
-  const headlineHeight = height - wish.height - WISH_MARGIN - 2 * LINE_GAP;
-  const fitAccent = (text: string | undefined): FittedLine[] =>
-    text
-      ? [
-          fitLine(text, Math.min(headlineHeight * 0.31, width * 0.17), {
-            font,
-            align,
-            fill: accentFill,
-          }),
-        ]
-      : [];
-  const prefix = fitAccent(copy.prefix);
-  const suffix = fitAccent(copy.suffix);
-  const nameHeight = headlineHeight - getTotalHeight([...prefix, ...suffix]);
-  const name = fitLine(copy.name, nameHeight, {
-    ...nameStyle,
-    lineHeight: language === 'en' ? 1 : 1.18,
-  });
-  const lines = [...prefix, name, ...suffix, wish];
-  const top =
-    y + (height - getTotalHeight(lines) - (lines.length - 1) * LINE_GAP) / 2;
+  const fitLines = (size: number): FittedLine[] => {
+    const fitAccent = (text: string | undefined): FittedLine[] =>
+      text
+        ? [
+            fitLine(text, language, maxSize, {
+              font,
+              align,
+              fill: accentFill,
+              size: size * ACCENT_SIZE_RATIO,
+            }),
+          ]
+        : [];
+    const nameLines = copy.name
+      .split('\n')
+      .map(text => fitLine(text, language, maxSize, { ...nameStyle, size }));
+    return [
+      ...fitAccent(copy.prefix),
+      ...nameLines,
+      ...fitAccent(copy.suffix),
+      wish,
+    ];
+  };
+  let size = Math.min(
+    ...copy.name
+      .split('\n')
+      .map(text => fitLine(text, language, maxSize, nameStyle).fontSize),
+  );
+  while (
+    size > wishSize &&
+    getTotalHeight(fitLines(size)) - LINE_GAP > height
+  ) {
+    size *= 0.96;
+  }
+  return fitLines(size);
+}
+
+export function drawGreetingLines(
+  { copy, language, drawText }: DrawingContext<GreetingCopy>,
+  style: GreetingStyle,
+): string {
+  const [x, y, width, height] = style.box;
+  const lines = fitGreetingLines(copy, language, style);
+  const top = y + (height - getTotalHeight(lines) - LINE_GAP) / 2;
   return svg`${lines.map((line, index) => {
     const lineTop =
-      top +
-      getTotalHeight(lines.slice(0, index)) +
-      index * LINE_GAP +
-      line.marginTop;
+      top + getTotalHeight(lines.slice(0, index)) + line.marginTop;
     return drawText(line.text, {
       ...line.style,
       box: [x, lineTop, width, line.height],
     });
   })}`;
-}
-
-interface FittedLine {
-  text: string;
-  style: Omit<TextOptions, 'box'>;
-  height: number;
-  marginTop: number;
-}
-
-function getTotalHeight(lines: FittedLine[]): number {
-  return lines.reduce((sum, line) => sum + line.height + line.marginTop, 0);
 }
 
 export function defineGreeting({

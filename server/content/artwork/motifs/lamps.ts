@@ -47,9 +47,9 @@ export function drawKandil(color: string, accentColor: string): string {
 }
 
 /** A temple bell 90 wide on a chain from above; its top is at the origin. */
-export function drawBell(): string {
+export function drawBell(chainLength = 900): string {
   return svg`
-    <path d="M0 0V-900" stroke="#E5A93A" stroke-width="7" stroke-dasharray="7 10"/>
+    <path d="M0 0V${-chainLength}" stroke="#E5A93A" stroke-width="7" stroke-dasharray="7 10"/>
     <circle cy="100" r="11" fill="#B9741A"/>
     <circle cy="4" r="11" fill="${BRASS}"/>
     <path d="M0 12C-30 12-29 44-32 62Q-35 78-46 86H46Q35 78 32 62C29 44 30 12 0 12Z" fill="${BRASS}"/>

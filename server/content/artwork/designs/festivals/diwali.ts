@@ -20,8 +20,7 @@ import {
 
 const ARCH_PATH = getArchPath([110, 22, 860, 1100]);
 
-/** The poster without its text, lanterns and flames, which the video animates. */
-export function drawDiwaliHall(): string {
+function drawDiwaliHall(): string {
   return svg`
     ${drawBackground('#33061F')}
     ${drawBackground(createJaliPattern('#F6C453', 0.2))}
