@@ -14,6 +14,7 @@ import { createQueryClient } from './config/queryClient';
 import { followLanguageSetting } from './i18n/followLanguageSetting';
 import { PlatformContext } from './platform/context';
 import type { PlatformServices } from './platform/types';
+import { createMediaCache, MediaCacheContext } from './services/mediaCache';
 import {
   loadSettingsStore,
   SettingsContext,
@@ -35,6 +36,7 @@ export function AppProviders({
   const [queryClient] = useState(() =>
     createQueryClient(platform.keyValueStorage),
   );
+  const [mediaCache] = useState(() => createMediaCache(platform.fileSystem));
   const [settingsStore, setSettingsStore] = useState<StoreApi<Settings>>();
   const { KeyboardProvider } = platform.views;
 
@@ -52,15 +54,17 @@ export function AppProviders({
     <PlatformContext.Provider value={platform}>
       <SettingsContext.Provider value={settingsStore}>
         <ApiClientContext.Provider value={apiClient}>
-          <QueryClientProvider client={queryClient}>
-            <GestureHandlerRootView>
-              <SafeAreaProvider>
-                <KeyboardProvider>
-                  <AppShell>{children}</AppShell>
-                </KeyboardProvider>
-              </SafeAreaProvider>
-            </GestureHandlerRootView>
-          </QueryClientProvider>
+          <MediaCacheContext.Provider value={mediaCache}>
+            <QueryClientProvider client={queryClient}>
+              <GestureHandlerRootView>
+                <SafeAreaProvider>
+                  <KeyboardProvider>
+                    <AppShell>{children}</AppShell>
+                  </KeyboardProvider>
+                </SafeAreaProvider>
+              </GestureHandlerRootView>
+            </QueryClientProvider>
+          </MediaCacheContext.Provider>
         </ApiClientContext.Provider>
       </SettingsContext.Provider>
     </PlatformContext.Provider>

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { CaptureProvider } from './components/capture';
 import {
   ConfirmProvider,
   ErrorBoundary,
@@ -7,18 +8,23 @@ import {
 } from './components/common';
 import { useConnectionMonitor } from './hooks/useConnectionMonitor';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
+import { AccountProvider } from './services/account';
 
 /** The account, the navigation container, and the layers drawn above and beneath the screens. */
 export function AppShell({ children }: PropsWithChildren): ReactElement {
   useConnectionMonitor();
   return (
     <ErrorBoundary>
-      <ThemedNavigationContainer>
-        <ConfirmProvider>
-          <OverlayHost>{children}</OverlayHost>
-        </ConfirmProvider>
-        <ToastHost />
-      </ThemedNavigationContainer>
+      <AccountProvider>
+        <CaptureProvider>
+          <ThemedNavigationContainer>
+            <ConfirmProvider>
+              <OverlayHost>{children}</OverlayHost>
+            </ConfirmProvider>
+            <ToastHost />
+          </ThemedNavigationContainer>
+        </CaptureProvider>
+      </AccountProvider>
     </ErrorBoundary>
   );
 }

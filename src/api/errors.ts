@@ -1,19 +1,31 @@
 import { isAxiosError } from 'axios';
 import { i18n } from '../i18n';
 
+/** A file download that did not complete. */
+export class DownloadError extends Error {}
+
 /** The HTTP status of a failed request, or undefined when no response arrived. */
 export function getResponseStatus(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;
 }
 
-/** True for a timeout or a request that got no response. */
+/** True for a timeout, a request that got no response, or a failed download. */
 export function isNetworkError(error: unknown): boolean {
-  return isAxiosError(error) && !error.response;
+  return (
+    error instanceof DownloadError || (isAxiosError(error) && !error.response)
+  );
 }
 
 /** True for a failure that a retry may cure: no response, or a 5xx. */
 export function isTransientError(error: unknown): boolean {
   return isNetworkError(error) || (getResponseStatus(error) ?? 0) >= 500;
+}
+
+/** The `code` of the server's problem details, if the request got any. */
+export function getProblemCode(error: unknown): string | undefined {
+  return isAxiosError<{ code?: string }>(error)
+    ? error.response?.data?.code
+    : undefined;
 }
 
 export function getRetryAfterSeconds(error: unknown): number | undefined {

@@ -13,7 +13,6 @@ export const posterColors = {
 export const brandColors = {
   emerald: '#047857',
   navy: '#1E3A8A',
-  blue: '#1D4ED8',
   violet: '#6D28D9',
   maroon: '#9F1239',
   saffron: '#C2410C',

@@ -1,5 +1,9 @@
-import type { RouteTable } from '../../navigation/routeTable';
+import { defineModal, type RouteTable } from '../../navigation/routeTable';
 
-export type AuthParamList = Record<never, never>;
+export type AuthParamList = {
+  SignIn: undefined;
+};
 
-export const authRoutes: RouteTable<AuthParamList> = {};
+export const authRoutes: RouteTable<AuthParamList> = {
+  SignIn: defineModal(() => import('./screens/SignInScreen')),
+};

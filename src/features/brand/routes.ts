@@ -1,5 +1,9 @@
-import type { RouteTable } from '../../navigation/routeTable';
+import { defineModal, type RouteTable } from '../../navigation/routeTable';
 
-export type BrandParamList = Record<never, never>;
+export type BrandParamList = {
+  BrandKit: undefined;
+};
 
-export const brandRoutes: RouteTable<BrandParamList> = {};
+export const brandRoutes: RouteTable<BrandParamList> = {
+  BrandKit: defineModal(() => import('./screens/BrandKitScreen')),
+};

@@ -1,5 +1,12 @@
-import type { RouteTable } from '../../navigation/routeTable';
+import { defineScreen, type RouteTable } from '../../navigation/routeTable';
+import type { FileShare } from './hooks/useShareActions';
 
-export type ShareParamList = Record<never, never>;
+export type ShareParamList = {
+  Share: FileShare;
+  DirectMessage: { text?: string; file?: FileShare } | undefined;
+};
 
-export const shareRoutes: RouteTable<ShareParamList> = {};
+export const shareRoutes: RouteTable<ShareParamList> = {
+  Share: defineScreen(() => import('./screens/ShareScreen')),
+  DirectMessage: defineScreen(() => import('./screens/DirectMessageScreen')),
+};

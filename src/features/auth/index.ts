@@ -1,0 +1,3 @@
+export { SignInPrompt } from './components/SignInPrompt';
+export { useAccountGate } from './hooks/useAccountGate';
+export { formatIdentifier } from './identifier';

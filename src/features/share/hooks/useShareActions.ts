@@ -1,0 +1,114 @@
+import { useMemo } from 'react';
+import { showToast } from '../../../components/common';
+import type { ShareEvent } from '../../../database/records';
+import { useLatest } from '../../../hooks/useLatest';
+import { i18n } from '../../../i18n';
+import { usePlatform } from '../../../platform/context';
+import type { SharedFile } from '../../../platform/types';
+import { useAccount } from '../../../services/account';
+import { buildMessengerUrl, MESSENGER_PROBE_URL } from '../messengerUrl';
+
+type ShareChannel = 'sheet' | 'whatsapp' | 'gallery';
+
+/** Stored on the ShareEvent. */
+type ShareDetails = Partial<
+  Pick<
+    ShareEvent,
+    'creationId' | 'clientId' | 'recipientPhone' | 'purpose' | 'reference'
+  >
+>;
+
+export type FileShare = SharedFile & ShareDetails & { caption?: string };
+export type TextShare = ShareDetails & { text: string };
+export type ChatShare = TextShare & { phoneNumber: string };
+
+/**
+ * Each action shows its own failure and resolves to the id of the logged ShareEvent,
+ * or to null for a visitor or after a failure. An event means opened, never delivered.
+ */
+export interface ShareActions {
+  shareFile(share: FileShare): Promise<string | null>;
+  shareText(share: TextShare): Promise<string | null>;
+  /** Opens the share sheet instead when WhatsApp is missing. */
+  openChat(share: ChatShare): Promise<string | null>;
+  /** Opens the share sheet instead when the permission is denied. */
+  saveToGallery(share: FileShare): Promise<string | null>;
+  copyText(text: string): void;
+}
+
+export function useShareActions(): ShareActions {
+  const { shareSheet, linking, clipboard, mediaLibrary } = usePlatform();
+  const accountRef = useLatest(useAccount());
+
+  return useMemo(() => {
+    const t = i18n.getFixedT(null, 'share');
+
+    async function runShare(
+      details: ShareDetails,
+      openTarget: () => Promise<ShareChannel>,
+    ): Promise<string | null> {
+      const account = accountRef.current;
+      try {
+        const channel = await openTarget();
+        const event = await account?.repositories.shareEvent.save({
+          ...details,
+          channel,
+          at: new Date().toISOString(),
+        });
+        return event?.id ?? null;
+      } catch {
+        showToast(t('failed'), { tone: 'error' });
+        return null;
+      }
+    }
+
+    async function openFileSheet(
+      file: SharedFile,
+      caption?: string,
+    ): Promise<ShareChannel> {
+      if (caption && !shareSheet.supportsCaption) {
+        clipboard.copyText(caption);
+        showToast(t('captionCopied'), { tone: 'info' });
+      }
+      await shareSheet.shareFile(
+        file,
+        shareSheet.supportsCaption ? caption : undefined,
+      );
+      return 'sheet';
+    }
+
+    return {
+      shareFile: ({ path, mimeType, caption, ...details }) =>
+        runShare(details, () => openFileSheet({ path, mimeType }, caption)),
+      shareText: ({ text, ...details }) =>
+        runShare(details, async () => {
+          await shareSheet.shareText(text);
+          return 'sheet';
+        }),
+      openChat: ({ phoneNumber, text, ...details }) =>
+        runShare({ ...details, recipientPhone: phoneNumber }, async () => {
+          const chatUrl = buildMessengerUrl(phoneNumber, text);
+          if (await linking.canOpenUrl(MESSENGER_PROBE_URL)) {
+            await linking.openUrl(chatUrl);
+            return 'whatsapp';
+          }
+          showToast(t('messengerMissing'), { tone: 'info' });
+          await shareSheet.shareText(text || chatUrl);
+          return 'sheet';
+        }),
+      saveToGallery: ({ path, mimeType, caption, ...details }) =>
+        runShare(details, async () => {
+          if ((await mediaLibrary.saveFile({ path, mimeType })) === 'saved') {
+            showToast(t('savedToGallery'));
+            return 'gallery';
+          }
+          showToast(t('galleryDenied'), { tone: 'warning' });
+          return openFileSheet({ path, mimeType }, caption);
+        }),
+      copyText(text) {
+        clipboard.copyText(text);
+        showToast(i18n.t('copied'));
+      },
+    };
+  }, [accountRef, clipboard, linking, mediaLibrary, shareSheet]);
+}

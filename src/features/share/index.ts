@@ -1,0 +1,2 @@
+export { useShareActions, type ShareActions } from './hooks/useShareActions';
+export { buildMessengerUrl } from './messengerUrl';

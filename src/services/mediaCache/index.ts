@@ -1,0 +1,3 @@
+export * from './CachedImage';
+export * from './hooks';
+export * from './mediaCache';
