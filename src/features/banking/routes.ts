@@ -1,5 +1,11 @@
-import type { RouteTable } from '../../navigation/routeTable';
+import { defineScreen, type RouteTable } from '../../navigation/routeTable';
 
-export type BankingParamList = Record<never, never>;
+export type BankingParamList = {
+  Banking: undefined;
+  BankDetail: { bankId: string };
+};
 
-export const bankingRoutes: RouteTable<BankingParamList> = {};
+export const bankingRoutes: RouteTable<BankingParamList> = {
+  Banking: defineScreen(() => import('./screens/BankingScreen')),
+  BankDetail: defineScreen(() => import('./screens/BankDetailScreen')),
+};

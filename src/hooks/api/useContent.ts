@@ -8,7 +8,6 @@ import type { AxiosInstance } from 'axios';
 import { useApiClient } from '../../api/client';
 import {
   getContentPage,
-  type Content,
   type ContentKind,
   type ContentOfKind,
 } from '../../api/endpoints/content';
@@ -17,9 +16,10 @@ import {
   type ContentFeed,
 } from '../../services/contentFeed';
 
-export interface CombinedContent {
+export interface CombinedContent<Kind extends ContentKind> {
   /** Undefined until every kind has loaded or failed, and when all of them failed. */
-  data: Content[] | undefined;
+  data: ContentOfKind<Kind>[] | undefined;
+  /** The error of a kind that has no cached copy. */
   error: Error | null;
   refetch: () => Promise<unknown>;
 }
@@ -49,7 +49,9 @@ function createContentQuery<Kind extends ContentKind>(
   };
 }
 
-function combineResults(results: UseQueryResult<Content[]>[]): CombinedContent {
+function combineResults<Kind extends ContentKind>(
+  results: UseQueryResult<ContentOfKind<Kind>[]>[],
+): CombinedContent<Kind> {
   const hasData =
     results.some(result => result.data) &&
     !results.some(result => result.isPending);
@@ -67,12 +69,12 @@ export function useContent<Kind extends ContentKind>(
   return useQuery(createContentQuery(useApiClient(), kind));
 }
 
-export function useCombinedContent(
-  kinds: readonly ContentKind[],
-): CombinedContent {
+export function useCombinedContent<Kind extends ContentKind>(
+  kinds: readonly Kind[],
+): CombinedContent<Kind> {
   const apiClient = useApiClient();
   return useQueries({
     queries: kinds.map(kind => createContentQuery(apiClient, kind)),
-    combine: combineResults,
+    combine: combineResults<Kind>,
   });
 }

@@ -1,0 +1,46 @@
+import { normalizeName } from './clientMatching';
+
+export interface SearchFields {
+  /** An item that matches here alone ranks first. */
+  primary: readonly (string | null)[];
+  secondary: readonly (string | null)[];
+}
+
+const PUNCTUATION = /[“”‘₹:;?!–—।#&{}]/g;
+
+/** Starts with a space, so that a word start is a substring. */
+function createSearchKey(texts: readonly (string | null)[]): string {
+  return ` ${normalizeName(texts.join(' ').replace(PUNCTUATION, ' '))}`;
+}
+
+/** Creates a filter that keeps the items in which every word of the query starts some word. */
+export function createTextSearch<Item extends object>(
+  getFields: (item: Item) => SearchFields,
+): (items: readonly Item[], query: string) => Item[] {
+  const keyCache = new WeakMap<Item, { primaryKey: string; fullKey: string }>();
+
+  function getKeys(item: Item): { primaryKey: string; fullKey: string } {
+    let keys = keyCache.get(item);
+    if (!keys) {
+      const { primary, secondary } = getFields(item);
+      const primaryKey = createSearchKey(primary);
+      keys = { primaryKey, fullKey: primaryKey + createSearchKey(secondary) };
+      keyCache.set(item, keys);
+    }
+    return keys;
+  }
+
+  return (items, query) => {
+    const words = createSearchKey([query]).split(' ').filter(Boolean);
+    if (words.length === 0) {
+      return [...items];
+    }
+    const hasAllWords = (key: string): boolean =>
+      words.every(word => key.includes(` ${word}`));
+    const matches = items.filter(item => hasAllWords(getKeys(item).fullKey));
+    return [
+      ...matches.filter(item => hasAllWords(getKeys(item).primaryKey)),
+      ...matches.filter(item => !hasAllWords(getKeys(item).primaryKey)),
+    ];
+  };
+}
