@@ -14,12 +14,11 @@ import {
   YOUNG_MAN,
   YOUNG_WOMAN,
 } from '../../motifs/people/index.js';
-import { drawBirds, drawCloud } from '../../motifs/scenery.js';
+import { drawBirds, drawCloud, drawGrassTufts } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
   defineDesign,
   drawAt,
-  scatterShapes,
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
@@ -60,10 +59,10 @@ export const homeLoanKey = defineDesign({
     ${drawAt(1000, 700, drawCoconutPalm('#1F8557', '#8A5A3A'), 0.9, -8)}
     ${drawAt(800, 700, drawHouse('#FFFDF6', '#C8401E', '#0F7C78'), 1.04)}
     <path d="M0 660H560" stroke="#FFFFFF" stroke-width="80" stroke-linecap="butt" stroke-dasharray="18 16"/><path d="M0 644H560M0 680H560" stroke="#FFFFFF" stroke-width="8"/>
-    ${drawAt(420, 900, drawCouple({ ...YOUNG_MAN, outfit: 'shirt', topColor: '#2F6FDE' }, { ...YOUNG_WOMAN, topColor: '#D6336C', accentColor: '#FFC533', expression: 'laugh', rightArm: 'grip', rightItem: drawAt(0, -10, drawKey(), 0.9, 14) }), 0.84)}
+    ${drawAt(380, 900, drawCouple({ ...YOUNG_MAN, outfit: 'shirt', topColor: '#2F6FDE' }, { ...YOUNG_WOMAN, topColor: '#D6336C', accentColor: '#FFC533', expression: 'laugh', rightArm: 'grip', rightItem: drawAt(0, -10, drawKey('#0F7C78'), 0.9, 14) }), 0.84)}
     <path d="M0 698H1080V1080H0Z" fill="#0D4A3A"/><path d="M0 704H1080" stroke="#1F8557" stroke-width="30" stroke-dasharray="0 24"/>
     ${drawAt(90, 716, drawShrub('#2FA56C'), 0.7)}${drawAt(1040, 716, drawShrub('#2FA56C'), 0.5)}
-    ${scatterShapes({ box: [0, 760, 1080, 320], count: 28 }, () => drawAt(0, 0, drawShrub('#145C47'), 0.14))}
+    ${drawGrassTufts([0, 760, 1080, 320], 28, '#17664F')}
     ${drawLabel(context, [56, 46], ['#FFFFFF', '#0D4A3A'])}
     ${drawHeadline(context, { box: [56, 100, 570, 184], font: 'festive', colors: ['#0D4A3A', '#C8401E'] })}
     ${drawBody(context, [56, 296, 420, 76], '#5B2F27', 'left', 28)}`,

@@ -24,8 +24,8 @@ export const sipMoneyPot = defineDesign({
   copy: {
     en: {
       title: 'From gullak to SIP',
-      lead: 'The gullak habit,',
-      accent: 'all grown\nup: SIP',
+      lead: 'Loved your gullak?',
+      accent: 'Meet\nthe SIP.',
       body: 'Invest a little, every month.',
     },
     hi: {

@@ -76,6 +76,6 @@ export const termShield = defineDesign({
     ${mirrorShape([drawAt(130, 1270, drawSapling('#3847A8', 5), 1.1, -16), drawAt(220, 1276, drawSapling('#4C5FD0', 3), 0.9, 12)], 540)}
     <path d="M0 1262Q540 1310 1080 1262V1920H0Z" fill="#0A1240"/>
     ${drawLabel(context, [540, 110], ['#0A1240', '#FFD45C'], 'center')}
-    ${drawHeadline(context, { box: [90, 170, 900, 240], font: 'serif', colors: ['#FFFFFF', GOLD], align: 'center' })}
+    ${drawHeadline(context, { box: [90, 166, 900, 226], font: 'serif', colors: ['#FFFFFF', GOLD], align: 'center' })}
     ${drawBody(context, [90, 426, 900, 54], '#DCE4FF', 'center', 38)}`,
 });

@@ -65,19 +65,19 @@ export const termStartYoung = defineDesign({
       title: 'Term insurance costs less when you start young',
       lead: 'Term premiums rise with entry age.',
       accent: 'Start young.',
-      ageLabel: 'Age',
+      premiumLabel: 'Premium at {age}',
     },
     hi: {
       title: 'कम उम्र में टर्म बीमा, कम प्रीमियम',
       lead: 'टर्म बीमा जितनी देर से, उतना महँगा',
       accent: 'जल्दी शुरू करें',
-      ageLabel: 'उम्र',
+      premiumLabel: '{age} पर प्रीमियम',
     },
     gu: {
       title: 'નાની ઉંમરે ટર્મ વીમો, ઓછું પ્રીમિયમ',
       lead: 'ટર્મ વીમો જેટલો મોડો, એટલો મોંઘો',
       accent: 'વહેલા શરૂ કરો',
-      ageLabel: 'ઉંમર',
+      premiumLabel: '{age} વર્ષે પ્રીમિયમ',
     },
   },
   draw: context => svg`
@@ -91,7 +91,7 @@ export const termStartYoung = defineDesign({
           ${drawAt(x + 100, 770, person, 0.8)}${drawAt(x + 232, 452, drawCoinStack(coinCount), 0.74)}
           <rect x="${x}" y="584" width="312" height="70" fill="#FFFFFF"/>
         </g>
-        ${context.drawText(`${context.copy.ageLabel} ${age}`, { box: [x + 20, 594, 272, 50], font: 'sansHeavy', size: 40, fill: '#171A2E' })}`;
+        ${context.drawText(context.copy.premiumLabel.replace('{age}', age), { box: [x + 20, 594, 272, 50], font: 'sansHeavy', size: 35, fill: '#171A2E' })}`;
     })}
     ${drawHeadline(context, { box: [80, 36, 920, 186], font: 'sansHeavy', colors: ['#FFFFFF', '#5BE3C0'], align: 'center' })}`,
 });

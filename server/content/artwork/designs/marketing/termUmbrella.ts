@@ -68,6 +68,6 @@ export const termUmbrella = defineDesign({
     ${drawAt(530, 664, drawShrub('#159A80'), 0.5)}${drawAt(1060, 672, drawShrub('#159A80'), 0.7)}
     ${scatterShapes({ box: [0, 700, 1080, 320], count: 12 }, () => '<g fill="none" stroke="#0C4650" stroke-width="3"><ellipse rx="46" ry="9"/><ellipse rx="20" ry="4"/></g>')}
     ${drawLabel(context, [56, 62], ['#052F3A', '#FFD45C'])}
-    ${drawHeadline(context, { box: [56, 126, 460, 310], font: 'sansHeavy', colors: ['#FFFFFF', '#FFD45C'] })}
+    ${drawHeadline(context, { box: [56, 122, 440, 296], font: 'sansHeavy', colors: ['#FFFFFF', '#FFD45C'] })}
     ${drawChecklist(context, [56, 456, 420, 168], ['#FFFFFF', '#16A87E'])}`,
 });

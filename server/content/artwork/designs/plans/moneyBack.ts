@@ -12,13 +12,12 @@ import {
   YOUNG_MAN,
   YOUNG_WOMAN,
 } from '../../motifs/people/index.js';
-import { drawBirds } from '../../motifs/scenery.js';
+import { drawBirds, drawGrassTufts } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
   defineDesign,
   drawAt,
   type Point,
-  scatterShapes,
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
@@ -65,7 +64,7 @@ export const moneyBack = defineDesign({
     ${MILESTONES.map(([x, y]) => drawAt(x, y + 40, ['<path d="M0 0C-96-90-64-170 0-170S96-90 0 0Z" fill="#E23464"/>', drawAt(-2, -108, drawCoin(), 0.86)], 0.86))}
     ${drawAt(860, 660, drawCouple({ ...YOUNG_MAN, topColor: '#FFC533', leftArm: 'point', gaze: -1 }, { ...YOUNG_WOMAN, topColor: '#12B5A5', accentColor: '#FFFFFF', rightArm: 'hip' }), 0.48)}
     <path d="M0 630Q400 610 700 600T1080 570V1080H0Z" fill="#33206B"/>${drawAt(1030, 610, drawShrub('#4A3194'), 0.7)}${drawAt(660, 622, drawShrub('#4A3194'), 0.4)}
-    ${scatterShapes({ box: [0, 680, 1080, 330], count: 18 }, () => drawAt(0, 0, drawShrub('#422C85'), 0.2))}
+    ${drawGrassTufts([0, 680, 1080, 330], 18, '#4A3194')}
     ${drawHeadline(context, { box: [52, 30, 700, 180], font: 'rounded', colors: ['#C4164E', '#33206B'] })}
     ${drawBody(context, [52, 226, 540, 92], '#33206B')}`,
 });

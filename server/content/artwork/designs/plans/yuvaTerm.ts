@@ -40,7 +40,7 @@ export const yuvaTerm = defineDesign({
     ${drawBackground(createLinearGradient(['#FFE27A', '#FF9A56']), 620)}<circle cx="330" cy="480" r="220" fill="#FFF3C4" opacity=".7"/>
     ${drawAt(-40, 600, drawCityRow(1200, '#F2854E', '#FFB072'), 1)}${drawAt(-90, 600, drawCityRow(2000, '#C9573F', '#E8794A'), 0.6)}
     <rect y="590" width="1080" height="490" fill="#24204A"/><path d="M0 594H1080" stroke="#4A4385" stroke-width="12"/>
-    <path d="M0 800H1080" stroke="#4A4385" stroke-width="12" stroke-linecap="butt" stroke-dasharray="90 60"/>
+    <path d="M0 690H1080" stroke="#38326B" stroke-width="10" stroke-linecap="butt" stroke-dasharray="90 60"/>
     <path d="M866 120V600" stroke="#24204A" stroke-width="20"/>
     ${['#0B6E6E', '#4338CA', '#B8124A'].map((color, index) => {
       const y = 150 + index * 134;

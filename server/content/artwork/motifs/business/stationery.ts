@@ -73,6 +73,6 @@ export function drawTrophy(): string {
 }
 
 /** Draws a key 150 long whose ring is centred on the origin and whose blade points up. */
-export function drawKey(): string {
-  return `<g fill="none" stroke="#FFCB3D" stroke-width="15"><circle r="25"/><path d="M0-26V-128M0-112H30M0-84H22"/></g>`;
+export function drawKey(color: string): string {
+  return `<g fill="none" stroke="${color}" stroke-width="15"><circle r="25"/><path d="M0-26V-128M0-112H30M0-84H22"/></g>`;
 }
