@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { lazy, type ReactElement } from 'react';
+import { Guide } from '../features/onboarding';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -10,19 +11,46 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const HomeScreen = lazy(() => import('../features/home/screens/HomeScreen'));
+const PostersScreen = lazy(
+  () => import('../features/posters/screens/PostersScreen'),
+);
+const ClientsScreen = lazy(
+  () => import('../features/clients/screens/ClientsScreen'),
+);
+const ProfileScreen = lazy(
+  () => import('../features/profile/screens/ProfileScreen'),
+);
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
+}
+
+function renderTabLayout({
+  route,
+  children,
+}: {
+  route: { name: keyof TabParamList };
+  children: ReactElement;
+}): ReactElement {
+  return (
+    <>
+      {renderScreenLayout({ children })}
+      {route.name !== 'Profile' && <Guide name={route.name} />}
+    </>
+  );
 }
 
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={renderScreenLayout}
+      screenLayout={renderTabLayout}
       tabBar={renderTabBar}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Posters" component={PostersScreen} />
+      <Tab.Screen name="Clients" component={ClientsScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

@@ -18,6 +18,7 @@ const DATE_PATTERNS = {
   date: 'd MMM yyyy',
   dayMonth: 'd MMM',
   weekdayDayMonth: 'EEE, d MMM',
+  weekday: 'EEEE',
   day: 'd',
   month: 'MMM',
   monthYear: 'MMMM yyyy',

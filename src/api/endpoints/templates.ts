@@ -13,6 +13,7 @@ export interface TemplateFilter {
   search?: string;
   occasionId?: string;
   tag?: string;
+  designId?: string;
 }
 
 export async function getTemplatePage(

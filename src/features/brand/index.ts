@@ -9,5 +9,5 @@ export {
   FundIdentityBand,
 } from './components/FundIdentityBand';
 export { PermissionDialog } from './components/PermissionDialog';
-export { useBrand, useSampleBrand } from './hooks/useBrand';
+export { loadBrand, useBrand, useSampleBrand } from './hooks/useBrand';
 export { useImagePicker } from './hooks/useImagePicker';

@@ -1,1 +1,2 @@
 export { LanguageScreen } from './screens/LanguageScreen';
+export { Guide } from './components/Guide';

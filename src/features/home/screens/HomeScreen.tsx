@@ -1,8 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components/common';
+import { RowGroup, Screen, Section } from '../../../components/common';
+import { DestinationRow } from '../../../navigation/DestinationRow';
+import { NextOccasionCard, usePosterPrefetch } from '../../posters';
+import { HomeHeader } from '../components/HomeHeader';
+import { ToolkitGrid } from '../components/ToolkitGrid';
 
 export default function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen kind="tab" title={t('tabs.Home')} />;
+  const { t } = useTranslation(['home', 'common']);
+  usePosterPrefetch();
+  return (
+    <Screen kind="tab" title={t('common:tabs.Home')} header={<HomeHeader />}>
+      <NextOccasionCard />
+      <Section title={t('toolkit')}>
+        <ToolkitGrid />
+      </Section>
+      <Section title={t('reachOut')}>
+        <RowGroup>
+          <DestinationRow
+            name="directMessage"
+            subtitle={t('hints.directMessage')}
+          />
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
 }

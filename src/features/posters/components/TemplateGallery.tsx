@@ -1,0 +1,148 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Template } from '../../../api/endpoints/templates';
+import {
+  AppText,
+  Chip,
+  ChipWrap,
+  EmptyState,
+  ErrorState,
+} from '../../../components/common';
+import { useTemplatePages } from '../../../hooks/api/useTemplates';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { spacing } from '../../../theme';
+import { GalleryFilters, type GalleryFilter } from './GalleryFilters';
+import { PosterGridSkeleton } from './PosterGrid';
+import { TemplateGrid } from './TemplateGrid';
+
+const SEARCH_DELAY_MS = 250;
+const MAX_SEARCH_LENGTH = 100;
+const MEDIA_TYPES = ['image', 'video'] as const;
+
+interface TemplateGalleryProps {
+  /** Shown above the grid until the user searches or picks a category. */
+  introduction?: ReactElement;
+  /** Fixes the type and hides its filter. */
+  mediaType?: Template['mediaType'];
+  onSelect?: (template: Template) => void;
+}
+
+export function TemplateGallery({
+  introduction,
+  mediaType,
+  onSelect,
+}: TemplateGalleryProps): ReactElement {
+  const { t } = useTranslation('posters');
+  const appLanguage = useLanguage();
+  // The language filter follows the app's language until the user changes a filter.
+  const [chosenFilter, setChosenFilter] = useState<GalleryFilter>();
+  const filter = chosenFilter ?? {
+    searchText: '',
+    language: appLanguage,
+    category: 'all',
+  };
+  const [type, setType] = useState(mediaType);
+  const search = useDebouncedValue(
+    filter.searchText.trim().slice(0, MAX_SEARCH_LENGTH),
+    SEARCH_DELAY_MS,
+  );
+  const query = useTemplatePages({
+    category: filter.category === 'all' ? undefined : filter.category,
+    language: filter.language === 'all' ? undefined : filter.language,
+    search: search || undefined,
+    type,
+  });
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function clearFilters(): void {
+    setChosenFilter(undefined);
+    setType(mediaType);
+  }
+
+  async function refreshTemplates(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function renderFooter(): ReactElement | undefined {
+    if (query.isPending || query.isFetchingNextPage) {
+      return <PosterGridSkeleton rowCount={query.isPending ? 3 : 1} />;
+    }
+    if (!query.data || query.isFetchNextPageError) {
+      return (
+        <ErrorState
+          isCompact
+          error={query.error}
+          onRetry={query.data ? query.fetchNextPage : query.refetch}
+        />
+      );
+    }
+    return query.data.length === 0 ? (
+      <EmptyState
+        icon="search-outline"
+        title={t('gallery.emptyTitle')}
+        message={t('gallery.emptyMessage')}
+        action={{ label: t('gallery.clearFilters'), onPress: clearFilters }}
+      />
+    ) : undefined;
+  }
+
+  return (
+    <>
+      <GalleryFilters filter={filter} onChange={setChosenFilter} />
+      <TemplateGrid
+        key={`${filter.category} ${search}`}
+        items={query.data ?? []}
+        onSelect={onSelect}
+        isSingleColumn={filter.category === 'cover'}
+        onEndReached={() =>
+          query.hasNextPage &&
+          !query.isFetchNextPageError &&
+          query.fetchNextPage({ cancelRefetch: false })
+        }
+        refreshing={isRefreshing}
+        onRefresh={refreshTemplates}
+        header={
+          <>
+            {filter.category === 'all' && !search && introduction}
+            {!mediaType && (
+              <View style={styles.titleRow}>
+                <AppText variant="subtitle" role="heading">
+                  {t('gallery.ready')}
+                </AppText>
+                <ChipWrap>
+                  {MEDIA_TYPES.map(option => (
+                    <Chip
+                      key={option}
+                      role="checkbox"
+                      label={t(`types.${option}`)}
+                      isSelected={type === option}
+                      onPress={() =>
+                        setType(type === option ? undefined : option)
+                      }
+                    />
+                  ))}
+                </ChipWrap>
+              </View>
+            )}
+          </>
+        }
+        footer={renderFooter()}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.sm,
+  },
+});

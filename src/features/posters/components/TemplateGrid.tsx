@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Template } from '../../../api/endpoints/templates';
+import { LANGUAGE_NAMES } from '../../../i18n/languages';
+import { PosterCell } from './PosterCell';
+import { PosterGrid, type PosterGridProps } from './PosterGrid';
+import { PosterPreview } from './PosterPreview';
+
+interface TemplateGridProps extends Omit<
+  PosterGridProps<Template>,
+  'renderCell'
+> {
+  /** The default opens the editor. */
+  onSelect?: (template: Template) => void;
+}
+
+/** Templates that already show the user's brand. */
+export function TemplateGrid({
+  onSelect,
+  ...gridProps
+}: TemplateGridProps): ReactElement {
+  const { t } = useTranslation('posters');
+  const navigation = useNavigation();
+  return (
+    <PosterGrid
+      {...gridProps}
+      renderCell={(template, width) => (
+        <PosterCell
+          title={template.title}
+          detail={LANGUAGE_NAMES[template.language]}
+          videoLabel={template.mediaType === 'video' ? t('video') : undefined}
+          onPress={() =>
+            onSelect
+              ? onSelect(template)
+              : navigation.navigate('Editor', { template })
+          }
+        >
+          <PosterPreview template={template} width={width} />
+        </PosterCell>
+      )}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { usePlatform } from '../../../../platform/context';
+import {
+  createStyles,
+  posterColors,
+  radii,
+  SCREEN_GUTTER,
+} from '../../../../theme';
+import { useBrand, useSampleBrand } from '../../../brand';
+import { getCanvas, type PosterBase } from '../../posterBase';
+import type { PosterSettings } from '../../posterSettings';
+import { PosterOverlay } from '../PosterOverlay';
+import { TemplateArtwork } from '../TemplateArtwork';
+
+const MAX_HEIGHT_FRACTION = 0.5;
+
+interface EditorPreviewProps {
+  base: PosterBase;
+  settings: PosterSettings;
+}
+
+export function EditorPreview({
+  base,
+  settings,
+}: EditorPreviewProps): ReactElement {
+  const { t } = useTranslation('posters');
+  const styles = useStyles();
+  const { fileSystem } = usePlatform();
+  const window = useWindowDimensions();
+  const sampleBrand = useSampleBrand();
+  const brand = useBrand() ?? sampleBrand;
+  const canvas = getCanvas(base);
+  const scale = Math.min(
+    (window.width - 2 * SCREEN_GUTTER) / canvas.width,
+    (window.height * MAX_HEIGHT_FRACTION) / canvas.height,
+  );
+  return (
+    <View style={styles.well}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('editor.preview')}
+        style={[
+          styles.poster,
+          canvas.photoZone && styles.circle,
+          { width: canvas.width * scale, height: canvas.height * scale },
+        ]}
+      >
+        {base.picture ? (
+          <Image
+            source={{ uri: fileSystem.getUri(base.picture.path) }}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <TemplateArtwork template={base.template} isFullSize />
+        )}
+        <PosterOverlay
+          canvas={canvas}
+          brand={brand}
+          settings={settings}
+          scale={scale}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  well: {
+    alignItems: 'center',
+    margin: -SCREEN_GUTTER,
+    marginBottom: 0,
+    paddingVertical: SCREEN_GUTTER,
+    backgroundColor: colors.mutedFill,
+  },
+  poster: {
+    borderRadius: radii.md,
+    overflow: 'hidden',
+    backgroundColor: posterColors.paper,
+  },
+  circle: { borderRadius: radii.pill },
+}));

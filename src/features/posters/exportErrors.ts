@@ -1,0 +1,26 @@
+import { DownloadError } from '../../api/errors';
+import { ImageLoadError } from '../../components/capture';
+import { showToast } from '../../components/common';
+import { i18n } from '../../i18n';
+
+/** Mutual fund material was about to be exported without the distributor's ARN. */
+export class MissingArnError extends Error {}
+
+function getExportErrorKey(
+  error: unknown,
+): 'missingArn' | 'download' | 'image' | 'unknown' {
+  if (error instanceof MissingArnError) {
+    return 'missingArn';
+  }
+  if (error instanceof DownloadError) {
+    return 'download';
+  }
+  return error instanceof ImageLoadError ? 'image' : 'unknown';
+}
+
+export function showExportError(error: unknown): void {
+  showToast(
+    i18n.t(`exportErrors.${getExportErrorKey(error)}`, { ns: 'posters' }),
+    { tone: 'error' },
+  );
+}

@@ -1,0 +1,60 @@
+import type { IconName } from '../components/common';
+import type { AccentName } from '../theme';
+import { navigationRef, openTab } from './navigationRef';
+
+export interface Destination {
+  icon: IconName;
+  accent: AccentName;
+  open: () => void;
+}
+
+/** The places that Home, the drawer and Profile link to. Each label is `destinations.<key>`. */
+export const destinations = {
+  posters: {
+    icon: 'images-outline',
+    accent: 'emerald',
+    open: () => openTab('Posters'),
+  },
+  clients: {
+    icon: 'people-outline',
+    accent: 'blue',
+    open: () => openTab('Clients'),
+  },
+  reference: {
+    icon: 'library-outline',
+    accent: 'cyan',
+    open: () => navigationRef.navigate('Reference'),
+  },
+  banking: {
+    icon: 'business-outline',
+    accent: 'amber',
+    open: () => navigationRef.navigate('Banking'),
+  },
+  creations: {
+    icon: 'albums-outline',
+    accent: 'violet',
+    open: () => navigationRef.navigate('Creations'),
+  },
+  calendar: {
+    icon: 'calendar-outline',
+    accent: 'orange',
+    open: () => navigationRef.navigate('OccasionCalendar'),
+  },
+  directMessage: {
+    icon: 'logo-whatsapp',
+    accent: 'green',
+    open: () => navigationRef.navigate('DirectMessage'),
+  },
+  tasks: {
+    icon: 'checkmark-circle-outline',
+    accent: 'cyan',
+    open: () => navigationRef.navigate('Tasks'),
+  },
+  goals: {
+    icon: 'flag-outline',
+    accent: 'rose',
+    open: () => navigationRef.navigate('Goals'),
+  },
+} satisfies Record<string, Destination>;
+
+export type DestinationName = keyof typeof destinations;
