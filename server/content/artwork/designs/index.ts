@@ -7,6 +7,7 @@ import { marketingDesigns } from './marketing/index.js';
 import { planDesigns } from './plans/index.js';
 import { profileImageDesigns } from './profile-images/index.js';
 import { recruitmentDesigns } from './recruitment/index.js';
+import { videoDesigns } from './videos/index.js';
 
 /** Within a group, the gallery shows earlier designs first. */
 export const designGroups: Design[][] = [
@@ -14,6 +15,7 @@ export const designGroups: Design[][] = [
   marketingDesigns,
   greetingDesigns,
   planDesigns,
+  videoDesigns,
   recruitmentDesigns,
   profileImageDesigns,
   healthDesigns,

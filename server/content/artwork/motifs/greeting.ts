@@ -2,9 +2,10 @@ import { layoutText } from '../pipeline/text.js';
 import {
   defineDesign,
   type Design,
+  type DesignCategory,
   type DesignCopy,
-  type DesignMetadata,
   type DrawingContext,
+  type Language,
   type Localized,
   type Markup,
   type Point,
@@ -37,7 +38,12 @@ export interface GreetingContext extends DrawingContext<GreetingCopy> {
   drawGreeting: (style: GreetingStyle) => string;
 }
 
-interface GreetingDefinition extends Omit<DesignMetadata, 'category'> {
+interface GreetingDefinition extends Omit<
+  Design,
+  'category' | 'copy' | 'draw'
+> {
+  /** Defaults to `greeting`. */
+  category?: DesignCategory;
   copy: Localized<GreetingCopy>;
   draw: (context: GreetingContext) => Markup;
 }
@@ -185,8 +191,8 @@ export function defineGreeting({
     title: getGreetingTitle(lines),
   });
   return defineDesign({
-    ...metadata,
     category: 'greeting',
+    ...metadata,
     copy: {
       en: addTitle(copy.en),
       hi: addTitle(copy.hi),

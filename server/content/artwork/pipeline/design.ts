@@ -1,20 +1,16 @@
-import {
-  drawRegulatoryBand,
-  getRegulatoryBandHeight,
-} from './regulatoryBand.js';
+import { layoutRegulatoryBand, type RegulatoryBand } from './regulatoryBand.js';
 import { createSvgDocument, type Markup, svg } from './svg.js';
-import { layoutText, type TextBlock } from './text.js';
+import { layoutText, type TextBlock, type TextOptions } from './text.js';
 import type {
   Design,
   DesignCopy,
-  DesignMetadata,
   DrawingContext,
   Language,
   Localized,
   Rectangle,
 } from './types.js';
 
-interface DesignDefinition<Copy> extends DesignMetadata {
+interface DesignDefinition<Copy> extends Omit<Design, 'copy' | 'draw'> {
   copy: Localized<Copy>;
   /** Returns the layers from back to front. */
   draw: (context: DrawingContext<Copy>) => Markup;
@@ -24,6 +20,7 @@ export interface Composition {
   document: string;
   safeZone: Rectangle;
   textBlocks: TextBlock[];
+  regulatoryBand: RegulatoryBand | null;
 }
 
 /** Binds a design's copy to its `draw` function, so that designs with different copy share one type. */
@@ -37,38 +34,38 @@ export function defineDesign<Copy extends DesignCopy>(
   };
 }
 
-/** Creates a context whose `drawText` appends to the returned `textBlocks`. */
-export function createDrawingContext(
-  { format, regulation }: DesignMetadata,
-  language: Language,
-): Omit<DrawingContext<never>, 'copy'> & { textBlocks: TextBlock[] } {
-  const textBlocks: TextBlock[] = [];
-  return {
-    language,
-    width: format.width,
-    height: format.height,
-    safeZone: {
-      ...format.safeZone,
-      y: format.safeZone.y - getRegulatoryBandHeight(regulation),
-    },
-    textBlocks,
-    drawText: (text, options) => {
-      const block = layoutText(text, language, options);
-      textBlocks.push(block);
-      return block.markup;
-    },
-  };
-}
-
+/** Draws `design` in `language`. The document of a video is its first frame with all of its text. */
 export function composeDesign(design: Design, language: Language): Composition {
-  const context = createDrawingContext(design, language);
-  const artwork = design.draw(context);
-  const band = design.regulation
-    ? drawRegulatoryBand(design.regulation, context)
-    : '';
+  const { format, regulation, animation } = design;
+  const { width, height } = format;
+  const regulatoryBand = regulation
+    ? layoutRegulatoryBand(regulation, language, format)
+    : null;
+  const safeZone = {
+    ...format.safeZone,
+    y: format.safeZone.y - (regulatoryBand?.bounds.h ?? 0),
+  };
+  const textBlocks: TextBlock[] = [];
+  const drawText = (text: string, options: TextOptions): string => {
+    const block = layoutText(text, language, options);
+    textBlocks.push(block);
+    return block.markup;
+  };
+  const layers = [
+    animation
+      ? [
+          animation.drawBackdrop(),
+          animation.drawFrame(0),
+          animation.drawForeground?.() ?? '',
+        ]
+      : '',
+    design.draw({ language, width, height, safeZone, drawText }),
+    regulatoryBand?.markup ?? '',
+  ];
   return {
-    document: createSvgDocument(context.width, context.height, artwork + band),
-    safeZone: context.safeZone,
-    textBlocks: context.textBlocks,
+    document: createSvgDocument(width, height, svg`${layers}`),
+    safeZone,
+    textBlocks,
+    regulatoryBand,
   };
 }

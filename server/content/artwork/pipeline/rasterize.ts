@@ -41,3 +41,16 @@ export async function rasterizeSvg(
     raw: { width: info.width, height: info.height, channels: info.channels },
   });
 }
+
+/** Writes an SVG document as a PNG for ffmpeg to read, and returns `filePath`. */
+export async function writeLayer(
+  filePath: string,
+  document: string,
+): Promise<string> {
+  await (
+    await rasterizeSvg(document)
+  )
+    .png({ compressionLevel: 1 })
+    .toFile(filePath);
+  return filePath;
+}

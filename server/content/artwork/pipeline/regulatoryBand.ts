@@ -1,10 +1,13 @@
 import { svg } from './svg.js';
-import type {
-  DrawingContext,
-  Language,
-  Localized,
-  Regulation,
-  RegulatoryNote,
+import { layoutText, type TextBlock } from './text.js';
+import {
+  type Format,
+  type Language,
+  LANGUAGES,
+  type Localized,
+  type Rectangle,
+  type Regulation,
+  type RegulatoryNote,
 } from './types.js';
 
 /** SEBI prescribes the English sentence; it must not be altered. */
@@ -54,25 +57,37 @@ export function getRegulatoryLines(
   return details.length > 0 ? [details.join(' '), ...mainLines] : mainLines;
 }
 
-/** The height is the same in every language, so a design needs one composition. */
-export function getRegulatoryBandHeight(
-  regulation: Regulation | undefined,
-): number {
-  return regulation ? 20 + 28 * getRegulatoryLines(regulation, 'hi').length : 0;
+export interface RegulatoryBand {
+  bounds: Rectangle;
+  textBlock: TextBlock;
+  markup: string;
 }
 
-export function drawRegulatoryBand(
+/** Lays out the fine print along the bottom edge. */
+export function layoutRegulatoryBand(
   regulation: Regulation,
-  { language, width, height, drawText }: Omit<DrawingContext<never>, 'copy'>,
-): string {
-  const bandHeight = getRegulatoryBandHeight(regulation);
+  language: Language,
+  { width, height }: Format,
+): RegulatoryBand {
+  // The height is the same in every language, so that a design needs one composition.
+  const lineCount = Math.max(
+    ...LANGUAGES.map(other => getRegulatoryLines(regulation, other).length),
+  );
+  const bandHeight = 20 + 28 * lineCount;
   const top = height - bandHeight;
-  return svg`
-    <rect y="${top}" width="${width}" height="${bandHeight}" fill="#FFFFFF"/>
-    ${drawText(getRegulatoryLines(regulation, language).join('\n'), {
+  const textBlock = layoutText(
+    getRegulatoryLines(regulation, language).join('\n'),
+    language,
+    {
       box: [20, top + 7, width - 40, bandHeight - 14],
       font: 'sans',
       size: 22,
       fill: '#1E293B',
-    })}`;
+    },
+  );
+  return {
+    bounds: { x: 0, y: top, w: width, h: bandHeight },
+    textBlock,
+    markup: svg`<rect y="${top}" width="${width}" height="${bandHeight}" fill="#FFFFFF"/>${textBlock.markup}`,
+  };
 }

@@ -16,8 +16,12 @@ function hasIntersection(first: Rectangle, second: Rectangle): boolean {
 /** Returns one message for each violation of the rules for template text. */
 export function findTextProblems(
   { format, regulation }: DesignMetadata,
-  { safeZone, textBlocks }: Pick<Composition, 'safeZone' | 'textBlocks'>,
+  { safeZone, textBlocks: artworkBlocks, regulatoryBand }: Composition,
 ): string[] {
+  const textBlocks = [
+    ...artworkBlocks,
+    ...(regulatoryBand ? [regulatoryBand.textBlock] : []),
+  ];
   return textBlocks.flatMap(
     ({ text, bounds, fontSize, hasMissingGlyph }, index) => {
       const isOutsideCanvas =

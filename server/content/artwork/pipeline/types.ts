@@ -1,4 +1,5 @@
 import type { Language } from '../../../src/schemas/common.js';
+import type { Markup } from './svg.js';
 import type { TextOptions } from './text.js';
 
 export { type Language, LANGUAGES } from '../../../src/schemas/common.js';
@@ -69,7 +70,18 @@ export interface DesignMetadata {
   regulation?: Regulation;
 }
 
+/** The moving scene of a video. It has no text, so the three languages share its render. */
+export interface Animation {
+  drawBackdrop: () => Markup;
+  /** Draws the moving parts. `phase` runs from 0 to 1 in one loop, and both ends must look the same. */
+  drawFrame: (phase: number) => Markup;
+  /** Still parts in front of the moving ones. */
+  drawForeground?: () => Markup;
+}
+
 export interface Design extends DesignMetadata {
+  /** Makes the design a video. `draw` then draws only text, which enters line by line. */
+  animation?: Animation;
   copy: Localized<DesignCopy>;
   draw: (context: Omit<DrawingContext<never>, 'copy'>) => string;
 }

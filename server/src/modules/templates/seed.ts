@@ -6,6 +6,7 @@ import { designGroups } from '../../../content/artwork/designs/index.js';
 import { composeDesign } from '../../../content/artwork/pipeline/design.js';
 import { STATUS } from '../../../content/artwork/pipeline/formats.js';
 import { renderPoster } from '../../../content/artwork/pipeline/renderPoster.js';
+import { renderVideo } from '../../../content/artwork/pipeline/renderVideo.js';
 import type { Design } from '../../../content/artwork/pipeline/types.js';
 import { occasions } from '../../../content/occasions.js';
 import type { Templates } from '../../database/schema.js';
@@ -48,10 +49,12 @@ async function renderRow(
   language: Language,
   galleryIndex: number,
 ): Promise<Insertable<Templates>> {
-  const { format, regulation } = design;
+  const { format, regulation, animation } = design;
   const id = `${design.id}-${language}`;
   const composition = composeDesign(design, language);
-  const media = await renderPoster(composition, cacheDirectory);
+  const media = animation
+    ? await renderVideo(animation, format, composition, cacheDirectory)
+    : await renderPoster(composition, cacheDirectory);
   const ageDays =
     galleryIndex +
     (galleryIndex < NEW_DESIGN_COUNT ? 1 : OLDER_DESIGN_AGE_DAYS);

@@ -1,5 +1,7 @@
-import type { Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { z } from 'zod';
+
+import type { Rectangle } from '../../../../content/artwork/pipeline/types.js';
 
 export const safeZoneToneSchema = z.enum(['light', 'dark', 'mixed']);
 export type SafeZoneTone = z.infer<typeof safeZoneToneSchema>;
@@ -36,7 +38,7 @@ const DARK_TEXT_LUMINANCE = getLuminance([0x1e, 0x29, 0x3b]);
 /** `dark`: white text has 4.5:1 throughout `safeZone`. `light`: #1E293B has. Otherwise `mixed`. */
 export async function measureSafeZoneTone(
   image: Sharp,
-  { x, y, w, h }: { x: number; y: number; w: number; h: number },
+  { x, y, w, h }: Rectangle,
 ): Promise<SafeZoneTone> {
   const pixels = await image
     .clone()
@@ -63,8 +65,14 @@ export async function measureSafeZoneTone(
   return isLegible(DARK_TEXT_LUMINANCE) ? 'light' : 'mixed';
 }
 
-/** The tone that holds for all of `tones`, such as those of a video's frames. */
-export function combineTones(tones: SafeZoneTone[]): SafeZoneTone {
+/** The tone that holds for every one of `frames`, which are encoded images. */
+export async function measureFramesTone(
+  frames: Buffer[],
+  safeZone: Rectangle,
+): Promise<SafeZoneTone> {
+  const tones = await Promise.all(
+    frames.map(frame => measureSafeZoneTone(sharp(frame), safeZone)),
+  );
   const [firstTone = 'mixed'] = tones;
   return tones.every(tone => tone === firstTone) ? firstTone : 'mixed';
 }

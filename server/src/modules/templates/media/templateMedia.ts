@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import path from 'node:path';
 import type { Sharp } from 'sharp';
 
 import { hasFile, writeFileAtomically } from '../../../utils/files.js';
+import { computeSha256 } from '../../../utils/hashing.js';
 import type { SafeZoneTone } from './safeZoneTone.js';
 
 /** Full chroma resolution keeps coloured text sharp. */
@@ -43,10 +43,7 @@ export async function storeTemplateMedia(
     content: Buffer,
     extension: string,
   ): Promise<string> => {
-    const hash = createHash('sha256')
-      .update(content)
-      .digest('hex')
-      .slice(0, 12);
+    const hash = computeSha256(content).toString('hex').slice(0, 12);
     const relativePath = `${pathPrefix}-${hash}.${extension}`;
     const absolutePath = path.join(mediaDirectory, relativePath);
     if (!(await hasFile(absolutePath))) {
