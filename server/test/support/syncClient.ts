@@ -10,7 +10,9 @@ import type { TestServer } from './testServer.js';
 
 export const UPDATED_AT = '2026-01-01T10:00:00.000Z';
 
-export type TestMutation = Mutation & { record: { id: string } };
+export type TestMutation = Mutation & {
+  record: { id: string; [field: string]: unknown };
+};
 
 export function buildMutation(entity: string, fields: object): TestMutation {
   return {

@@ -50,7 +50,7 @@ const policySchema = z
     sumAssured: amountSchema,
     premium: amountSchema,
     mode: z.enum(['yearly', 'half', 'quarterly', 'monthly', 'single']),
-    startDate: calendarDateSchema,
+    startDate: calendarDateSchema.nullable(),
     nextDue: makeOptional(calendarDateSchema),
     status: z.enum(['active', 'lapsed', 'matured', 'surrendered']),
     policyType: z
@@ -62,7 +62,7 @@ const policySchema = z
   .meta({
     id: 'Policy',
     description:
-      'An amount of 0 or empty text was missing from an imported sheet',
+      'An amount of 0, empty text or a null startDate was missing from an imported sheet',
   });
 
 const goalSchema = z
