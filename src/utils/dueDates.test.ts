@@ -117,6 +117,16 @@ describe('getFollowingDueDate', () => {
     );
   });
 
+  it('counts from the due date of an imported policy without a start date', () => {
+    expect(
+      getFollowingDueDate({
+        ...policy,
+        startDate: null,
+        nextDue: '2027-02-10',
+      }),
+    ).toBe('2027-03-10');
+  });
+
   it('returns null without a due date', () => {
     expect(getFollowingDueDate({ ...policy, nextDue: null })).toBeNull();
   });

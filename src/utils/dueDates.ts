@@ -46,11 +46,13 @@ export function getNextDueDate({
   return dueDate > afterDate ? dueDate : getDueDate(periodCount + 1);
 }
 
-type PolicySchedule = Pick<Policy, 'startDate' | 'mode' | 'maturityDate'>;
-
 /** Like `getNextDueDate`, but null once the policy has matured. */
 export function getDueDateBeforeMaturity(
-  { startDate, mode, maturityDate }: PolicySchedule,
+  {
+    startDate,
+    mode,
+    maturityDate,
+  }: Omit<DueDateQuery, 'afterDate'> & Pick<Policy, 'maturityDate'>,
   afterDate: CalendarDate,
 ): CalendarDate | null {
   const dueDate = getNextDueDate({ startDate, mode, afterDate });
@@ -58,21 +60,30 @@ export function getDueDateBeforeMaturity(
 }
 
 /**
- * Returns the due date that follows `policy.nextDue`, or null when none remains.
- * A date that the agent entered off the start date's schedule starts a schedule of its own.
+ * Returns the due date that follows `nextDue`, or null when none remains.
+ * Without a start date, or off its schedule, `nextDue` starts a schedule of its own.
  */
-export function getFollowingDueDate(
-  policy: PolicySchedule & Pick<Policy, 'nextDue'>,
-): CalendarDate | null {
-  const { nextDue } = policy;
+export function getFollowingDueDate({
+  startDate,
+  mode,
+  nextDue,
+  maturityDate,
+}: Pick<
+  Policy,
+  'startDate' | 'mode' | 'nextDue' | 'maturityDate'
+>): CalendarDate | null {
   if (!nextDue) {
     return null;
   }
   const isOnSchedule =
-    getNextDueDate({ ...policy, afterDate: addCalendarDays(nextDue, -1) }) ===
-    nextDue;
+    startDate !== null &&
+    getNextDueDate({
+      startDate,
+      mode,
+      afterDate: addCalendarDays(nextDue, -1),
+    }) === nextDue;
   return getDueDateBeforeMaturity(
-    isOnSchedule ? policy : { ...policy, startDate: nextDue },
+    { startDate: isOnSchedule ? startDate : nextDue, mode, maturityDate },
     nextDue,
   );
 }

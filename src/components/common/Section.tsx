@@ -7,6 +7,8 @@ import { Button } from './Button';
 /** A labelled callback, rendered as a button by the component that receives it. */
 export interface Action {
   label: string;
+  /** Replaces `label` for screen readers when several actions share one. */
+  accessibilityLabel?: string;
   onPress: () => void;
 }
 

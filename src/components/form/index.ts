@@ -1,3 +1,4 @@
 export * from './fields';
 export * from './FormScreen';
 export * from './useLeaveGuard';
+export * from './useSchemaForm';

@@ -1,5 +1,16 @@
-import type { RouteTable } from '../../navigation/routeTable';
+import {
+  defineModal,
+  defineScreen,
+  type RouteTable,
+} from '../../navigation/routeTable';
 
-export type TaskParamList = Record<never, never>;
+export type TaskParamList = {
+  Tasks: undefined;
+  /** `taskId` edits a task. `clientId` presets the client of a new one. */
+  TaskForm: { taskId?: string; clientId?: string } | undefined;
+};
 
-export const taskRoutes: RouteTable<TaskParamList> = {};
+export const taskRoutes: RouteTable<TaskParamList> = {
+  Tasks: defineScreen(() => import('./screens/TasksScreen')),
+  TaskForm: defineModal(() => import('./screens/TaskFormScreen')),
+};

@@ -1,20 +1,22 @@
-import { set } from 'date-fns';
+import { parseISO } from 'date-fns';
 import type { Task } from '../../database/records';
 import type { ScheduledNotification } from '../../platform/types';
-import { parseCalendarDate, type CalendarDate } from '../../utils/dates';
+import type { CalendarDate } from '../../utils/dates';
+import { createTaskLink, TODAY_LINK } from './reminderLinks';
 
 /** iOS keeps this many pending notifications per app and silently drops the rest. */
 export const MAX_PENDING_NOTIFICATION_COUNT = 64;
 
 export interface ReminderSettings {
   isSummaryEnabled: boolean;
-  summaryTime: { hours: number; minutes: number };
+  /** `HH:mm` in the phone's time zone. */
+  summaryTime: string;
   isTaskAlertEnabled: boolean;
 }
 
 export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
   isSummaryEnabled: true,
-  summaryTime: { hours: 8, minutes: 30 },
+  summaryTime: '08:30',
   isTaskAlertEnabled: true,
 };
 
@@ -41,8 +43,8 @@ export function buildReminderSchedule(
     id: `summary-${date}`,
     title,
     body,
-    triggerTime: set(parseCalendarDate(date), settings.summaryTime).getTime(),
-    link: 'pehchaan://today',
+    triggerTime: parseISO(`${date}T${settings.summaryTime}`).getTime(),
+    link: TODAY_LINK,
   }));
   const taskNotifications = tasks.flatMap(({ id, due, done }) =>
     due && !done
@@ -50,7 +52,7 @@ export function buildReminderSchedule(
           id: `task-${id}`,
           ...taskAlertText,
           triggerTime: Date.parse(due),
-          link: `pehchaan://tasks/${id}`,
+          link: createTaskLink(id),
         }
       : [],
   );

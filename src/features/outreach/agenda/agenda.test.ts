@@ -65,6 +65,13 @@ describe('birthdays and anniversaries', () => {
     expect(listAgenda({ clients: [buildClient({ dob: TODAY })] })).toEqual([]);
   });
 
+  it('gives a wish in advance another reference than the day itself', () => {
+    const clients = [buildClient({ dob: '1990-01-11' })];
+    expect(listAgenda({ clients }, TODAY, 7)[0]?.reference).not.toBe(
+      listAgenda({ clients }, '2027-01-11')[0]?.reference,
+    );
+  });
+
   it('gives each year its own reference', () => {
     const clients = [buildClient({ dob: '1990-01-10' })];
     expect(listAgenda({ clients })[0]?.reference).not.toBe(

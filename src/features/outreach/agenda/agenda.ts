@@ -87,9 +87,11 @@ function listCelebrations(
     if (date && date > firstDate) {
       const yearCount =
         Number(date.slice(0, 4)) - Number(firstDate.slice(0, 4));
+      // A wish sent in advance leaves the day itself to be marked.
+      const suffix = date > today ? ':advance' : '';
       items.push({
         kind,
-        reference: `${kind}:${client.id}:${date}`,
+        reference: `${kind}:${client.id}:${date}${suffix}`,
         date,
         client,
         yearCount,

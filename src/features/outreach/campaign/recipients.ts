@@ -1,7 +1,11 @@
 import type { Client } from '../../../database/records';
 import type { Language } from '../../../i18n/languages';
 import { normalizeName } from '../../../utils/clientMatching';
-import { compareText, groupItems } from '../../../utils/collections';
+import {
+  compareText,
+  groupItems,
+  listByFrequency,
+} from '../../../utils/collections';
 
 /** An empty list accepts every value. Values within one list are alternatives. */
 export interface RecipientFilter {
@@ -81,4 +85,14 @@ export function selectRecipients(
     ),
     optedOutCount: matchingClients.length - reachableClients.length,
   };
+}
+
+/** Returns each city once, in its most common spelling, most frequent first. */
+export function listCities(clients: readonly Client[]): string[] {
+  const spellings = listByFrequency(
+    clients.flatMap(client => client.city || []),
+  );
+  return [...groupItems(spellings, normalizeName).values()].flatMap(
+    citySpellings => citySpellings.slice(0, 1),
+  );
 }

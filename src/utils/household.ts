@@ -1,5 +1,5 @@
-import { createId, type Client } from '../../database/records';
-import { compareText } from '../../utils/collections';
+import { createId, type Client } from '../database/records';
+import { compareText } from './collections';
 
 /** Returns the other members of the client's household, by name. */
 export function listFamilyMembers(

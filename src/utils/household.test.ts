@@ -1,4 +1,4 @@
-import { buildClient } from '../../../test/support/recordBuilders';
+import { buildClient } from '../../test/support/recordBuilders';
 import { listFamilyMembers, mergeHouseholds } from './household';
 
 it('does not treat clients without a household as one family', () => {

@@ -1,0 +1,114 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles, radii, SCREEN_GUTTER, spacing } from '../../theme';
+import { AppText, FAB_CLEARANCE, type TextTone } from '../common';
+
+export interface ListGroup<Item> {
+  title?: string;
+  titleTone?: TextTone;
+  items: readonly Item[];
+}
+
+interface GroupedListProps<Item> {
+  groups: readonly ListGroup<Item>[];
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  header?: ReactElement;
+  emptyState: ReactElement;
+  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+}
+
+interface Cell<Item> {
+  item: Item;
+  group: ListGroup<Item>;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** A virtualised list in which each non-empty group looks like a titled `RowGroup`. */
+export function GroupedList<Item>({
+  groups,
+  getKey,
+  renderRow,
+  header,
+  emptyState,
+  refresh,
+}: GroupedListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const cells = useMemo(
+    () =>
+      groups.flatMap(group =>
+        group.items.map((item, index): Cell<Item> => ({
+          item,
+          group,
+          isFirst: index === 0,
+          isLast: index === group.items.length - 1,
+        })),
+      ),
+    [groups],
+  );
+  return (
+    <FlashList
+      data={cells}
+      keyExtractor={cell => getKey(cell.item)}
+      renderItem={({ item: { item, group, isFirst, isLast } }) => (
+        <View>
+          {isFirst && group.title !== undefined && (
+            <AppText
+              variant="bodyStrong"
+              weight={700}
+              tone={group.titleTone}
+              role="heading"
+              style={styles.title}
+            >
+              {group.title}
+            </AppText>
+          )}
+          <View
+            style={[
+              styles.row,
+              isFirst && styles.firstRow,
+              isLast && styles.lastRow,
+            ]}
+          >
+            {renderRow(item)}
+          </View>
+        </View>
+      )}
+      ListHeaderComponent={
+        header && <View style={styles.header}>{header}</View>
+      }
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={styles.content}
+      // The default keeps the first visible row in view, which hides rows that a search adds above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshing={refresh?.isRefreshing}
+      onRefresh={refresh?.onRefresh}
+    />
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: FAB_CLEARANCE },
+  header: { paddingBottom: spacing.sm },
+  title: { paddingBottom: spacing.sm },
+  row: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  lastRow: {
+    marginBottom: spacing.lg,
+    borderBottomLeftRadius: radii.lg,
+    borderBottomRightRadius: radii.lg,
+  },
+}));

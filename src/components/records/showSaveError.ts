@@ -1,0 +1,6 @@
+import { i18n } from '../../i18n';
+import { showToast } from '../common';
+
+export function showSaveError(): void {
+  showToast(i18n.t('errors.saveFailed'), { tone: 'error' });
+}

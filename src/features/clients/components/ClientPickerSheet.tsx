@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  EmptyState,
+  ListSkeleton,
+  QueryState,
+  RowGroup,
+  SearchField,
+  Sheet,
+} from '../../../components/common';
+import type { Client } from '../../../database/records';
+import { formatNumber } from '../../../utils/money';
+import { searchClients, type SearchIndex } from '../clientSearch';
+import { useSearchIndex } from '../useSearchIndex';
+import { ClientRow } from './ClientRow';
+
+/** The sheet is not virtualised, so it shows the best matches only. */
+const MAX_ROW_COUNT = 15;
+
+interface ClientPickerSheetProps {
+  onSelect: (client: Client) => void;
+  /** Also called after a selection. */
+  onClose: () => void;
+  excludedIds?: readonly string[];
+}
+
+function ClientPicker({
+  onSelect,
+  onClose,
+  excludedIds = [],
+}: ClientPickerSheetProps): ReactElement {
+  const { t } = useTranslation('clients');
+  const indexQuery = useSearchIndex();
+  const [query, setQuery] = useState('');
+
+  function renderMatches(index: SearchIndex): ReactElement {
+    const matches = searchClients(index, { query }).filter(
+      client => !excludedIds.includes(client.id),
+    );
+    if (matches.length === 0) {
+      return (
+        <EmptyState
+          isCompact
+          icon="people-outline"
+          title={t(query ? 'noMatch.title' : 'picker.empty')}
+        />
+      );
+    }
+    return (
+      <>
+        <RowGroup>
+          {matches.slice(0, MAX_ROW_COUNT).map(client => (
+            <ClientRow
+              key={client.id}
+              client={client}
+              onPress={() => {
+                onClose();
+                onSelect(client);
+              }}
+            />
+          ))}
+        </RowGroup>
+        {matches.length > MAX_ROW_COUNT && (
+          <AppText variant="caption" tone="textSecondary" align="center">
+            {t('picker.more', {
+              hiddenCount: formatNumber(matches.length - MAX_ROW_COUNT),
+            })}
+          </AppText>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        label={t('search')}
+        placeholder={t('searchPlaceholder')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <QueryState query={indexQuery} skeleton={<ListSkeleton rowCount={3} />}>
+        {renderMatches}
+      </QueryState>
+    </>
+  );
+}
+
+/** Open while mounted. */
+export function ClientPickerSheet(props: ClientPickerSheetProps): ReactElement {
+  const { t } = useTranslation('clients');
+  return (
+    <Sheet title={t('picker.title')} onClose={props.onClose}>
+      <ClientPicker {...props} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, ListRow, Tag } from '../../../components/common';
+import { RecordSection } from '../../../components/records';
+import type { Policy } from '../../../database/records';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { spacing } from '../../../theme';
+import { compareText } from '../../../utils/collections';
+import { formatDate, getToday } from '../../../utils/dates';
+import { formatRupeesInWords, formatExactRupees } from '../../../utils/money';
+import { joinDetails } from '../../../utils/text';
+import { SyncMarker } from '../../sync';
+import { POLICY_APPEARANCES } from './policyAppearance';
+
+function PolicyRow({ policy }: { policy: Policy }): ReactElement {
+  const { t } = useTranslation('clients');
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const { id, clientId, policyType, status, nextDue, premium, sumAssured } =
+    policy;
+  return (
+    <ListRow
+      {...POLICY_APPEARANCES[policyType]}
+      title={policy.planName || t(`policy.types.${policyType}`)}
+      subtitle={joinDetails([policy.insurer, policy.policyNo])}
+      onPress={() =>
+        navigation.navigate('PolicyForm', { clientId, policyId: id })
+      }
+    >
+      <AppText variant="caption">
+        {joinDetails([
+          sumAssured > 0 &&
+            t('policy.cover', {
+              amount: formatRupeesInWords(sumAssured, language),
+            }),
+          `${premium > 0 ? formatExactRupees(premium) : ''} ${t(`policy.modes.${policy.mode}`).toLowerCase()}`.trim(),
+        ])}
+      </AppText>
+      <View style={styles.tags}>
+        {status !== 'active' && (
+          <Tag
+            label={t(`policy.statuses.${status}`)}
+            accent={status === 'lapsed' ? 'red' : 'slate'}
+          />
+        )}
+        {status === 'active' && nextDue !== null && (
+          <Tag
+            icon="calendar-outline"
+            accent={nextDue < getToday() ? 'amber' : 'emerald'}
+            label={t('policy.dueOn', { date: formatDate(nextDue, language) })}
+          />
+        )}
+        <SyncMarker entity="policy" id={id} />
+      </View>
+    </ListRow>
+  );
+}
+
+function comparePolicies(first: Policy, second: Policy): number {
+  return (
+    Number(second.status === 'active') - Number(first.status === 'active') ||
+    compareText(second.startDate ?? '', first.startDate ?? '')
+  );
+}
+
+export function PoliciesSection({
+  clientId,
+  policies,
+}: {
+  clientId: string;
+  policies: readonly Policy[];
+}): ReactElement {
+  const { t } = useTranslation('clients');
+  const navigation = useNavigation();
+  return (
+    <RecordSection
+      title={t('policy.sectionTitle')}
+      emptyHint={t('policy.emptyHint')}
+      addAction={{
+        label: t('policy.add'),
+        onPress: () => navigation.navigate('PolicyForm', { clientId }),
+      }}
+    >
+      {[...policies].sort(comparePolicies).map(policy => (
+        <PolicyRow key={policy.id} policy={policy} />
+      ))}
+    </RecordSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { gap: spacing.xs, marginTop: spacing.xs },
+});

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RecordLoader } from '../../../components/records';
+import type { ScreenProps } from '../../../navigation/types';
+import { GoalForm } from '../components/GoalForm';
+
+export default function GoalFormScreen({
+  route,
+}: ScreenProps<'GoalForm'>): ReactElement {
+  const { t } = useTranslation('goals');
+  const { goalId, clientId } = route.params ?? {};
+  if (!goalId) {
+    return <GoalForm goal={{ clientId }} />;
+  }
+  return (
+    <RecordLoader entity="goal" id={goalId} title={t('editTitle')} kind="modal">
+      {goal => <GoalForm goal={goal} />}
+    </RecordLoader>
+  );
+}

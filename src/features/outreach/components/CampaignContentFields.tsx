@@ -1,0 +1,124 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Template } from '../../../api/endpoints/templates';
+import {
+  Button,
+  FilterChips,
+  IconButton,
+  ListRow,
+  RowGroup,
+  TextField,
+} from '../../../components/common';
+import { useLanguage } from '../../../hooks/useLanguage';
+import {
+  LANGUAGE_NAMES,
+  LANGUAGES,
+  type Language,
+} from '../../../i18n/languages';
+import { CachedImage } from '../../../services/mediaCache';
+import { radii } from '../../../theme';
+import { useAccountGate } from '../../auth';
+import { pickTemplate } from '../../posters';
+import { MessagePickerSheet } from './MessagePickerSheet';
+
+export interface CampaignContent {
+  template: Template | null;
+  messages: Record<Language, string>;
+}
+
+interface CampaignContentFieldsProps {
+  content: CampaignContent;
+  onChange: (change: Partial<CampaignContent>) => void;
+}
+
+export function CampaignContentFields({
+  content: { template, messages },
+  onChange,
+}: CampaignContentFieldsProps): ReactElement {
+  const { t } = useTranslation('outreach');
+  const { requireBrand } = useAccountGate();
+  const [language, setLanguage] = useState(useLanguage());
+  const [isPickingMessage, setIsPickingMessage] = useState(false);
+  const setMessage = (message: string): void =>
+    onChange({ messages: { ...messages, [language]: message } });
+
+  async function choosePoster(): Promise<void> {
+    const pickedTemplate = (await requireBrand()) && (await pickTemplate());
+    if (pickedTemplate) {
+      onChange({ template: pickedTemplate });
+    }
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="image"
+          leading={
+            template ? (
+              <CachedImage url={template.thumbUrl} style={styles.thumbnail} />
+            ) : undefined
+          }
+          title={template?.title ?? t('campaign.choosePoster')}
+          subtitle={t('campaign.posterHint')}
+          onPress={choosePoster}
+          trailing={
+            template && (
+              <IconButton
+                icon="close"
+                label={t('campaign.removePoster')}
+                onPress={() => onChange({ template: null })}
+              />
+            )
+          }
+        />
+        <ListRow
+          icon="chatbubbles"
+          accent="blue"
+          title={t('campaign.chooseMessage')}
+          subtitle={t('campaign.chooseMessageHint')}
+          onPress={() => setIsPickingMessage(true)}
+        />
+      </RowGroup>
+      <View>
+        <FilterChips
+          label={t('campaign.messageLanguage')}
+          value={language}
+          onChange={setLanguage}
+          options={LANGUAGES.map(value => ({
+            value,
+            label: LANGUAGE_NAMES[value],
+            icon: messages[value].trim() ? 'checkmark' : undefined,
+          }))}
+        />
+        <TextField
+          label={t('composer.message')}
+          hint={t('campaign.messageHint')}
+          value={messages[language]}
+          onChangeText={setMessage}
+          multiline
+        />
+        <Button
+          variant="text"
+          size="small"
+          icon="person-add-outline"
+          label={t('campaign.insertName')}
+          onPress={() => setMessage(`${messages[language]}{name}`)}
+          style={styles.insertButton}
+        />
+      </View>
+      {isPickingMessage && (
+        <MessagePickerSheet
+          onSelect={pickedMessages => onChange({ messages: pickedMessages })}
+          onClose={() => setIsPickingMessage(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 56, height: 56, borderRadius: radii.xs },
+  insertButton: { alignSelf: 'flex-start' },
+});

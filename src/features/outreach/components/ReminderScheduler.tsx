@@ -1,0 +1,92 @@
+import { StackActions } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/common';
+import { useRecords } from '../../../hooks/api/useRecords';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { navigationRef } from '../../../navigation/navigationRef';
+import { usePlatform } from '../../../platform/context';
+import type { ScheduledNotification } from '../../../platform/types';
+import { parseTaskLink } from '../../../services/reminders/reminderLinks';
+import { buildReminderSchedule } from '../../../services/reminders/reminderSchedule';
+import { useAgenda } from '../hooks/useAgenda';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { useReminderSettings } from '../hooks/useReminderSettings';
+import { buildDailySummaries } from '../reminders/summaries';
+
+const SUMMARY_DAY_COUNT = 30;
+/** A sync or an import changes records in bursts, which are rescheduled once. */
+const RESCHEDULE_DELAY_MS = 500;
+
+function openReminderLink(link: string): void {
+  if (!navigationRef.isReady()) {
+    const unsubscribe = navigationRef.addListener('ready', () => {
+      unsubscribe();
+      openReminderLink(link);
+    });
+    return;
+  }
+  const taskId = parseTaskLink(link);
+  if (taskId) {
+    // Pushing keeps a task form that is already open, with its unsaved input.
+    navigationRef.dispatch(StackActions.push('TaskForm', { taskId }));
+  } else {
+    navigationRef.navigate('Today');
+  }
+}
+
+/** Keeps the phone's pending notifications equal to the records, and opens the screen of a pressed one. Mount it once. */
+export function ReminderScheduler(): null {
+  const { t } = useTranslation('outreach');
+  const language = useLanguage();
+  const { notifications } = usePlatform();
+  const [settings] = useReminderSettings();
+  const { status, checkTime } = useNotificationPermission();
+  const { data: items, today } = useAgenda(SUMMARY_DAY_COUNT);
+  const tasks = useRecords('task').data;
+  const { mutate: replaceSchedule } = useMutation({
+    // A shared scope runs the replacements one after another.
+    scope: { id: 'reminders' },
+    mutationFn: (schedule: ScheduledNotification[]) =>
+      notifications.replaceSchedule(schedule, t('reminders.title')),
+    onError: () => showToast(t('reminders.scheduleFailed'), { tone: 'error' }),
+  });
+
+  useEffect(
+    () => notifications.subscribeToPresses(openReminderLink),
+    [notifications],
+  );
+
+  useEffect(() => {
+    if (status !== 'granted' || !items || !tasks) {
+      return undefined;
+    }
+    const timer = setTimeout(() => {
+      const summaries = buildDailySummaries(items, today, language);
+      const taskAlertText = {
+        title: t('reminders.taskTitle'),
+        body: t('reminders.taskBody'),
+      };
+      replaceSchedule(
+        buildReminderSchedule(
+          { settings, summaries, tasks, taskAlertText },
+          new Date(),
+        ),
+      );
+    }, RESCHEDULE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [
+    checkTime,
+    items,
+    language,
+    replaceSchedule,
+    settings,
+    status,
+    t,
+    tasks,
+    today,
+  ]);
+
+  return null;
+}

@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  ErrorState,
+  ListRow,
+  ListSkeleton,
+  RowGroup,
+  Section,
+} from '../../../components/common';
+import { formatNumber } from '../../../utils/money';
+import { useAddTaskAction } from '../../tasks';
+import { selectHighlights } from '../agenda/agendaViews';
+import { useAgenda } from '../hooks/useAgenda';
+import { useCampaign } from '../hooks/useCampaign';
+import { useComposeSheet } from '../hooks/useComposeSheet';
+import { useContactLog } from '../hooks/useContactLog';
+import { AgendaRow } from './AgendaRow';
+
+const MAX_ROW_COUNT = 5;
+
+/** Home's list of whom to contact and what to do today. */
+export function TodaySection(): ReactElement {
+  const { t } = useTranslation(['outreach', 'common']);
+  const navigation = useNavigation();
+  const addTaskAction = useAddTaskAction();
+  const { data: items, error, refetch, today } = useAgenda(1);
+  const contactLog = useContactLog();
+  const { openSheet, sheet } = useComposeSheet(contactLog);
+  const remainingCount = useCampaign().remainingRecipients.length;
+  const highlights = useMemo(
+    () =>
+      selectHighlights(items ?? [], {
+        today,
+        maxCount: MAX_ROW_COUNT,
+        isContacted: contactLog.isContacted,
+      }),
+    [contactLog, items, today],
+  );
+  const hiddenCount = (items?.length ?? 0) - highlights.length;
+  const openToday = (): void => navigation.navigate('Today');
+
+  return (
+    <Section
+      title={t('today.title')}
+      action={{
+        label: t('common:actions.seeAll'),
+        accessibilityLabel: `${t('common:actions.seeAll')}: ${t('today.title')}`,
+        onPress: openToday,
+      }}
+    >
+      {!items &&
+        (error ? (
+          <ErrorState error={error} onRetry={refetch} isCompact />
+        ) : (
+          <ListSkeleton rowCount={2} />
+        ))}
+      {items && (
+        <RowGroup>
+          {remainingCount > 0 && (
+            <ListRow
+              icon="paper-plane"
+              title={t('campaign.resume')}
+              subtitle={t('campaign.remaining', { count: remainingCount })}
+              onPress={() => navigation.navigate('SendToMany')}
+            />
+          )}
+          {highlights.map(item => (
+            <AgendaRow
+              key={item.reference}
+              item={item}
+              today={today}
+              contactLog={contactLog}
+              onCompose={openSheet}
+            />
+          ))}
+          {items.length === 0 && (
+            <ListRow
+              icon="sunny"
+              accent="amber"
+              title={t('today.emptyTitle')}
+              subtitle={t('today.emptyMessage')}
+              trailing={
+                <Button
+                  variant="tinted"
+                  size="small"
+                  {...addTaskAction}
+                  style={styles.addButton}
+                />
+              }
+            />
+          )}
+          {hiddenCount > 0 && (
+            <Button
+              variant="text"
+              size="small"
+              label={t('today.more', {
+                hiddenCount: formatNumber(hiddenCount),
+              })}
+              onPress={openToday}
+            />
+          )}
+        </RowGroup>
+      )}
+      {sheet}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  addButton: { flexShrink: 1 },
+});

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useRecords } from '../../../hooks/api/useRecords';
+import {
+  combineQueries,
+  type QueryResult,
+} from '../../../hooks/api/useRecordViews';
+import { useNow } from '../../../hooks/useNow';
+import { toCalendarDate, type CalendarDate } from '../../../utils/dates';
+import { buildAgenda, type AgendaItem } from '../agenda/agenda';
+
+/** Follows the records and the change of day. */
+export function useAgenda(
+  dayCount: number,
+): QueryResult<AgendaItem[]> & { today: CalendarDate } {
+  const today = toCalendarDate(useNow());
+  const query = combineQueries({
+    clients: useRecords('client'),
+    policies: useRecords('policy'),
+    tasks: useRecords('task'),
+  });
+  const { clients, policies, tasks } = query.data ?? {};
+  const data = useMemo(
+    () =>
+      clients &&
+      policies &&
+      tasks &&
+      buildAgenda({ clients, policies, tasks }, today, dayCount),
+    [clients, policies, tasks, today, dayCount],
+  );
+  return { ...query, data, today };
+}

@@ -1,0 +1,3 @@
+export { ReminderPrompt } from './components/ReminderPrompt';
+export { ReminderScheduler } from './components/ReminderScheduler';
+export { TodaySection } from './components/TodaySection';

@@ -1,0 +1,3 @@
+export { TasksSection } from './components/TasksSection';
+export { useToggleTask } from './useToggleTask';
+export { useAddTaskAction } from './useAddTaskAction';
