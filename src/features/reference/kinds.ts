@@ -47,11 +47,31 @@ const PLAN_APPEARANCES: Record<
   other: KIND_APPEARANCES.plan,
 };
 
+const MESSAGE_APPEARANCES: Record<
+  ContentOfKind<'message'>['details']['category'],
+  Appearance
+> = {
+  birthday: { icon: 'gift-outline', accent: 'rose' },
+  anniversary: { icon: 'heart-outline', accent: 'red' },
+  renewal: { icon: 'calendar-outline', accent: 'orange' },
+  'thank-you': { icon: 'ribbon-outline', accent: 'violet' },
+  welcome: { icon: 'hand-left-outline', accent: 'cyan' },
+  festival: { icon: 'sparkles-outline', accent: 'amber' },
+  'good-morning': { icon: 'sunny-outline', accent: 'orange' },
+  protection: { icon: 'umbrella-outline', accent: 'blue' },
+  savings: { icon: 'wallet-outline', accent: 'emerald' },
+  service: { icon: 'headset-outline', accent: 'slate' },
+  recruitment: { icon: 'people-outline', accent: 'violet' },
+};
+
 export function getAppearance(item: ReferenceItem): Appearance {
-  if (item.kind === 'form' && !item.fileUrl) {
-    return { icon: 'document-outline', accent: 'slate' };
+  if (item.kind === 'plan') {
+    return PLAN_APPEARANCES[item.details.planType];
   }
-  return item.kind === 'plan'
-    ? PLAN_APPEARANCES[item.details.planType]
+  if (item.kind === 'message') {
+    return MESSAGE_APPEARANCES[item.details.category];
+  }
+  return item.kind === 'form' && !item.fileUrl
+    ? { icon: 'document-outline', accent: 'slate' }
     : KIND_APPEARANCES[item.kind];
 }

@@ -89,6 +89,9 @@ export function describeItem(
   if (item.kind === 'article') {
     return formatDate(getItemDate(item), language);
   }
+  if (item.kind === 'circular') {
+    return item.body ? t('ourSummary') : '';
+  }
   const planNumber = item.kind === 'plan' && item.details.planNumber;
   const formNumber = item.kind === 'form' && item.details.formNumber;
   return joinDetails([

@@ -24,16 +24,28 @@ export function getFormPath(form: PrintableForm): string {
   return `forms/${form.itemId}-${form.language}.pdf`;
 }
 
+/** Lists what a section asks for, so that the form can be read and searched without its PDF. */
+function describeSection(section: FormSection): string[] {
+  const heading = `## ${section.heading}`;
+  if ('checklist' in section) {
+    return [heading, ...section.checklist.map(item => `- ${item}`)];
+  }
+  if ('rowLabels' in section) {
+    return [heading, section.rowLabels.join(' · ')];
+  }
+  if ('columns' in section) {
+    return [heading, section.columns.join(' · ')];
+  }
+  return 'fields' in section ? [heading, section.fields.join(' · ')] : [];
+}
+
 export function buildFormRow(form: PrintableForm): ContentInput {
   return {
     ...createTranslationKeys(form.itemId, form.language),
     kind: 'form',
     title: form.title,
     summary: form.summary,
-    body: [
-      ...form.sections.map(section => `- ${section.heading}`),
-      form.note,
-    ].join('\n'),
+    body: [form.note, ...form.sections.flatMap(describeSection)].join('\n'),
     filePath: getFormPath(form),
   };
 }

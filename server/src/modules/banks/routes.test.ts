@@ -23,7 +23,7 @@ test('serves a bank’s numbers with their date', async () => {
 });
 
 test.each(['pnb', 'iob', 'uco', 'idbi', 'yes'])(
-  'has no balance number for %s, whose sources disagree',
+  'has no balance number for %s, where none is confirmed',
   async id => {
     expect(await findBank(id)).toMatchObject({
       missedCallNo: null,

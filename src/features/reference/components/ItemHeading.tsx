@@ -11,12 +11,12 @@ import { describeItem } from '../referenceItems';
 export function ItemHeading({ item }: { item: ReferenceItem }): ReactElement {
   const { t } = useTranslation('reference');
   const language = useLanguage();
+  const description = describeItem(item, t, language);
   return (
     <View style={styles.heading}>
-      <Tag
-        {...getAppearance(item)}
-        label={describeItem(item, t, language) || t(`kinds.${item.kind}`)}
-      />
+      {description !== '' && (
+        <Tag {...getAppearance(item)} label={description} />
+      )}
       <AppText variant="heading" role="heading">
         {item.title}
       </AppText>

@@ -40,7 +40,14 @@ export default function ReferenceListScreen({
     setFilterLabel(null);
   }
 
-  const filterLabels = [...new Set(query.data?.flatMap(listLabels))];
+  const labelLists = query.data?.map(listLabels) ?? [];
+  // The broadest label of each item comes first: insurers before plan types.
+  const filterLabels = [
+    ...new Set([
+      ...labelLists.flatMap(labels => labels.slice(0, 1)),
+      ...labelLists.flat(),
+    ]),
+  ];
   const filteredItems = items.filter(
     item => filterLabel === null || listLabels(item).includes(filterLabel),
   );
