@@ -70,6 +70,7 @@ create index templates_category_index on templates (category, sort_order, publis
 create index templates_media_type_index on templates (media_type, sort_order, published_at desc, id);
 create index templates_published_at_index on templates (published_at desc, sort_order, id);
 create index templates_occasion_id_index on templates (occasion_id);
+create index templates_design_id_index on templates (design_id);
 create index templates_tags_index on templates using gin (tags);
 create index templates_search_text_index on templates using gin (search_text gin_trgm_ops);
 
@@ -85,6 +86,6 @@ comment on column templates.duration_seconds is 'Required for a video, null for 
 comment on column templates.tags is 'Lower-case search words in all three scripts. The app uses birthday, anniversary, renewal, thank-you, welcome, good-morning and status';
 comment on column templates.regulatory_category is 'Selects the regulatory lines that the app adds';
 comment on column templates.plan_uin is 'IRDAI unique identification number of the plan shown';
-comment on column templates.sort_order is 'Lower values come first; equal values are ordered newest first';
+comment on column templates.sort_order is 'Lower values come first, after the templates of the next 14 days'' occasions; equal values are ordered newest first';
 comment on column templates.is_hidden is 'Withdraws the template. Prefer it to deleting a starter row, which the next seed would restore';
 comment on column templates.published_at is 'A future time schedules the template';

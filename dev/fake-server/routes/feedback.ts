@@ -1,5 +1,5 @@
-import type { FakeRoute } from '../fakeRoute';
+import { defineFakeRoute, type FakeRoute } from '../fakeRoute';
 
 export function createFeedbackRoutes(): FakeRoute[] {
-  return [];
+  return [defineFakeRoute('post', '/feedback', () => undefined)];
 }

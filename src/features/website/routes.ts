@@ -1,5 +1,15 @@
-import type { RouteTable } from '../../navigation/routeTable';
+import {
+  defineModal,
+  defineScreen,
+  type RouteTable,
+} from '../../navigation/routeTable';
 
-export type WebsiteParamList = Record<never, never>;
+export type WebsiteParamList = {
+  Website: undefined;
+  WebsiteForm: undefined;
+};
 
-export const websiteRoutes: RouteTable<WebsiteParamList> = {};
+export const websiteRoutes: RouteTable<WebsiteParamList> = {
+  Website: defineScreen(() => import('./screens/WebsiteScreen')),
+  WebsiteForm: defineModal(() => import('./screens/WebsiteFormScreen')),
+};

@@ -14,6 +14,7 @@ export type TemplateRow = Omit<
 
 type TemplateQuery = SelectQueryBuilder<DB, 'templates', TemplateRow>;
 
+const UPCOMING_DAY_COUNT = 14;
 const NOW = sql<Date>`now()`;
 
 /** Counted from the latest publication, so that "new" is not empty during a pause in publishing. */
@@ -49,6 +50,9 @@ function selectMatching(
   if (filter.occasionId) {
     query = query.where('occasionId', '=', filter.occasionId);
   }
+  if (filter.designId) {
+    query = query.where('designId', '=', filter.designId);
+  }
   if (filter.tag) {
     query = query.where('tags', '@>', sql.val([filter.tag]));
   }
@@ -58,18 +62,50 @@ function selectMatching(
   return query;
 }
 
-/** Each order ends with the id, so that pages neither repeat nor skip a row. */
-export function listTemplateRows(
+/**
+ * Lists the templates of upcoming occasions by date, then the others in the editor's order.
+ * The second part is limited by itself, so that it is read from an index instead of sorted.
+ */
+async function listInDefaultOrder(
   database: Database,
   filter: TemplateFilter,
   { limit, offset }: RowRange,
 ): Promise<TemplateRow[]> {
-  const query = selectMatching(database, filter).limit(limit).offset(offset);
-  const orderedQuery =
-    filter.category === 'new'
-      ? query.orderBy('publishedAt', 'desc').orderBy('sortOrder')
-      : query.orderBy('sortOrder').orderBy('publishedAt', 'desc');
-  return orderedQuery.orderBy('id').execute();
+  const matchingRows = selectMatching(database, filter);
+  const { rows } = await sql<TemplateRow & { upcomingDate: string | null }>`
+    with upcoming as (
+      select occasion_id, min(date) as upcoming_date from occasion_dates
+      where date between current_date and current_date + ${sql.lit(UPCOMING_DAY_COUNT)}
+      group by occasion_id
+    )
+    (
+      select matching.*, upcoming_date from ${matchingRows} as matching join upcoming using (occasion_id)
+    ) union all (
+      select matching.*, null from ${matchingRows} as matching
+      where occasion_id is null or occasion_id not in (select occasion_id from upcoming)
+      order by sort_order, published_at desc, id limit ${offset + limit}
+    )
+    order by upcoming_date, sort_order, published_at desc, id limit ${limit} offset ${offset}
+  `.execute(database);
+  return rows.map(({ upcomingDate, ...row }) => row);
+}
+
+/** Each order ends with the id, so that pages neither repeat nor skip a row. */
+export function listTemplateRows(
+  database: Database,
+  filter: TemplateFilter,
+  range: RowRange,
+): Promise<TemplateRow[]> {
+  if (filter.category !== 'new') {
+    return listInDefaultOrder(database, filter, range);
+  }
+  return selectMatching(database, filter)
+    .orderBy('publishedAt', 'desc')
+    .orderBy('sortOrder')
+    .orderBy('id')
+    .limit(range.limit)
+    .offset(range.offset)
+    .execute();
 }
 
 export function findTemplateRow(

@@ -64,6 +64,7 @@ export const templateQuerySchema = z.object({
   type: mediaTypeSchema.optional(),
   search: createTextSchema(100).optional(),
   occasionId: contentIdSchema.optional(),
+  designId: contentIdSchema.optional(),
   tag: createTextSchema(60).optional(),
   page: pageNumberSchema,
 });

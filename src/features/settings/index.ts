@@ -1,0 +1,2 @@
+export { useFeedbackDelivery } from './hooks/useFeedback';
+export { useReviewPrompt, useShareCounter } from './hooks/useReviewPrompt';

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, ListRow, RowGroup } from '../../../components/common';
+import { createStyles, radii, spacing } from '../../../theme';
+import type { Brand } from '../../brand';
+import { DesignThumbnail } from './DesignThumbnail';
+
+const BENEFITS = [
+  { key: 'enquiries', icon: 'person-add-outline', accent: 'emerald' },
+  { key: 'contact', icon: 'logo-whatsapp', accent: 'blue' },
+  { key: 'card', icon: 'qr-code-outline', accent: 'violet' },
+] as const;
+
+export function WebsiteIntroduction({ brand }: { brand: Brand }): ReactElement {
+  const { t } = useTranslation('website');
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.showcase}>
+        <View style={styles.sidePage}>
+          <DesignThumbnail design="elegant" brand={brand} />
+        </View>
+        <View style={styles.centrePage}>
+          <DesignThumbnail design="classic" brand={brand} />
+        </View>
+        <View style={styles.sidePage}>
+          <DesignThumbnail design="modern" brand={brand} />
+        </View>
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="heading" role="heading" align="center">
+          {t('introduction.title')}
+        </AppText>
+        <AppText tone="textSecondary" align="center">
+          {t('introduction.message')}
+        </AppText>
+      </View>
+      <RowGroup>
+        {BENEFITS.map(({ key, icon, accent }) => (
+          <ListRow
+            key={key}
+            icon={icon}
+            accent={accent}
+            title={t(`introduction.${key}.title`)}
+            subtitle={t(`introduction.${key}.message`)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  showcase: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.xl,
+    backgroundColor: colors.primaryTint,
+  },
+  sidePage: { flex: 3 },
+  centrePage: { flex: 4 },
+  texts: { gap: spacing.xs },
+}));

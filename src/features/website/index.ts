@@ -1,0 +1,2 @@
+export { usePublishedWebsiteUrl } from './hooks/usePublishedWebsiteUrl';
+export { formatWebsiteAddress } from './slug';
