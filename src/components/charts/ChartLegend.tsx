@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme';
 import type { SeriesColorName } from '../../theme/chartColors';
-import { useChartColors } from './chartAppearance';
+import { useChartColors, useChartScale } from './chartAppearance';
 import { ChartText } from './ChartText';
 
 export interface LegendItem {
@@ -22,12 +22,26 @@ export function ChartLegend({
   isVertical = false,
 }: ChartLegendProps): ReactElement {
   const colors = useChartColors();
+  const scale = useChartScale();
+  const dotSize = { width: 9 * scale, height: 9 * scale };
   return (
-    <View style={isVertical ? styles.column : styles.row}>
+    <View
+      style={[
+        !isVertical && styles.row,
+        {
+          columnGap: spacing.md * scale,
+          rowGap: (isVertical ? spacing.sm : 0) * scale,
+        },
+      ]}
+    >
       {items.map(({ label, color, valueText }) => (
-        <View key={label} style={styles.item}>
+        <View key={label} style={[styles.item, { gap: 6 * scale }]}>
           <View
-            style={[styles.dot, { backgroundColor: colors.series[color] }]}
+            style={[
+              styles.dot,
+              dotSize,
+              { backgroundColor: colors.series[color] },
+            ]}
           />
           <ChartText style={isVertical ? styles.wideLabel : styles.label}>
             {label}
@@ -48,11 +62,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     flexShrink: 1,
-    columnGap: spacing.md,
   },
-  column: { gap: spacing.sm },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  dot: { width: 9, height: 9, borderRadius: radii.pill },
+  item: { flexDirection: 'row', alignItems: 'center' },
+  dot: { borderRadius: radii.pill },
   label: { flexShrink: 1 },
   wideLabel: { flex: 1 },
 });

@@ -1,7 +1,11 @@
-import { useContext, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Text, type StyleProp, type TextStyle } from 'react-native';
 import { getFontStyle, type FontWeight } from '../../theme';
-import { IsPosterChartContext, useChartColors } from './chartAppearance';
+import {
+  useChartColors,
+  useChartScale,
+  useIsPosterChart,
+} from './chartAppearance';
 
 /** Larger text would no longer fit inside a ring or under an axis. */
 const MAX_FONT_SCALE = 1.3;
@@ -22,13 +26,14 @@ export function ChartText({
   style,
 }: ChartTextProps): ReactElement {
   const colors = useChartColors();
-  const isPosterChart = useContext(IsPosterChartContext);
+  const isPosterChart = useIsPosterChart();
+  const scale = useChartScale();
   return (
     <Text
       allowFontScaling={!isPosterChart}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        getFontStyle(children, fontSize, weight),
+        getFontStyle(children, fontSize * scale, weight),
         { color: isEmphasized ? colors.text : colors.textSecondary },
         style,
       ]}

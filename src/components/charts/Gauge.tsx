@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { SeriesColorName } from '../../theme/chartColors';
-import { useChartColors } from './chartAppearance';
+import { useChartColors, useChartScale } from './chartAppearance';
 
 const STROKE_WIDTH = 16;
 const MARKER_RADIUS = 11;
@@ -33,9 +33,11 @@ export function Gauge({
   children,
 }: PropsWithChildren<GaugeProps>): ReactElement {
   const colors = useChartColors();
+  const scale = useChartScale();
   const center = width / 2;
   const radius = center - INSET;
   const height = center + INSET;
+  const dimensions = { width: width * scale, height: height * scale };
   const markerFraction = Math.min(1, Math.max(0, fraction));
   const arcs = bands ?? [{ color: 'emerald', endFraction: markerFraction }];
 
@@ -55,9 +57,9 @@ export function Gauge({
       accessible
       role="img"
       aria-label={accessibilityLabel}
-      style={[styles.gauge, { width, height }]}
+      style={[styles.gauge, dimensions]}
     >
-      <Svg width={width} height={height}>
+      <Svg {...dimensions} viewBox={`0 0 ${width} ${height}`}>
         <Path
           d={buildArcPath(0, 1)}
           stroke={colors.track}
@@ -82,7 +84,15 @@ export function Gauge({
           strokeWidth={MARKER_STROKE_WIDTH}
         />
       </Svg>
-      <View style={[StyleSheet.absoluteFill, styles.content]}>{children}</View>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.content,
+          { padding: INSET * scale },
+        ]}
+      >
+        {children}
+      </View>
     </View>
   );
 }
@@ -92,7 +102,5 @@ const styles = StyleSheet.create({
   content: {
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingHorizontal: INSET + STROKE_WIDTH,
-    paddingBottom: INSET / 2,
   },
 });

@@ -2,7 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart as ChartKitLineChart } from 'react-native-chart-kit/v2';
 import { getFontStyle } from '../../theme';
-import { useChartColors, type ChartSeries } from './chartAppearance';
+import {
+  useChartColors,
+  useChartScale,
+  type ChartSeries,
+} from './chartAppearance';
 
 const LABEL_FONT_SIZE = 12;
 
@@ -32,8 +36,9 @@ export function LineChart({
   accessibilityLabel,
 }: LineChartProps): ReactElement {
   const colors = useChartColors();
+  const scale = useChartScale();
   const [measuredWidth, setMeasuredWidth] = useState(0);
-  const chartWidth = width ?? measuredWidth;
+  const chartWidth = width === undefined ? measuredWidth : width * scale;
   const rows = xValues.map((x, rowIndex): Record<string, number> => ({
     x,
     ...Object.fromEntries(
@@ -48,7 +53,7 @@ export function LineChart({
 
   return (
     <View
-      style={{ height }}
+      style={{ height: height * scale }}
       onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
     >
       {chartWidth > 0 && (
@@ -59,11 +64,11 @@ export function LineChart({
             yKey: `y${index}`,
             label,
             color: colors.series[color],
-            strokeWidth: 2,
+            strokeWidth: 2 * scale,
             area: index === 0,
           }))}
           width={chartWidth}
-          height={height}
+          height={height * scale}
           theme={{
             background: colors.surface,
             plotBackground: colors.surface,
@@ -71,13 +76,13 @@ export function LineChart({
             axis: colors.track,
             text: colors.text,
             mutedText: colors.textSecondary,
-            typography: { fontFamily, axisLabelSize: LABEL_FONT_SIZE },
+            typography: { fontFamily, axisLabelSize: LABEL_FONT_SIZE * scale },
           }}
           yDomain={{ includeZero: startsAtZero, nice: true }}
           formatXLabel={value => formatX(Number(value))}
           formatYLabel={formatY}
           labelStrategy="skip"
-          labelMinGap={20}
+          labelMinGap={20 * scale}
           showDots={xValues.length === 1}
           showHorizontalGridLines
           legend={false}

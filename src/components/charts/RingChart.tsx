@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import type { SeriesColorName } from '../../theme/chartColors';
-import { useChartColors } from './chartAppearance';
+import { useChartColors, useChartScale } from './chartAppearance';
 
 export interface RingSegment {
   color: SeriesColorName;
@@ -33,6 +33,8 @@ export function RingChart({
   children,
 }: PropsWithChildren<RingChartProps>): ReactElement {
   const colors = useChartColors();
+  const scale = useChartScale();
+  const dimensions = { width: size * scale, height: size * scale };
   const center = size / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
@@ -51,9 +53,9 @@ export function RingChart({
       accessible
       role="img"
       aria-label={accessibilityLabel}
-      style={{ width: size, height: size }}
+      style={dimensions}
     >
-      <Svg width={size} height={size}>
+      <Svg {...dimensions} viewBox={`0 0 ${size} ${size}`}>
         <Circle {...circle} stroke={colors.track} />
         {segments.map(({ color, value }, index) => (
           <Circle
@@ -70,7 +72,7 @@ export function RingChart({
         style={[
           StyleSheet.absoluteFill,
           styles.center,
-          { padding: strokeWidth },
+          { padding: strokeWidth * scale },
         ]}
       >
         {children}

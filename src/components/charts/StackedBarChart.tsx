@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { useChartColors, type ChartSeries } from './chartAppearance';
+import {
+  useChartColors,
+  useChartScale,
+  type ChartSeries,
+} from './chartAppearance';
 import { ChartText } from './ChartText';
 
 /** Up to this many bars each get a label; more get the first, middle and last. */
@@ -40,6 +44,14 @@ export function StackedBarChart({
   accessibilityLabel,
 }: StackedBarChartProps): ReactElement {
   const colors = useChartColors();
+  const scale = useChartScale();
+  const barShape = {
+    maxWidth: MAX_BAR_WIDTH * scale,
+    minHeight: 2 * scale,
+    borderTopLeftRadius: 4 * scale,
+    borderTopRightRadius: 4 * scale,
+    backgroundColor: colors.track,
+  };
   const stacks = labels.map((_, barIndex) =>
     series.map(({ color, values }) => ({
       color: colors.series[color],
@@ -50,13 +62,13 @@ export function StackedBarChart({
     ...stacks.map(stack => stack.reduce((sum, { value }) => sum + value, 0)),
   );
   const getHeight = (value: number): number =>
-    maxTotal > 0 ? (value / maxTotal) * height : 0;
-  const gap = getBarGap(labels.length);
+    maxTotal > 0 ? (value / maxTotal) * height * scale : 0;
+  const gap = getBarGap(labels.length) * scale;
   const hasLabelPerBar = labels.length <= MAX_LABELLED_BAR_COUNT;
 
   return (
     <View accessible role="img" aria-label={accessibilityLabel}>
-      <View style={[styles.plot, { gap, minHeight: height }]}>
+      <View style={[styles.plot, { gap, minHeight: height * scale }]}>
         {stacks.map((stack, barIndex) => (
           <View key={barIndex} style={styles.slot}>
             {valueLabels && (
@@ -64,7 +76,7 @@ export function StackedBarChart({
                 {valueLabels[barIndex] ?? ''}
               </ChartText>
             )}
-            <View style={[styles.bar, { backgroundColor: colors.track }]}>
+            <View style={[styles.bar, barShape]}>
               {stack.map(({ color, value }, seriesIndex) => (
                 <View
                   key={seriesIndex}
@@ -75,7 +87,7 @@ export function StackedBarChart({
           </View>
         ))}
       </View>
-      <View style={[styles.axis, { gap }]}>
+      <View style={[styles.axis, { gap, marginTop: spacing.xs * scale }]}>
         {(hasLabelPerBar ? labels : selectAxisLabels(labels)).map(
           (label, index) => (
             <ChartText
@@ -97,18 +109,14 @@ export function StackedBarChart({
 
 const styles = StyleSheet.create({
   plot: { flexDirection: 'row', alignItems: 'flex-end' },
-  slot: { flex: 1, alignItems: 'center', gap: spacing.xxs },
+  slot: { flex: 1, alignItems: 'center' },
   bar: {
     width: '100%',
-    maxWidth: MAX_BAR_WIDTH,
-    minHeight: 2,
     flexDirection: 'column-reverse',
-    borderTopLeftRadius: 4,
-    borderTopRightRadius: 4,
     overflow: 'hidden',
   },
   centered: { textAlign: 'center' },
-  axis: { flexDirection: 'row', marginTop: spacing.xs },
+  axis: { flexDirection: 'row' },
   axisLabel: { flex: 1, textAlign: 'center' },
   firstLabel: { textAlign: 'left' },
   lastLabel: { textAlign: 'right' },

@@ -13,11 +13,22 @@ export interface ChartSeries {
   values: number[];
 }
 
-/** Charts inside an exported image ignore the app's theme and the system font scale. */
-export const IsPosterChartContext = createContext(false);
+/**
+ * Inside an exported image, the factor by which charts multiply their sizes.
+ * There they also ignore the app's theme and the system font scale.
+ */
+export const PosterChartScaleContext = createContext<number | null>(null);
+
+export function useIsPosterChart(): boolean {
+  return useContext(PosterChartScaleContext) !== null;
+}
+
+export function useChartScale(): number {
+  return useContext(PosterChartScaleContext) ?? 1;
+}
 
 export function useChartColors(): ChartColors {
-  const isPosterChart = useContext(IsPosterChartContext);
+  const isPosterChart = useIsPosterChart();
   const { isDark } = useTheme();
   return isDark && !isPosterChart ? darkChartColors : lightChartColors;
 }

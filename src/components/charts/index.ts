@@ -1,4 +1,8 @@
-export { IsPosterChartContext, type ChartSeries } from './chartAppearance';
+export {
+  PosterChartScaleContext,
+  useChartScale,
+  type ChartSeries,
+} from './chartAppearance';
 export { ChartLegend, type LegendItem } from './ChartLegend';
 export { ChartText } from './ChartText';
 export { Gauge, type GaugeBand } from './Gauge';

@@ -152,8 +152,9 @@ export async function importNavFile(
 
   await database.transaction().execute(async transaction => {
     const parser = parse({ ...CSV_OPTIONS, delimiter: layout.delimiter });
-    const records: AsyncIterable<ParsedRecord> =
-      createReadStream(filePath).compose(parser);
+    const records = createReadStream(filePath).compose(
+      parser,
+    ) as AsyncIterable<ParsedRecord>;
     let batch: Batch = { rows: new Map(), funds: new Map() };
     const flushBatch = async (): Promise<void> => {
       const changedRowCount = await writeBatch(

@@ -1,0 +1,111 @@
+import type { IconName } from '../../components/common';
+import { i18n } from '../../i18n';
+import { LANGUAGES } from '../../i18n/languages';
+import type { AccentName } from '../../theme';
+
+export const GROUP_ACCENTS = {
+  goals: 'violet',
+  protection: 'rose',
+  banking: 'blue',
+  funds: 'emerald',
+  planning: 'orange',
+} as const satisfies Record<string, AccentName>;
+
+export type GroupId = keyof typeof GROUP_ACCENTS;
+
+/** In display order. The ids are stored in saved calculations and must not change. */
+export const CATALOG = {
+  childEducation: { group: 'goals', icon: 'school-outline' },
+  childMarriage: { group: 'goals', icon: 'heart-outline' },
+  retirement: { group: 'goals', icon: 'sunny-outline' },
+  shortTermGoal: { group: 'goals', icon: 'flag-outline' },
+  humanLifeValue: { group: 'protection', icon: 'shield-checkmark-outline' },
+  financialRisk: { group: 'protection', icon: 'pie-chart-outline' },
+  financialFitness: { group: 'protection', icon: 'fitness-outline' },
+  ruleOf72: { group: 'protection', icon: 'duplicate-outline' },
+  age: { group: 'protection', icon: 'calendar-outline' },
+  bmi: { group: 'protection', icon: 'body-outline' },
+  emi: { group: 'banking', icon: 'home-outline' },
+  sip: { group: 'banking', icon: 'trending-up-outline' },
+  fixedDeposit: { group: 'banking', icon: 'lock-closed-outline' },
+  recurringDeposit: { group: 'banking', icon: 'repeat-outline' },
+  monthlyIncomeScheme: { group: 'banking', icon: 'mail-outline' },
+  girlChildScheme: { group: 'banking', icon: 'flower-outline' },
+  ppf: { group: 'banking', icon: 'business-outline' },
+  investmentWithdrawal: { group: 'banking', icon: 'wallet-outline' },
+  inflation: { group: 'banking', icon: 'pricetags-outline' },
+  swp: { group: 'funds', icon: 'cash-outline' },
+  stp: { group: 'funds', icon: 'swap-horizontal-outline' },
+  combined: { group: 'funds', icon: 'layers-outline' },
+  pastSip: { group: 'funds', icon: 'stats-chart-outline' },
+  pastSwp: { group: 'funds', icon: 'download-outline' },
+  pastStp: { group: 'funds', icon: 'git-compare-outline' },
+  navViewer: { group: 'funds', icon: 'analytics-outline' },
+  delayCost: { group: 'planning', icon: 'hourglass-outline' },
+  sipMeter: { group: 'planning', icon: 'speedometer-outline' },
+  lumpSum: { group: 'planning', icon: 'cube-outline' },
+  incomeTax: { group: 'planning', icon: 'receipt-outline' },
+  allInOne: { group: 'planning', icon: 'calculator-outline' },
+} as const satisfies Record<string, { group: GroupId; icon: IconName }>;
+
+export type CalculatorId = keyof typeof CATALOG;
+
+export const GROUP_IDS = Object.keys(GROUP_ACCENTS) as GroupId[];
+export const CALCULATOR_IDS = Object.keys(CATALOG) as CalculatorId[];
+
+/** A synced record or a link can name a calculator that this version lacks. */
+export function isCalculatorId(id: string): id is CalculatorId {
+  return CALCULATOR_IDS.some(calculatorId => calculatorId === id);
+}
+
+export function getBadge(id: CalculatorId): {
+  icon: IconName;
+  accent: AccentName;
+} {
+  const { group, icon } = CATALOG[id];
+  return { icon, accent: GROUP_ACCENTS[group] };
+}
+
+/** Drops the Devanagari nukta, which people often leave out when they type. */
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/\u093C/g, '')
+    .toLowerCase();
+}
+
+function listWords(text: string): string[] {
+  return normalizeText(text)
+    .split(/[\s,:()?-]+/)
+    .filter(Boolean);
+}
+
+function matchesAllWords(
+  id: CalculatorId,
+  sections: ('names' | 'descriptions')[],
+  queryWords: string[],
+): boolean {
+  const words = LANGUAGES.flatMap(lng =>
+    sections.flatMap(section =>
+      listWords(i18n.t(`${section}.${id}`, { ns: 'calculators', lng })),
+    ),
+  );
+  return queryWords.every(queryWord =>
+    words.some(word => word.startsWith(queryWord)),
+  );
+}
+
+/** Matches word prefixes in all three languages. A match in the name comes before one in the description. */
+export function searchCalculators(query: string): CalculatorId[] {
+  const queryWords = listWords(query);
+  return [
+    ...new Set([
+      ...CALCULATOR_IDS.filter(id =>
+        matchesAllWords(id, ['names'], queryWords),
+      ),
+      ...CALCULATOR_IDS.filter(id =>
+        matchesAllWords(id, ['names', 'descriptions'], queryWords),
+      ),
+    ]),
+  ];
+}

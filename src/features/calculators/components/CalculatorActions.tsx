@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow, showToast } from '../../../components/common';
+import type { CalcRun, Client } from '../../../database/records';
+import { useSaveRecord } from '../../../hooks/api/useRecords';
+import { useAccountGate } from '../../auth';
+import { ClientPickerSheet } from '../../clients';
+import type { CalculatorId } from '../catalog';
+import { useSharePoster } from '../hooks/useSharePoster';
+import { buildCalcRunFields } from '../model/calcRun';
+import type { Calculation } from '../model/evaluate';
+
+interface CalculatorActionsProps {
+  calculatorId: CalculatorId;
+  /** Null disables both actions. */
+  calculation: Calculation | null;
+  /** The client whom the calculator was opened for. */
+  client: Client | null;
+  /** The saved calculation that was reopened. */
+  calcRun: CalcRun | null;
+}
+
+export function CalculatorActions({
+  calculatorId,
+  calculation,
+  client,
+  calcRun,
+}: CalculatorActionsProps): ReactElement {
+  const { t } = useTranslation(['calculators', 'common']);
+  const navigation = useNavigation();
+  const { requireAccount } = useAccountGate();
+  const saveCalcRun = useSaveRecord('calcRun');
+  const { sharePoster, isExporting } = useSharePoster(calculatorId, client?.id);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function saveToClient({ id: clientId, name }: Client): void {
+    if (!calculation) {
+      return;
+    }
+    saveCalcRun.mutate(
+      {
+        id: calcRun?.id,
+        calcType: calculatorId,
+        clientId,
+        ...buildCalcRunFields(calculation),
+      },
+      {
+        onSuccess() {
+          const message = t('screen.saved', { name });
+          if (client) {
+            showToast(message);
+            navigation.goBack();
+          } else {
+            const openClient = (): void =>
+              navigation.navigate('ClientDetail', { clientId });
+            showToast(message, {
+              action: { label: t('screen.view'), onPress: openClient },
+            });
+          }
+        },
+        onError: () =>
+          showToast(t('common:errors.saveFailed'), { tone: 'error' }),
+      },
+    );
+  }
+
+  async function startSaving(): Promise<void> {
+    if (client) {
+      saveToClient(client);
+    } else {
+      setIsPickerOpen(await requireAccount());
+    }
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          variant="outline"
+          label={t(
+            calcRun && client ? 'screen.saveChanges' : 'screen.saveToClient',
+          )}
+          isDisabled={!calculation}
+          isLoading={saveCalcRun.isPending}
+          onPress={startSaving}
+        />
+        <Button
+          icon="image"
+          label={t('screen.sharePoster')}
+          isDisabled={!calculation}
+          isLoading={isExporting}
+          onPress={() => calculation && sharePoster(calculation)}
+        />
+      </ButtonRow>
+      {isPickerOpen && (
+        <ClientPickerSheet
+          onSelect={saveToClient}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,225 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  ChartLegend,
+  ChartText,
+  Gauge,
+  LineChart,
+  RingChart,
+  StackedBarChart,
+  useChartScale,
+  type ChartSeries,
+} from '../../../components/charts';
+import { spacing } from '../../../theme';
+import { toCalendarDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import { useTextFormatter } from '../hooks/useTextFormatter';
+import { toDate, toQuantity } from '../model/displayText';
+import type {
+  BarChartModel,
+  ChartModel,
+  Figure,
+  GaugeModel,
+  LineChartModel,
+  RingChartModel,
+} from '../model/result';
+
+const POSTER_LINE_CHART_HEIGHT = 168;
+/** A shorter line chart labels its axis with days rather than months. */
+const MAX_DAILY_AXIS_MS = 200 * 24 * 60 * 60 * 1000;
+
+interface PlotProps<Model> {
+  chart: Model;
+  /** Given on a poster, which is captured before any layout is measured. */
+  posterWidth?: number;
+}
+
+function useSeries(chart: BarChartModel | LineChartModel): ChartSeries[] {
+  const formatText = useTextFormatter();
+  return chart.series.map(series => ({
+    ...series,
+    label: formatText(series.label),
+  }));
+}
+
+/** Summarises a chart for screen readers by the last value of each series. */
+function useSeriesSummary(chart: BarChartModel | LineChartModel): string {
+  const formatText = useTextFormatter();
+  const unit = chart.kind === 'line' ? chart.yUnit : 'rupeesInWords';
+  return joinDetails([
+    formatText(chart.title),
+    ...chart.series.map(
+      ({ label, values }) =>
+        `${formatText(label)} ${formatText(toQuantity(unit, values[values.length - 1] ?? 0))}`,
+    ),
+  ]);
+}
+
+function BarPlot({ chart }: PlotProps<BarChartModel>): ReactElement {
+  const formatText = useTextFormatter();
+  return (
+    <StackedBarChart
+      labels={chart.labels.map(formatText)}
+      valueLabels={chart.valueLabels?.map(formatText)}
+      series={useSeries(chart)}
+      height={chart.valueLabels ? 116 : 136}
+      accessibilityLabel={useSeriesSummary(chart)}
+    />
+  );
+}
+
+function LinePlot({
+  chart,
+  posterWidth,
+}: PlotProps<LineChartModel>): ReactElement {
+  const formatText = useTextFormatter();
+  const { timestamps, yUnit } = chart;
+  const spanMs =
+    (timestamps[timestamps.length - 1] ?? 0) - (timestamps[0] ?? 0);
+  const dateStyle = spanMs > MAX_DAILY_AXIS_MS ? 'shortMonthYear' : 'dayMonth';
+  return (
+    <LineChart
+      xValues={timestamps}
+      series={useSeries(chart)}
+      formatX={timestamp =>
+        formatText(toDate(toCalendarDate(new Date(timestamp)), dateStyle))
+      }
+      formatY={amount => formatText(toQuantity(yUnit, amount))}
+      startsAtZero={yUnit === 'rupeesInWords'}
+      width={posterWidth}
+      height={posterWidth === undefined ? undefined : POSTER_LINE_CHART_HEIGHT}
+      accessibilityLabel={useSeriesSummary(chart)}
+    />
+  );
+}
+
+function CenterFigure({
+  figure,
+  fontSize,
+}: {
+  figure: Figure;
+  fontSize: number;
+}): ReactElement {
+  const formatText = useTextFormatter();
+  return (
+    <>
+      <ChartText fontSize={fontSize} weight={800} isEmphasized>
+        {formatText(figure.value)}
+      </ChartText>
+      <ChartText style={styles.centered}>{formatText(figure.label)}</ChartText>
+    </>
+  );
+}
+
+function useCenterSummary({ center }: RingChartModel | GaugeModel): string {
+  const formatText = useTextFormatter();
+  return `${formatText(center.value)} ${formatText(center.label)}`;
+}
+
+function RingPlot({ chart }: PlotProps<RingChartModel>): ReactElement {
+  const formatText = useTextFormatter();
+  const scale = useChartScale();
+  return (
+    <View style={[styles.ringRow, { gap: spacing.lg * scale }]}>
+      <RingChart
+        size={136}
+        segments={chart.segments.map(({ color, size }) => ({
+          color,
+          value: size,
+        }))}
+        accessibilityLabel={useCenterSummary(chart)}
+      >
+        <CenterFigure figure={chart.center} fontSize={19} />
+      </RingChart>
+      <View
+        style={[
+          styles.ringLegend,
+          { minWidth: 160 * scale, maxWidth: 240 * scale },
+        ]}
+      >
+        <ChartLegend
+          isVertical
+          items={chart.segments.map(({ label, value, color }) => ({
+            color,
+            label: formatText(label),
+            valueText: formatText(value),
+          }))}
+        />
+      </View>
+    </View>
+  );
+}
+
+function GaugePlot({ chart }: PlotProps<GaugeModel>): ReactElement {
+  const formatText = useTextFormatter();
+  return (
+    <View style={styles.gauge}>
+      <Gauge
+        fraction={chart.fraction}
+        bands={chart.bands}
+        width={250}
+        accessibilityLabel={useCenterSummary(chart)}
+      >
+        <CenterFigure figure={chart.center} fontSize={30} />
+      </Gauge>
+      {chart.bands && (
+        <ChartLegend
+          items={chart.bands.map(({ label, color }) => ({
+            color,
+            label: formatText(label),
+          }))}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The title, legend and plot of a chart, on a screen or on a poster. */
+export function ResultChart({
+  chart,
+  posterWidth,
+}: PlotProps<ChartModel>): ReactElement {
+  const formatText = useTextFormatter();
+  const gap = spacing.md * useChartScale();
+  const legendSeries =
+    'series' in chart && chart.series.length > 1 ? chart.series : [];
+  return (
+    <View style={{ gap }}>
+      <View style={[styles.header, { columnGap: gap }]}>
+        <ChartText fontSize={14} weight={700} isEmphasized>
+          {formatText(chart.title)}
+        </ChartText>
+        <ChartLegend
+          items={legendSeries.map(({ label, color }) => ({
+            color,
+            label: formatText(label),
+          }))}
+        />
+      </View>
+      {chart.kind === 'bars' && <BarPlot chart={chart} />}
+      {chart.kind === 'line' && (
+        <LinePlot chart={chart} posterWidth={posterWidth} />
+      )}
+      {chart.kind === 'ring' && <RingPlot chart={chart} />}
+      {chart.kind === 'gauge' && <GaugePlot chart={chart} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  centered: { textAlign: 'center' },
+  ringRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ringLegend: { flex: 1 },
+  gauge: { alignItems: 'center', gap: spacing.xs },
+});

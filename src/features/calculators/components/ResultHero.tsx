@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import {
+  HeroCard,
+  HeroStatistics,
+  HeroValue,
+} from '../../../components/common';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { formatFigure, formatWordsNote } from '../model/formatText';
+import type { CalculatorResult } from '../model/result';
+
+interface ResultHeroProps {
+  result: CalculatorResult | undefined;
+  /** Says what to do when there is no result. */
+  hint: string;
+}
+
+export function ResultHero({ result, hint }: ResultHeroProps): ReactElement {
+  const { t } = useTranslation('calculators');
+  const language = useLanguage();
+  // The card keeps its height without a result, so that the fields do not move during typing.
+  const [resultHeight, setResultHeight] = useState(0);
+
+  if (!result) {
+    return (
+      <HeroCard style={[styles.emptyCard, { minHeight: resultHeight }]}>
+        <HeroValue caption={t('screen.noResult')} value="—" note={hint} />
+      </HeroCard>
+    );
+  }
+  const { label, value } = formatFigure(result.headline, language);
+  return (
+    <View
+      role="summary"
+      testID="calculator-result"
+      onLayout={event => setResultHeight(event.nativeEvent.layout.height)}
+    >
+      <HeroCard>
+        <HeroValue
+          caption={label}
+          value={value}
+          note={formatWordsNote(result.headline.value, language)}
+        />
+        <HeroStatistics
+          statistics={result.statistics.map(figure =>
+            formatFigure(figure, language),
+          )}
+        />
+      </HeroCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyCard: { justifyContent: 'center' },
+});

@@ -1,0 +1,235 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  AppText,
+  Button,
+  Card,
+  Icon,
+  Touchable,
+} from '../../../components/common';
+import {
+  createStyles,
+  MIN_TOUCH_SIZE,
+  spacing,
+  useTheme,
+} from '../../../theme';
+import { joinDetails } from '../../../utils/text';
+import { useTextFormatter } from '../hooks/useTextFormatter';
+import type { TableModel, TableRow } from '../model/result';
+
+const COLLAPSED_ROW_COUNT = 5;
+/** The mean width of a digit or separator of an amount, at 13 dp. */
+const CHARACTER_WIDTH = 7.4;
+const MIN_COLUMN_LENGTH = 7;
+/** Longer text in the first column wraps. */
+const MAX_FIRST_COLUMN_LENGTH = 12;
+const CHEVRON_SIZE = 14;
+
+type RowKind = 'header' | 'body' | 'total' | 'child';
+
+interface RowProps {
+  cells: string[];
+  widths: number[];
+  kind: RowKind;
+  /** Undefined for a row without child rows. */
+  isExpanded?: boolean;
+}
+
+function Row({ cells, widths, kind, isExpanded }: RowProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isMuted = kind === 'header' || kind === 'child';
+  return (
+    <View
+      style={[
+        styles.row,
+        kind !== 'body' && styles.tintedRow,
+        isExpanded !== undefined && styles.pressableRow,
+      ]}
+    >
+      {cells.map((cell, index) => (
+        <View
+          key={index}
+          style={[
+            styles.cell,
+            index > 0 && styles.valueCell,
+            { flexBasis: widths[index], width: widths[index] },
+          ]}
+        >
+          {index === 0 && isExpanded !== undefined && (
+            <Icon
+              name={isExpanded ? 'chevron-down' : 'chevron-forward'}
+              size={CHEVRON_SIZE}
+              color={colors.primary}
+            />
+          )}
+          <AppText
+            variant={isMuted ? 'caption' : 'small'}
+            weight={kind === 'header' || kind === 'total' ? 600 : 400}
+            tone={isMuted ? 'textOnTint' : 'text'}
+            align={index === 0 ? 'left' : 'right'}
+            style={styles.text}
+          >
+            {cell}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Columns fit their longest value, and the table scrolls sideways when they exceed the screen. */
+function getColumnWidths(rows: string[][], fontScale: number): number[] {
+  return (rows[0] ?? []).map((_, index) => {
+    const length = Math.max(
+      MIN_COLUMN_LENGTH,
+      ...rows.map(cells => cells[index]?.length ?? 0),
+    );
+    const shownLength =
+      index === 0 ? Math.min(length, MAX_FIRST_COLUMN_LENGTH) : length;
+    return shownLength * CHARACTER_WIDTH * fontScale;
+  });
+}
+
+export function ResultTable({
+  table,
+}: {
+  table: TableModel;
+}): ReactElement | null {
+  const { t } = useTranslation('calculators');
+  const styles = useStyles();
+  const formatText = useTextFormatter();
+  const { fontScale } = useWindowDimensions();
+  const [showsAllRows, setShowsAllRows] = useState(false);
+  const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
+  const title = formatText(table.title);
+
+  if (table.rows.length === 0) {
+    return table.emptyMessage ? (
+      <Card title={title}>
+        <AppText variant="small" tone="textSecondary">
+          {formatText(table.emptyMessage)}
+        </AppText>
+      </Card>
+    ) : null;
+  }
+
+  const isCollapsible =
+    !table.isComplete && table.rows.length > COLLAPSED_ROW_COUNT + 1;
+  const rows =
+    isCollapsible && !showsAllRows
+      ? table.rows.slice(0, COLLAPSED_ROW_COUNT)
+      : table.rows;
+  const formatCells = (row: TableRow): string[] => row.cells.map(formatText);
+  const rowCells = rows.map(formatCells);
+  const childCells = (rows[expandedIndex ?? -1]?.childRows ?? []).map(
+    formatCells,
+  );
+  const widths = getColumnWidths(
+    [...rowCells, ...childCells],
+    Math.min(fontScale, 2),
+  );
+
+  function renderRow(row: TableRow, index: number): ReactElement {
+    const cells = rowCells[index] ?? [];
+    if (!row.childRows) {
+      return (
+        <Row
+          key={index}
+          cells={cells}
+          widths={widths}
+          kind={row.isTotal ? 'total' : 'body'}
+        />
+      );
+    }
+    const isExpanded = index === expandedIndex;
+    return (
+      <Fragment key={index}>
+        <Touchable
+          label={joinDetails(cells)}
+          aria-expanded={isExpanded}
+          onPress={() => setExpandedIndex(isExpanded ? null : index)}
+        >
+          <Row
+            cells={cells}
+            widths={widths}
+            kind="body"
+            isExpanded={isExpanded}
+          />
+        </Touchable>
+        {isExpanded &&
+          childCells.map((child, childIndex) => (
+            <Row key={childIndex} cells={child} widths={widths} kind="child" />
+          ))}
+      </Fragment>
+    );
+  }
+
+  return (
+    <Card isPadded={false}>
+      <AppText
+        variant="bodyStrong"
+        weight={700}
+        role="heading"
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.grow}
+      >
+        <View style={styles.grow}>
+          <Row
+            cells={table.columns.map(formatText)}
+            widths={widths}
+            kind="header"
+          />
+          {rows.map(renderRow)}
+        </View>
+      </ScrollView>
+      {isCollapsible && (
+        <View style={styles.footer}>
+          <Button
+            variant="text"
+            size="small"
+            label={
+              showsAllRows
+                ? t('screen.showFewerRows')
+                : t('screen.showAllRows', { rowCount: table.rows.length })
+            }
+            onPress={() => setShowsAllRows(!showsAllRows)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  title: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  grow: { flexGrow: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+  tintedRow: { backgroundColor: colors.mutedFill },
+  pressableRow: { minHeight: MIN_TOUCH_SIZE },
+  cell: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  valueCell: { justifyContent: 'flex-end' },
+  text: { flexShrink: 1 },
+  footer: { borderTopWidth: 1, borderTopColor: colors.cardBorder },
+}));

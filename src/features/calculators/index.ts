@@ -1,0 +1,2 @@
+export { SavedCalculations } from './components/SavedCalculations';
+export { describeCalcRun, type CalcRunDescription } from './model/calcRun';

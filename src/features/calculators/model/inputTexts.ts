@@ -1,0 +1,65 @@
+import { formatNumber, groupDigits } from '../../../utils/money';
+import type { Field, Fields } from './fields';
+
+/** What the form holds: the typed or chosen text of each field. */
+export type InputTexts = Record<string, string>;
+
+const MAX_INPUT_FRACTION_DIGITS = 4;
+
+export function formatInputNumber(value: number): string {
+  return formatNumber(value, MAX_INPUT_FRACTION_DIGITS);
+}
+
+/**
+ * Keeps Indian grouping while the user types or deletes single characters.
+ * Pasted text stays as it is, so that an ambiguous `1,5` is reported rather than read as 15.
+ */
+export function regroupAmountText(
+  previousText: string,
+  typedText: string,
+): string {
+  const isKeystroke = Math.abs(typedText.length - previousText.length) === 1;
+  const [, wholePart, fraction = ''] =
+    /^([\d,]+)(\.\d*)?$/.exec(typedText) ?? [];
+  if (wholePart === undefined || (!isKeystroke && wholePart.includes(','))) {
+    return typedText;
+  }
+  return groupDigits(wholePart.replace(/,/g, '')) + fraction;
+}
+
+function getInitialText(field: Field, override: unknown): string {
+  switch (field.kind) {
+    case 'number':
+      return formatInputNumber(
+        typeof override === 'number' ? override : field.defaultValue,
+      );
+    case 'fund':
+      return typeof override === 'number' ? String(override) : '';
+    default:
+      return typeof override === 'string' ? override : field.defaultValue;
+  }
+}
+
+/** `overrides` are the inputs of a saved calculation or a client's details; one of the wrong type is ignored. */
+export function buildInitialTexts(
+  fields: Fields,
+  overrides: Record<string, unknown> = {},
+): InputTexts {
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, field]) => [
+      name,
+      getInitialText(field, overrides[name]),
+    ]),
+  );
+}
+
+export function listVisibleFields(
+  fields: Fields,
+  texts: InputTexts,
+): [string, Field][] {
+  return Object.entries(fields).filter(
+    ([, { visibleWhen }]) =>
+      !visibleWhen ||
+      visibleWhen.values.includes(texts[visibleWhen.name] ?? ''),
+  );
+}
