@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AppProviders, type AppProps } from './AppProviders';
 import { LanguageScreen } from './features/onboarding';
+import { ReminderScheduler } from './features/outreach';
 import { RootNavigator } from './navigation/RootNavigator';
 import { usePlatform } from './platform/context';
 import { useSettings } from './store/settingsStore';
@@ -11,7 +12,14 @@ function AppContent(): ReactElement {
   useEffect(() => {
     platform.hideSplashScreen();
   }, [platform]);
-  return hasLanguage ? <RootNavigator /> : <LanguageScreen />;
+  return hasLanguage ? (
+    <>
+      <RootNavigator />
+      <ReminderScheduler />
+    </>
+  ) : (
+    <LanguageScreen />
+  );
 }
 
 export function App(props: AppProps): ReactElement {

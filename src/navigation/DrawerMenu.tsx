@@ -10,7 +10,7 @@ import { destinations, type DestinationName } from './destinations';
 import { openTab } from './navigationRef';
 
 const MENU_GROUPS: Record<'clients' | 'brand' | 'tools', DestinationName[]> = {
-  clients: ['tasks', 'goals', 'directMessage'],
+  clients: ['today', 'tasks', 'goals', 'sendToMany', 'directMessage'],
   brand: ['creations', 'calendar'],
   tools: ['reference', 'banking'],
 };

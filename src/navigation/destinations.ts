@@ -55,6 +55,21 @@ export const destinations = {
     accent: 'rose',
     open: () => navigationRef.navigate('Goals'),
   },
+  today: {
+    icon: 'today-outline',
+    accent: 'rose',
+    open: () => navigationRef.navigate('Today'),
+  },
+  sendToMany: {
+    icon: 'paper-plane-outline',
+    accent: 'blue',
+    open: () => navigationRef.navigate('SendToMany'),
+  },
+  reminders: {
+    icon: 'notifications-outline',
+    accent: 'amber',
+    open: () => navigationRef.navigate('Reminders'),
+  },
 } satisfies Record<string, Destination>;
 
 export type DestinationName = keyof typeof destinations;

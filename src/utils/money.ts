@@ -67,14 +67,18 @@ export function formatNumber(value: number, maxFractionDigits = 0): string {
   return sign + groupDigits(wholeDigits) + (fraction && `.${fraction}`);
 }
 
+function addRupeeSign(numberText: string): string {
+  return numberText.replace(/^-?/, '$&₹');
+}
+
 /** Formats as `₹1,23,45,678`, rounded to the rupee. */
 export function formatRupees(amount: number): string {
-  return formatNumber(amount).replace(/^-?/, '$&₹');
+  return addRupeeSign(formatNumber(amount));
 }
 
 /** Formats a stored amount, showing paise when it has any. */
 export function formatExactRupees(amount: number): string {
-  return formatNumber(amount, 2).replace(/\.\d$/, '$&0').replace(/^-?/, '$&₹');
+  return addRupeeSign(formatNumber(amount, 2).replace(/\.\d$/, '$&0'));
 }
 
 /** Formats as `1.23 crore`, `50.46 lakh` or `12.5 thousand`. */
@@ -89,4 +93,12 @@ export function formatAmountInWords(
   return unit
     ? `${formatNumber(amount / unit.rupees, 2)} ${unit.names[language]}`
     : formatNumber(amount);
+}
+
+/** Formats as `₹1.23 crore`. */
+export function formatRupeesInWords(
+  amount: number,
+  language: Language,
+): string {
+  return addRupeeSign(formatAmountInWords(amount, language));
 }

@@ -15,7 +15,7 @@ export function HeroCard({ style, children }: HeroCardProps): ReactElement {
   const gradientId = `hero${useId().replace(/\W/g, '')}`;
   return (
     <View style={[styles.card, style]}>
-      <View style={StyleSheet.absoluteFill} aria-hidden>
+      <View style={[StyleSheet.absoluteFill, styles.gradient]} aria-hidden>
         <Svg
           width="100%"
           height="100%"
@@ -120,6 +120,7 @@ const useStyles = createStyles(({ hero }) => ({
     overflow: 'hidden',
     backgroundColor: hero.gradientEnd,
   },
+  gradient: { zIndex: -1 },
   valueRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

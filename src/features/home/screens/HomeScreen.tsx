@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup, Screen, Section } from '../../../components/common';
 import { DestinationRow } from '../../../navigation/DestinationRow';
+import { TodaySection } from '../../outreach';
 import { NextOccasionCard, usePosterPrefetch } from '../../posters';
 import { HomeHeader } from '../components/HomeHeader';
 import { ToolkitGrid } from '../components/ToolkitGrid';
@@ -12,11 +13,13 @@ export default function HomeScreen(): ReactElement {
   return (
     <Screen kind="tab" title={t('common:tabs.Home')} header={<HomeHeader />}>
       <NextOccasionCard />
+      <TodaySection />
       <Section title={t('toolkit')}>
         <ToolkitGrid />
       </Section>
       <Section title={t('reachOut')}>
         <RowGroup>
+          <DestinationRow name="sendToMany" subtitle={t('hints.sendToMany')} />
           <DestinationRow
             name="directMessage"
             subtitle={t('hints.directMessage')}

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Template } from '../../../api/endpoints/templates';
 import { FilterChips, IconButton, Screen } from '../../../components/common';
 import { useLeaveGuard } from '../../../components/form';
 import { createId } from '../../../database/records';
 import { useProfile } from '../../../hooks/api/useProfile';
 import type { ScreenProps } from '../../../navigation/types';
-import { spacing, useTheme } from '../../../theme';
+import { SCREEN_GUTTER, spacing, useTheme } from '../../../theme';
 import { BrandPrompt, useBrand } from '../../brand';
 import { EditorActions } from '../components/editor/EditorActions';
 import { EditorNotices } from '../components/editor/EditorNotices';
@@ -75,6 +75,7 @@ export default function EditorScreen({
   return (
     <Screen
       title={t('editor.title')}
+      isScrollable={false}
       headerActions={template && <FavouriteButton template={template} />}
       footer={
         brand && (
@@ -90,47 +91,55 @@ export default function EditorScreen({
       }
     >
       <EditorPreview base={base} settings={pickSettings(settings)} />
-      {!brand && !isBrandLoading && <BrandPrompt isCompact />}
-      {brand && (
-        <>
-          {hasStrip && category !== 'cover' && (
-            <View style={styles.layouts}>
-              <FilterChips
-                label={t('editor.layout')}
-                options={LAYOUTS.map(value => ({
-                  value,
-                  label: t(`layouts.${value}`),
-                }))}
-                value={settings.layout}
-                onChange={layout => changeSettings({ layout })}
-              />
-            </View>
-          )}
-          {template && <EditorNotices template={template} brand={brand} />}
-          <TextControls
-            text={settings}
-            language={language}
-            hasMessageField={hasStrip}
-            onChange={changeSettings}
-          />
-          <StyleControls
-            brand={brand}
-            posterStyle={settings}
-            hasStrip={hasStrip}
-            onChange={changeSettings}
-          />
-          {template && (
-            <TranslationChips
-              template={template}
-              onChange={translation => setBase({ template: translation })}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.controls}
+        contentContainerStyle={styles.controlsContent}
+      >
+        {!brand && !isBrandLoading && <BrandPrompt isCompact />}
+        {brand && (
+          <>
+            {hasStrip && category !== 'cover' && (
+              <View style={styles.layouts}>
+                <FilterChips
+                  label={t('editor.layout')}
+                  options={LAYOUTS.map(value => ({
+                    value,
+                    label: t(`layouts.${value}`),
+                  }))}
+                  value={settings.layout}
+                  onChange={layout => changeSettings({ layout })}
+                />
+              </View>
+            )}
+            {template && <EditorNotices template={template} brand={brand} />}
+            <TextControls
+              text={settings}
+              language={language}
+              hasMessageField={hasStrip}
+              onChange={changeSettings}
             />
-          )}
-        </>
-      )}
+            <StyleControls
+              brand={brand}
+              posterStyle={settings}
+              hasStrip={hasStrip}
+              onChange={changeSettings}
+            />
+            {template && (
+              <TranslationChips
+                template={template}
+                onChange={translation => setBase({ template: translation })}
+              />
+            )}
+          </>
+        )}
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  controls: { flex: 1, minHeight: 160 },
+  controlsContent: { padding: SCREEN_GUTTER, gap: spacing.lg },
   layouts: { marginVertical: -spacing.sm },
 });

@@ -19,7 +19,10 @@ export default function ProfileScreen(): ReactElement {
         </RowGroup>
       </Section>
       <Section title={t('app')}>
-        <RowGroup>{isSignedIn && <SyncStatusRow />}</RowGroup>
+        <RowGroup>
+          {isSignedIn && <SyncStatusRow />}
+          <DestinationRow name="reminders" />
+        </RowGroup>
       </Section>
       {isSignedIn && (
         <Button

@@ -7,6 +7,7 @@ import {
   posterColors,
   radii,
   SCREEN_GUTTER,
+  spacing,
 } from '../../../../theme';
 import { useBrand, useSampleBrand } from '../../../brand';
 import { getCanvas, type PosterBase } from '../../posterBase';
@@ -14,7 +15,7 @@ import type { PosterSettings } from '../../posterSettings';
 import { PosterOverlay } from '../PosterOverlay';
 import { TemplateArtwork } from '../TemplateArtwork';
 
-const MAX_HEIGHT_FRACTION = 0.5;
+const MAX_HEIGHT_FRACTION = 0.41;
 
 interface EditorPreviewProps {
   base: PosterBase;
@@ -70,9 +71,11 @@ export function EditorPreview({
 const useStyles = createStyles(colors => ({
   well: {
     alignItems: 'center',
-    margin: -SCREEN_GUTTER,
-    marginBottom: 0,
-    paddingVertical: SCREEN_GUTTER,
+    // When the keyboard takes the space, the top is cut off and the user's text stays in view.
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    paddingVertical: spacing.md,
     backgroundColor: colors.mutedFill,
   },
   poster: {
