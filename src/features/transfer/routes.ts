@@ -1,5 +1,11 @@
-import type { RouteTable } from '../../navigation/routeTable';
+import { defineScreen, type RouteTable } from '../../navigation/routeTable';
 
-export type TransferParamList = Record<never, never>;
+export type TransferParamList = {
+  ClientImport: undefined;
+  ClientExport: undefined;
+};
 
-export const transferRoutes: RouteTable<TransferParamList> = {};
+export const transferRoutes: RouteTable<TransferParamList> = {
+  ClientImport: defineScreen(() => import('./screens/ClientImportScreen')),
+  ClientExport: defineScreen(() => import('./screens/ClientExportScreen')),
+};

@@ -2,7 +2,7 @@ import {
   isIndianMobileNumber,
   normalizePhoneNumber,
 } from '../../../utils/phoneNumber';
-import { replaceLoneSurrogates } from '../../../utils/text';
+import { listGraphemes, replaceLoneSurrogates } from '../../../utils/text';
 
 /** Control characters other than tab and newline, direction marks and the byte order mark. */
 // eslint-disable-next-line no-control-regex
@@ -78,4 +78,17 @@ export function parseTags(text: string): string[] {
         /^"([^]*)"$/.exec(token)?.[1]?.replace(/""/g, '"').trim() ?? token,
     );
   return [...new Set(tags)].filter(Boolean);
+}
+
+const EXCERPT_LENGTH = 40;
+
+/** The start of a cell on one line, for quoting it to the user. */
+export function abbreviateText(text: string): string {
+  const graphemes = listGraphemes(
+    text.slice(0, 10 * EXCERPT_LENGTH).replace(/\s+/g, ' '),
+  );
+  return (
+    graphemes.slice(0, EXCERPT_LENGTH).join('') +
+    (graphemes.length > EXCERPT_LENGTH ? '…' : '')
+  );
 }
