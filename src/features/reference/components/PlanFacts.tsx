@@ -21,7 +21,11 @@ export function PlanFacts({
       <View style={styles.grid}>
         {facts.map((fact, index) => (
           <View key={index} accessible style={styles.fact}>
-            <AppText variant="caption" color={hero.caption}>
+            <AppText
+              variant="caption"
+              color={hero.caption}
+              maxFontSizeMultiplier={1.3}
+            >
               {fact.label}
             </AppText>
             <AppText
