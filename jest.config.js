@@ -4,6 +4,7 @@ process.env.TZ = 'Asia/Kolkata';
 // These packages publish ES modules or untranspiled JSX.
 const transformedPackages = [
   '(jest-)?react-native[^/]*',
+  '@exodus/bytes',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',

@@ -1,5 +1,7 @@
 import { runProcess, startProcess, type RunningProcess } from './childProcess';
 
+export const reactNativeCliPath = 'node_modules/react-native/cli.js';
+
 const viteArguments = [
   'node_modules/vite/bin/vite.js',
   '--config',
@@ -46,5 +48,21 @@ export function buildPreview(): Promise<void> {
     name: 'preview build',
     nodeArguments: [...viteArguments, 'build'],
     environment: { NODE_ENV: 'production' },
+  });
+}
+
+export function startMetro(port: number, apiBaseUrl: string): RunningProcess {
+  return startProcess({
+    name: 'metro',
+    nodeArguments: [
+      reactNativeCliPath,
+      'start',
+      '--port',
+      String(port),
+      '--no-interactive',
+    ],
+    environment: { API_BASE_URL: apiBaseUrl },
+    // Metro's logo.
+    hiddenLinePattern: /[▒▓]/,
   });
 }

@@ -1,3 +1,4 @@
+import { getFileName } from '../../src/platform/fileSystem';
 import type {
   DownloadRequest,
   FilePath,
@@ -22,10 +23,6 @@ interface BlobFileSystemOptions {
   initialFiles?: [FilePath, StoredFile][];
   /** Receives null for a removed file. */
   persistFile?(path: FilePath, file: StoredFile | null): Promise<void>;
-}
-
-export function getFileName(path: FilePath): string {
-  return path.slice(path.lastIndexOf('/') + 1);
 }
 
 function isWithin(path: FilePath, directory: FilePath): boolean {
@@ -92,6 +89,7 @@ export function createBlobFileSystem({
     hasFile: async path => files.has(path),
     copyFile: async (sourceUri, path) => writeBlob(path, readUri(sourceUri)),
     writeText: (path, text) => writeBlob(path, new Blob([text])),
+    readText: async path => readBlob(path).text(),
     readBytes: async uri => new Uint8Array(await readUri(uri).arrayBuffer()),
     listFiles: async directory =>
       [...files]

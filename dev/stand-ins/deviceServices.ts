@@ -1,3 +1,4 @@
+import { getFileName } from '../../src/platform/fileSystem';
 import type {
   ImageSource,
   Linking,
@@ -6,7 +7,7 @@ import type {
   PlatformServices,
   SharedFile,
 } from '../../src/platform/types';
-import { getFileName, type BlobFileSystem } from './blobFileSystem';
+import type { BlobFileSystem } from './blobFileSystem';
 import type {
   DeviceStore,
   OutputFileList,
@@ -67,6 +68,8 @@ export function createDeviceServices(
       recordText('openedLinks', url);
     },
     openSettings: async () => recordText('openedLinks', 'app-settings:'),
+    // No other app runs beside this one. `pressNotification` opens the same links.
+    subscribeToLinks: () => () => undefined,
   };
 
   const notifications: Notifications = {

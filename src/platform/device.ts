@@ -77,6 +77,8 @@ export interface Linking {
   canOpenUrl(url: string): Promise<boolean>;
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
+  /** Reports `pehchaan://` links that other apps open, including the one that launched the app. */
+  subscribeToLinks(listener: (link: string) => void): Unsubscribe;
 }
 
 export interface Clipboard {

@@ -28,6 +28,7 @@ export interface FileSystem {
   /** Copies a picked, captured or stored file. */
   copyFile(sourceUri: string, path: FilePath): Promise<void>;
   writeText(path: FilePath, text: string): Promise<void>;
+  readText(path: FilePath): Promise<string>;
   readBytes(uri: string): Promise<Uint8Array>;
   /** Rejects unless the status is 200 and the body is complete, and then leaves no file at `path`. */
   downloadFile(request: DownloadRequest): Promise<void>;
@@ -40,4 +41,8 @@ export interface FileSystem {
     form: FormData,
     field: { name: string; path: FilePath; mimeType: string },
   ): Promise<void>;
+}
+
+export function getFileName(path: FilePath): string {
+  return path.slice(path.lastIndexOf('/') + 1);
 }

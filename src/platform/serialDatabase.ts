@@ -1,3 +1,4 @@
+import { createOperationQueue } from '../utils/operationQueue';
 import type { SqlDatabase, SqlExecutor, SqlValue } from './storage';
 
 /** One SQLite connection, with no ordering guarantee between concurrent calls. */
@@ -12,15 +13,7 @@ export interface SqlConnection extends SqlExecutor {
 export async function createSerialDatabase(
   connection: SqlConnection,
 ): Promise<SqlDatabase> {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueOperation<Result>(
-    operation: () => Promise<Result>,
-  ): Promise<Result> {
-    const result = queueTail.then(operation);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueOperation = createOperationQueue();
 
   async function runTransaction<Result>(
     operation: (transaction: SqlExecutor) => Promise<Result>,

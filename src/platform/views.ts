@@ -1,4 +1,4 @@
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 /** Mounted to open the system picker, and unmounted after either callback. */
@@ -43,7 +43,7 @@ export interface PlatformViews {
   PdfView: ComponentType<PdfViewProps>;
   VideoView: ComponentType<VideoViewProps>;
   /** Wraps the app once. */
-  KeyboardProvider: ComponentType<PropsWithChildren>;
+  KeyboardProvider: ComponentType<{ children: ReactNode }>;
   /** Fills its parent and shrinks to end above the keyboard. */
   KeyboardAvoidingView: ComponentType<PropsWithChildren>;
 }

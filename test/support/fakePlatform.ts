@@ -12,12 +12,9 @@ import {
   createDeviceStore,
   type DeviceStore,
 } from '../../dev/stand-ins/deviceStore';
-import type {
-  KeyValueStorage,
-  PlatformServices,
-  TokenStorage,
-} from '../../src/platform/types';
+import type { PlatformServices } from '../../src/platform/types';
 import { fakeViews } from './fakeViews';
+import { createMemoryStorage, createMemoryTokenStorage } from './memoryStorage';
 import { createMemorySqlDriver } from './memorySqlDriver';
 
 export interface FakePlatform extends PlatformServices, DeviceServices {
@@ -27,29 +24,6 @@ export interface FakePlatform extends PlatformServices, DeviceServices {
   server: FakeServer;
   /** Makes the image and document pickers return this file. Without one they cancel. */
   supplyFile(fileName: string, content: BlobPart): Promise<void>;
-}
-
-function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: async key => values.get(key) ?? null,
-    async setItem(key, value) {
-      values.set(key, value);
-    },
-    async removeItem(key) {
-      values.delete(key);
-    },
-    getAllKeys: async () => [...values.keys()],
-  };
-}
-
-function createMemoryTokenStorage(): TokenStorage {
-  const storage = createMemoryStorage();
-  return {
-    getToken: () => storage.getItem('token'),
-    setToken: token => storage.setItem('token', token),
-    removeToken: () => storage.removeItem('token'),
-  };
 }
 
 /** PlatformServices in memory, whose downloads come from its own fake server. */

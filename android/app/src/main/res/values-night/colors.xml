@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#34D399</color>
+</resources>
