@@ -112,7 +112,12 @@ function fitGreetingLines(
     ...nameStyle
   }: GreetingStyle,
 ): FittedLine[] {
-  const { font, align } = nameStyle;
+  const { align } = nameStyle;
+  // The Gujarati conjuncts of the festive face fill in at the size of a prefix or suffix.
+  const font =
+    language === 'gu' && nameStyle.font === 'festive'
+      ? 'rounded'
+      : nameStyle.font;
   const maxSize: Point = [width, height];
   const wishSize = Math.min(MAX_WISH_SIZE, Math.max(MIN_WISH_SIZE, width / 19));
   const wish = fitLine(

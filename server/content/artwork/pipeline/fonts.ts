@@ -87,12 +87,20 @@ export const FONT_FACES = {
   },
   festive: {
     en: shrikhand,
-    hi: defineFace('Yatra One', 400, 'yatra-one/YatraOne_400Regular'),
+    hi: defineFace('Eczar', 800, 'eczar/Eczar_800ExtraBold'),
     gu: shrikhand,
   },
 } satisfies Record<string, Localized<FontFace>>;
 
 export type FontRole = keyof typeof FONT_FACES;
+
+export const FONT_PATHS = [
+  ...new Set(
+    Object.values(FONT_FACES).flatMap(faces =>
+      Object.values(faces).map(face => face.path),
+    ),
+  ),
+];
 
 /** Metrics of one line at font size 1, relative to its origin on the baseline. */
 export interface LineMetrics {
@@ -104,7 +112,7 @@ export interface LineMetrics {
 }
 
 const fontsByPath = new Map<string, Font>();
-const metricsCache = new Map<string, LineMetrics>();
+export const lineMetricsCache = new Map<string, LineMetrics>();
 
 function loadFont(path: string): Font {
   const font = fontsByPath.get(path) ?? openSync(path);
@@ -117,8 +125,8 @@ function loadFont(path: string): Font {
 
 /** Shapes `line` and measures the bounding box of its glyph outlines. */
 export function measureLine(line: string, face: FontFace): LineMetrics {
-  const cacheKey = `${face.path}:${line}`;
-  const cachedMetrics = metricsCache.get(cacheKey);
+  const cacheKey = `${face.family} ${face.weight}:${line}`;
+  const cachedMetrics = lineMetricsCache.get(cacheKey);
   if (cachedMetrics) {
     return cachedMetrics;
   }
@@ -131,6 +139,6 @@ export function measureLine(line: string, face: FontFace): LineMetrics {
     descent: -bbox.minY / font.unitsPerEm,
     hasMissingGlyph: glyphs.some(glyph => glyph.id === 0),
   };
-  metricsCache.set(cacheKey, metrics);
+  lineMetricsCache.set(cacheKey, metrics);
   return metrics;
 }

@@ -2,17 +2,14 @@ import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 import { CACHE_DIRECTORY } from '../../../src/paths.js';
 import { writeFileAtomically } from '../../../src/utils/files.js';
-import { FONT_FACES } from './fonts.js';
+import { FONT_PATHS } from './fonts.js';
 import { escapeXml } from './svg.js';
 
 let fontConfiguration: Promise<void> | undefined;
 
 /** Restricts sharp to the bundled fonts. fontconfig reads the variable once, on the first text render. */
 async function configureFonts(): Promise<void> {
-  const faces = Object.values(FONT_FACES).flatMap(facesByLanguage =>
-    Object.values(facesByLanguage),
-  );
-  const directories = [...new Set(faces.map(face => path.dirname(face.path)))];
+  const directories = FONT_PATHS.map(fontPath => path.dirname(fontPath));
   const configuration = `<?xml version="1.0"?>
 <fontconfig>
   ${directories.map(directory => `<dir>${escapeXml(directory)}</dir>`).join('\n  ')}

@@ -110,6 +110,19 @@ function fitLines(
   return best;
 }
 
+/** Pango lowers a Latin run inside an Indic one to a shared hanging baseline, unless it is a span of its own. */
+function serializeLine(line: string, language: Language): string {
+  if (language === 'en') {
+    return escapeXml(line);
+  }
+  return line
+    .split(/([A-Za-z][A-Za-z\d ,.:]*)/)
+    .map((run, index) =>
+      index % 2 === 1 ? `<tspan>${run}</tspan>` : escapeXml(run),
+    )
+    .join('');
+}
+
 function paintText(
   elements: string,
   bounds: Rectangle,
@@ -157,7 +170,7 @@ export function layoutText(
     const x = getLeftEdge(width) - left * fontSize;
     const y = bounds.y + (block.ascent + index * lineHeight) * fontSize;
     // An unquoted family name that ends in a digit is invalid CSS and falls back silently.
-    return svg`<text x="${x}" y="${y}" font-family="'${face.family}'" font-weight="${face.weight}" font-size="${fontSize}">${escapeXml(line)}</text>`;
+    return svg`<text x="${x}" y="${y}" font-family="'${face.family}'" font-weight="${face.weight}" font-size="${fontSize}">${serializeLine(line, language)}</text>`;
   });
   return {
     text,

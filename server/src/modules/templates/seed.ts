@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import type { Insertable } from 'kysely';
 
 import { designGroups } from '../../../content/artwork/designs/index.js';
+import { withArtworkCache } from '../../../content/artwork/pipeline/artworkCache.js';
 import { composeDesign } from '../../../content/artwork/pipeline/design.js';
 import { STATUS } from '../../../content/artwork/pipeline/formats.js';
 import { renderPoster } from '../../../content/artwork/pipeline/renderPoster.js';
@@ -126,4 +127,6 @@ export async function seedDesigns(
 }
 
 export const seedTemplates: Seeder = context =>
-  seedDesigns(context, interleaveGroups(designGroups));
+  withArtworkCache(context.cacheDirectory, cacheDirectory =>
+    seedDesigns({ ...context, cacheDirectory }, interleaveGroups(designGroups)),
+  );

@@ -68,13 +68,11 @@ export const buddhaPurnima = defineFestival({
       wish: 'May peace and compassion be with you',
     },
     hi: {
-      name: 'बुद्ध पूर्णिमा',
-      suffix: 'की शुभकामनाएँ',
+      name: 'शुभ बुद्ध पूर्णिमा',
       wish: 'मन में शांति और करुणा का प्रकाश रहे',
     },
     gu: {
-      name: 'બુદ્ધ પૂર્ણિમાની',
-      suffix: 'શુભકામનાઓ',
+      name: 'શુભ બુદ્ધ પૂર્ણિમા',
       wish: 'મનમાં શાંતિ અને કરુણાનો પ્રકાશ રહે',
     },
   },

@@ -113,7 +113,7 @@ export const dussehra = defineFestival({
         svg`<path d="M${420 + index * 16} ${470 + index * 20}l${130 - index * 24} -18" stroke="#FFE28A" stroke-width="4" stroke-dasharray="50 14"/>`,
     ),
     drawGreeting({
-      box: [50, 34, 520, 280],
+      box: [50, 34, 490, 280],
       font: 'serif',
       align: 'left',
       fill: GOLD,

@@ -80,7 +80,7 @@ export const gudiPadwa = defineFestival({
     drawAt(468, 664, drawKalash(), 0.44),
     drawAt(80, 628, drawDiya('#8C1240'), 0.52),
     drawGreeting({
-      box: [590, 180, 400, 464],
+      box: [590, 170, 400, 456],
       font: 'rounded',
       fill: '#8C1240',
       accentFill: '#0A6152',

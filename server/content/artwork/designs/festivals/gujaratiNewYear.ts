@@ -54,14 +54,12 @@ export const gujaratiNewYear = defineFestival({
       wish: 'A prosperous new year to you and your family',
     },
     hi: {
-      prefix: 'नूतन वर्षाभिनंदन',
       name: 'साल मुबारक',
-      wish: 'नया साल सुख, शांति और समृद्धि लाए',
+      wish: 'नूतन वर्ष सुख, शांति और समृद्धि लाए',
     },
     gu: {
-      prefix: 'નૂતન વર્ષાભિનંદન',
       name: 'સાલ મુબારક',
-      wish: 'નવું વર્ષ સુખ, શાંતિ અને સમૃદ્ધિ લાવે',
+      wish: 'આપને અને પરિવારને નૂતન વર્ષાભિનંદન',
     },
   },
   draw: ({ drawGreeting }) => [

@@ -99,7 +99,7 @@ export const guruPurnima = defineFestival({
     drawAt(690, 700, drawScripture(), 1.02),
     drawAt(930, 704, drawPot(BRASS, '#8A4B0A'), 0.56),
     drawAt(440, 664, drawDiya(), 0.62),
-    [540, 580, 800, 1020, 330].map((x, index) =>
+    [546, 820, 1030, 330].map((x, index) =>
       drawAt(x, 696, drawMarigold(index % 2 ? '#FFC21A' : '#FF8A00'), 0.85),
     ),
     drawGreeting({

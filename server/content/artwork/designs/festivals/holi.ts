@@ -72,7 +72,11 @@ export const holi = defineFestival({
       suffix: 'की शुभकामनाएँ',
       wish: 'जीवन खुशियों के रंगों से भरा रहे',
     },
-    gu: { name: 'હોળી', suffix: 'મુબારક', wish: 'જીવન ખુશીઓના રંગોથી છલકાતું રહે' },
+    gu: {
+      name: 'હોળીની',
+      suffix: 'શુભકામનાઓ',
+      wish: 'જીવન ખુશીઓના રંગોથી છલકાતું રહે',
+    },
   },
   draw: ({ drawGreeting }) => [
     drawBackground('#FFF8EE'),

@@ -80,7 +80,7 @@ export const makarSankranti = defineFestival({
     drawAt(1046, 700, drawSugarcane(), 0.72, 7),
     svg`<rect y="690" width="1080" height="390" fill="#8C1D14"/><rect y="690" width="1080" height="390" fill="${createBandhaniPattern('#FFB400', 0.22)}"/>`,
     drawTextileBorder(670, '#0A6152', '#FFC533'),
-    drawAt(536, 580, drawKite('#0E7C6B', '#FFB400', 'moon'), 0.62, -18),
+    drawAt(530, 606, drawKite('#0E7C6B', '#FFB400', 'moon'), 0.44, -18),
     drawAt(750, 636, [
       drawAt(0, -30, drawPyramid(3, 68, 56, drawLaddoo('#B9742A', '#FFF3C4'))),
       drawPlate(290),
@@ -105,8 +105,8 @@ export const makarSankranti = defineFestival({
       ),
     ),
     drawGreeting({
-      box: [50, 56, 476, 490],
-      font: 'festive',
+      box: [50, 50, 470, 480],
+      font: 'rounded',
       align: 'left',
       fill: '#A31D12',
       accentFill: '#0A6152',

@@ -79,8 +79,8 @@ export const navratri = defineFestival({
     ]),
     mirrorShape(
       [
-        drawStringLights([-10, 150], [330, -10], 50, MIRRORWORK_COLORS),
-        drawBunting([-20, 50], [250, -30], 24, MIRRORWORK_COLORS),
+        drawStringLights([-10, 190], [230, -10], 40, MIRRORWORK_COLORS),
+        drawBunting([-20, 70], [170, -40], 16, MIRRORWORK_COLORS),
       ],
       540,
     ),

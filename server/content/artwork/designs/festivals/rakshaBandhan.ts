@@ -65,13 +65,11 @@ export const rakshaBandhan = defineFestival({
       wish: 'One thread, a lifelong promise to protect',
     },
     hi: {
-      name: 'रक्षाबंधन',
-      suffix: 'की शुभकामनाएँ',
+      name: 'शुभ रक्षाबंधन',
       wish: 'एक धागा, उम्र भर रक्षा का वादा',
     },
     gu: {
-      name: 'રક્ષાબંધનની',
-      suffix: 'શુભેચ્છાઓ',
+      name: 'શુભ રક્ષાબંધન',
       wish: 'એક તાંતણો, જીવનભર રક્ષાનું વચન',
     },
   },

@@ -36,13 +36,11 @@ export const ramNavami = defineFestival({
       wish: 'May truth and courage light your path',
     },
     hi: {
-      name: 'राम नवमी',
-      suffix: 'की शुभकामनाएँ',
+      name: 'शुभ राम नवमी',
       wish: 'प्रभु श्री राम का आशीर्वाद सदा साथ रहे',
     },
     gu: {
-      name: 'રામનવમીની',
-      suffix: 'શુભકામનાઓ',
+      name: 'શુભ રામનવમી',
       wish: 'પ્રભુ શ્રી રામના આશીર્વાદ સદા સાથે રહે',
     },
   },

@@ -100,13 +100,13 @@ export const rathYatra = defineFestival({
     drawCrowd(730, '#5E1A4D', 5),
     drawCrowd(830, '#4A1240', 3),
     drawConfetti(
-      [560, 40, 520, 400],
+      [660, 40, 420, 400],
       24,
       ['#FF8A00', '#F5197D'],
       [[660, 0, 300, 500]],
     ),
     drawGreeting({
-      box: [50, 40, 570, 310],
+      box: [50, 40, 550, 310],
       font: 'rounded',
       align: 'left',
       fill: '#C7182A',

@@ -71,7 +71,7 @@ export const anniversaryRings = defineGreeting({
       wish: 'हर साल आपका प्रेम और गहरा हो',
     },
     gu: {
-      name: 'લગ્નજયંતીનાં',
+      name: 'લગ્ન વર્ષગાંઠનાં',
       suffix: 'હાર્દિક અભિનંદન',
       wish: 'દર વર્ષે તમારો પ્રેમ વધુ ગાઢ બને',
     },

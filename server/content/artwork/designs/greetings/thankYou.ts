@@ -78,7 +78,7 @@ export const thankYou = defineGreeting({
     ),
     drawAt(770, 686, drawFlowerEnvelope(), 1.04, 5),
     drawGreeting({
-      box: [54, 70, 440, 470],
+      box: [54, 70, 410, 470],
       font: 'festive',
       align: 'left',
       fill: '#5B1FB0',

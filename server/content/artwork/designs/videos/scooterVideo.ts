@@ -72,7 +72,7 @@ export const scooterVideo = defineGreeting({
         '<circle r="230" fill="#FFC24D"/>',
       ]),
       drawAt(1000, 130, drawCloud(), 0.9),
-      drawRooftops(500, ['#F7B87A', '#F2A868'], '#FFF3C4', 2),
+      drawRooftops(516, ['#F7B87A', '#F2A868'], '#FFF3C4', 2),
       '<rect y="596" width="1080" height="484" fill="#33304D"/><rect y="580" width="1080" height="20" fill="#FFFFFF"/>',
     ],
     drawFrame: phase => [
