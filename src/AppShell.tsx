@@ -6,9 +6,17 @@ import {
   OverlayHost,
   ToastHost,
 } from './components/common';
+import { useFeedbackDelivery, useReviewPrompt } from './features/settings';
 import { useConnectionMonitor } from './hooks/useConnectionMonitor';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
 import { AccountProvider } from './services/account';
+
+/** Work that continues on every screen and needs the account. */
+function BackgroundTasks(): null {
+  useFeedbackDelivery();
+  useReviewPrompt();
+  return null;
+}
 
 /** The account, the navigation container, and the layers drawn above and beneath the screens. */
 export function AppShell({ children }: PropsWithChildren): ReactElement {
@@ -16,6 +24,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
   return (
     <ErrorBoundary>
       <AccountProvider>
+        <BackgroundTasks />
         <CaptureProvider>
           <ThemedNavigationContainer>
             <ConfirmProvider>

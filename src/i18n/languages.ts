@@ -8,3 +8,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   hi: 'हिन्दी',
   gu: 'ગુજરાતી',
 };
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));

@@ -11,8 +11,8 @@ import { openTab } from './navigationRef';
 
 const MENU_GROUPS: Record<'clients' | 'brand' | 'tools', DestinationName[]> = {
   clients: ['today', 'tasks', 'goals', 'sendToMany', 'directMessage'],
-  brand: ['creations', 'calendar'],
-  tools: ['reference', 'banking'],
+  brand: ['creations', 'website', 'calendar'],
+  tools: ['reference', 'banking', 'settings'],
 };
 
 const GROUP_NAMES = Object.keys(MENU_GROUPS) as (keyof typeof MENU_GROUPS)[];

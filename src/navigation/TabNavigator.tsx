@@ -14,6 +14,9 @@ const HomeScreen = lazy(() => import('../features/home/screens/HomeScreen'));
 const PostersScreen = lazy(
   () => import('../features/posters/screens/PostersScreen'),
 );
+const CalculatorsScreen = lazy(
+  () => import('../features/calculators/screens/CalculatorsScreen'),
+);
 const ClientsScreen = lazy(
   () => import('../features/clients/screens/ClientsScreen'),
 );
@@ -49,6 +52,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Posters" component={PostersScreen} />
+      <Tab.Screen name="Calculators" component={CalculatorsScreen} />
       <Tab.Screen name="Clients" component={ClientsScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

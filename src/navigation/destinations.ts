@@ -15,6 +15,11 @@ export const destinations = {
     accent: 'emerald',
     open: () => openTab('Posters'),
   },
+  calculators: {
+    icon: 'calculator-outline',
+    accent: 'violet',
+    open: () => openTab('Calculators'),
+  },
   clients: {
     icon: 'people-outline',
     accent: 'blue',
@@ -69,6 +74,16 @@ export const destinations = {
     icon: 'notifications-outline',
     accent: 'amber',
     open: () => navigationRef.navigate('Reminders'),
+  },
+  website: {
+    icon: 'globe-outline',
+    accent: 'blue',
+    open: () => navigationRef.navigate('Website'),
+  },
+  settings: {
+    icon: 'settings-outline',
+    accent: 'slate',
+    open: () => navigationRef.navigate('Settings'),
   },
 } satisfies Record<string, Destination>;
 

@@ -110,7 +110,7 @@ export const darkColors: Colors = {
   primaryTint: '#123B3A',
   success: '#4ADE80',
   warning: '#FBBF24',
-  danger: '#F87171',
+  danger: '#FA8484',
   onDanger: '#0F172A',
   info: '#60A5FA',
   skeleton: '#273449',

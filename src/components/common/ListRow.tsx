@@ -21,6 +21,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** Extra content under the subtitle. */
   children?: ReactNode;
+  /** What `children` say, for screen readers: the row's label replaces its content. */
+  childrenLabel?: string;
   onPress?: () => void;
 }
 
@@ -35,6 +37,7 @@ export function ListRow({
   value,
   trailing,
   children,
+  childrenLabel,
   onPress,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
@@ -69,7 +72,7 @@ export function ListRow({
     <View style={styles.row}>
       {onPress ? (
         <Touchable
-          label={joinDetails([title, subtitle, value])}
+          label={joinDetails([title, subtitle, childrenLabel, value])}
           onPress={onPress}
           style={styles.main}
         >

@@ -13,7 +13,13 @@ import {
 } from '../../../navigation/destinations';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 
-const TILES: DestinationName[] = ['posters', 'clients', 'reference', 'banking'];
+const TILES: DestinationName[] = [
+  'posters',
+  'calculators',
+  'clients',
+  'reference',
+  'banking',
+];
 
 /** The width that the longest label needs at the normal font size. */
 const MIN_TILE_WIDTH = 71;

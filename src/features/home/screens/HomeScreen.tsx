@@ -24,6 +24,7 @@ export default function HomeScreen(): ReactElement {
             name="directMessage"
             subtitle={t('hints.directMessage')}
           />
+          <DestinationRow name="website" subtitle={t('hints.website')} />
         </RowGroup>
       </Section>
     </Screen>

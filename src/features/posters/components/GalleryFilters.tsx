@@ -3,11 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Template } from '../../../api/endpoints/templates';
 import { Dropdown, FilterChips, SearchField } from '../../../components/common';
-import {
-  LANGUAGE_NAMES,
-  LANGUAGES,
-  type Language,
-} from '../../../i18n/languages';
+import { LANGUAGE_OPTIONS, type Language } from '../../../i18n/languages';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 
 const CATEGORIES = [
@@ -53,10 +49,7 @@ export function GalleryFilters({
           width={102}
           options={[
             { value: 'all', label: t('common:all') },
-            ...LANGUAGES.map(value => ({
-              value,
-              label: LANGUAGE_NAMES[value],
-            })),
+            ...LANGUAGE_OPTIONS,
           ]}
           value={filter.language}
           onChange={language => onChange({ ...filter, language })}

@@ -15,6 +15,7 @@ export default function ProfileScreen(): ReactElement {
       <ProfileCard />
       <Section title={t('common:menu.brand')}>
         <RowGroup>
+          <DestinationRow name="website" />
           <DestinationRow name="creations" />
         </RowGroup>
       </Section>
@@ -22,6 +23,7 @@ export default function ProfileScreen(): ReactElement {
         <RowGroup>
           {isSignedIn && <SyncStatusRow />}
           <DestinationRow name="reminders" />
+          <DestinationRow name="settings" />
         </RowGroup>
       </Section>
       {isSignedIn && (

@@ -6,6 +6,7 @@ import { i18n } from '../../../i18n';
 import { usePlatform } from '../../../platform/context';
 import type { SharedFile } from '../../../platform/types';
 import { useAccount } from '../../../services/account';
+import { useShareCounter } from '../../settings';
 import { buildMessengerUrl, MESSENGER_PROBE_URL } from '../messengerUrl';
 
 type ShareChannel = 'sheet' | 'whatsapp' | 'gallery';
@@ -39,6 +40,7 @@ export interface ShareActions {
 export function useShareActions(): ShareActions {
   const { shareSheet, linking, clipboard, mediaLibrary } = usePlatform();
   const accountRef = useLatest(useAccount());
+  const countShare = useShareCounter();
 
   return useMemo(() => {
     const t = i18n.getFixedT(null, 'share');
@@ -50,6 +52,7 @@ export function useShareActions(): ShareActions {
       const account = accountRef.current;
       try {
         const channel = await openTarget();
+        countShare();
         const event = await account?.repositories.shareEvent.save({
           ...details,
           channel,
@@ -110,5 +113,5 @@ export function useShareActions(): ShareActions {
         showToast(i18n.t('copied'));
       },
     };
-  }, [accountRef, clipboard, linking, mediaLibrary, shareSheet]);
+  }, [accountRef, clipboard, countShare, linking, mediaLibrary, shareSheet]);
 }
