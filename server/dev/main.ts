@@ -12,6 +12,7 @@ import { runSeeders } from '../src/seed/runSeeders.js';
 import { startServer, stopOnSignal } from '../src/server.js';
 import { createMessageLog } from './messageLog.js';
 import { startMessageReceivers } from './messageReceivers.js';
+import { seedSampleFunds } from './sampleFunds.js';
 
 const DEFAULT_PORT = '3000';
 
@@ -54,6 +55,7 @@ await runCommand(async () => {
     config.MEDIA_DIRECTORY,
     readSeederNames(),
   );
+  await seedSampleFunds(dependencies.database);
 
   const app = express()
     .use(cors({ exposedHeaders: ['ETag', 'Retry-After'], maxAge: 600 }))

@@ -62,10 +62,12 @@ forEachVariant(() => {
     await takeScreenshot(page, 'website-published-end');
 
     await phone.navigate('WebsiteForm');
+    const addButton = page.getByRole('button', {
+      name: await phone.translate('website:plans.add'),
+    });
+    await addButton.waitFor();
     await phone.setSwitches({ isOnline: false });
-    await page
-      .getByRole('button', { name: await phone.translate('website:plans.add') })
-      .scrollIntoViewIfNeeded();
+    await addButton.scrollIntoViewIfNeeded();
     await takeScreenshot(page, 'website-form-offline');
   });
 

@@ -40,7 +40,8 @@
   border: 1px solid var(--line);
   border-radius: var(--radius);
 }
-.plans {
+.plans,
+.footer {
   background: var(--tint);
 }
 .plan-list {

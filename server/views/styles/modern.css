@@ -70,6 +70,9 @@ h1 {
 section {
   padding-block: 52px 8px;
 }
+.contact-bar {
+  margin-top: 32px;
+}
 h2 {
   font-size: clamp(1.9rem, 3.8vw, 2.75rem);
   font-weight: 800;
@@ -128,7 +131,6 @@ h2 {
   border-color: #fca5a5;
 }
 .footer {
-  margin-top: 56px;
   border-top: 1px solid var(--line);
 }
 
@@ -156,6 +158,12 @@ h2 {
   }
   section .container {
     padding-inline: 0;
+  }
+  .plan-list {
+    grid-template-columns: 1fr 1fr;
+  }
+  .plan:last-child:nth-child(odd) {
+    grid-column: span 2;
   }
   .step-list {
     gap: 24px;

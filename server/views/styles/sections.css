@@ -103,6 +103,7 @@ h1 {
   font-weight: 800;
 }
 .fund-identity {
+  white-space: pre-line;
   margin-top: 12px;
   font-size: 1rem;
   font-weight: 500;
@@ -211,6 +212,7 @@ h3 {
 .plan dd {
   font-weight: 600;
   text-align: end;
+  text-wrap: balance;
 }
 .plan-link {
   display: inline-flex;

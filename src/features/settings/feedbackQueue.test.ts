@@ -5,13 +5,11 @@ import { useSessionStore } from '../../store/sessionStore';
 import { enqueueFeedback, flushFeedbackQueue } from './feedbackQueue';
 
 function signIn(userId: string) {
-  useSessionStore
-    .getState()
-    .setSession({
-      userId,
-      identifier: '+919876543210',
-      token: `token-${userId}`,
-    });
+  useSessionStore.getState().setSession({
+    userId,
+    identifier: '+919876543210',
+    token: `token-${userId}`,
+  });
 }
 
 /** Queues one message as account A. `flushQueue` answers each request with `status`. */

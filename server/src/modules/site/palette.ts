@@ -1,8 +1,7 @@
-import {
-  darkenColor,
-  lightenColor,
-} from '../../../content/artwork/pipeline/paint.js';
+import { mixColors } from '../../../content/artwork/pipeline/paint.js';
 
+const WHITE = '#FFFFFF';
+const SHADE_COLOR = '#04070D';
 const DEFAULT_BRAND_COLOR = '#047857';
 /** Above WCAG's 4.5, so that the colour also passes on its own tint and under `pale` text. */
 const MIN_CONTRAST_WITH_WHITE = 5.4;
@@ -33,15 +32,15 @@ export function getContrastRatio(
 /** Derives legible shades from any `#RRGGBB` brand colour. */
 export function createPalette(brandColor: string | null): Palette {
   let brand = brandColor ?? DEFAULT_BRAND_COLOR;
-  while (getContrastRatio(brand, '#FFFFFF') < MIN_CONTRAST_WITH_WHITE) {
-    brand = darkenColor(brand, 0.05);
+  while (getContrastRatio(brand, WHITE) < MIN_CONTRAST_WITH_WHITE) {
+    brand = mixColors(brand, SHADE_COLOR, 0.05);
   }
   return {
     brand,
-    deep: darkenColor(brand, 0.42),
-    night: darkenColor(brand, 0.8),
-    bright: lightenColor(brand, 0.62),
-    pale: lightenColor(brand, 0.9),
-    tint: lightenColor(brand, 0.95),
+    deep: mixColors(brand, SHADE_COLOR, 0.42),
+    night: mixColors(brand, SHADE_COLOR, 0.8),
+    bright: mixColors(brand, WHITE, 0.62),
+    pale: mixColors(brand, WHITE, 0.9),
+    tint: mixColors(brand, WHITE, 0.95),
   };
 }

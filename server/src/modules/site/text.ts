@@ -34,7 +34,7 @@ export function formatRole(
 }
 
 export function formatFundIdentity(arn: string): string {
-  return `${FUND_DISTRIBUTOR_TAGLINE} · ${/^\d/.test(arn) ? `ARN-${arn}` : arn}`;
+  return `${FUND_DISTRIBUTOR_TAGLINE}\n${/^\d/.test(arn) ? `ARN-${arn}` : arn}`;
 }
 
 /** Formats an Indian number as `+91 98765 43210` and leaves any other unchanged. */

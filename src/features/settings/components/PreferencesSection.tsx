@@ -2,13 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceChips, Field, Section } from '../../../components/common';
 import { useLanguage } from '../../../hooks/useLanguage';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n/languages';
+import { LANGUAGE_OPTIONS } from '../../../i18n/languages';
 import { useSettings } from '../../../store/settingsStore';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-}));
 
 const THEME_OPTIONS = [
   { value: 'system', icon: 'phone-portrait-outline' },

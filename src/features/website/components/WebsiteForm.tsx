@@ -19,7 +19,7 @@ import {
 } from '../../../components/form';
 import { useContent } from '../../../hooks/api/useContent';
 import { useSaveWebsiteDraft } from '../../../hooks/api/useWebsite';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n/languages';
+import { LANGUAGE_OPTIONS } from '../../../i18n/languages';
 import { useIsOnline } from '../../../store/connectionStore';
 import type { Brand } from '../../brand';
 import { useWebsiteLinks } from '../hooks/useWebsiteLinks';
@@ -30,11 +30,6 @@ import {
 } from '../websiteForm';
 import { DesignPicker } from './DesignPicker';
 import { PlansField } from './PlansField';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-}));
 
 interface WebsiteFormProps {
   brand: Brand;
