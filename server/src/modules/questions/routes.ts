@@ -1,6 +1,19 @@
 import type { Dependencies } from '../../dependencies.js';
-import type { Route } from '../../http/route.js';
+import { defineRoute, type Route } from '../../http/route.js';
+import { questionPageSchema, questionQuerySchema } from './schemas.js';
+import { loadQuestionPage } from './service.js';
 
-export function createQuestionsRoutes(_dependencies: Dependencies): Route[] {
-  return [];
+export function createQuestionsRoutes({ database }: Dependencies): Route[] {
+  return [
+    defineRoute({
+      method: 'get',
+      path: '/questions',
+      operationId: 'listQuestions',
+      summary: 'List all questions and chapters of one exam, on one page',
+      auth: 'none',
+      query: questionQuerySchema,
+      response: questionPageSchema,
+      handler: ({ query }) => loadQuestionPage(database, query),
+    }),
+  ];
 }
