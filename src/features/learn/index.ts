@@ -1,0 +1,1 @@
+export { LearnMonitor } from './components/LearnMonitor';

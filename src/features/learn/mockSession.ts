@@ -1,0 +1,106 @@
+import type { Exam } from '../../api/endpoints/questions';
+import { createId } from '../../database/records';
+import {
+  scoreAttempt,
+  UNANSWERED,
+  type AttemptQuestion,
+  type ScoredAttempt,
+} from './attempts';
+
+export const MOCK_DURATION_MINUTES = 60;
+const MOCK_DURATION_MS = MOCK_DURATION_MINUTES * 60_000;
+
+/** A mock test in progress. Times are epoch milliseconds. */
+export interface MockSession {
+  /** Becomes the attempt's id, which makes a repeated submission detectable. */
+  attemptId: string;
+  exam: Exam;
+  questions: AttemptQuestion[];
+  answers: number[];
+  markedIndexes: number[];
+  currentIndex: number;
+  startTime: number;
+  deadline: number;
+}
+
+export function createMockSession(
+  exam: Exam,
+  questions: AttemptQuestion[],
+  now: number,
+): MockSession {
+  return {
+    attemptId: createId(),
+    exam,
+    questions,
+    answers: questions.map(() => UNANSWERED),
+    markedIndexes: [],
+    currentIndex: 0,
+    startTime: now,
+    deadline: now + MOCK_DURATION_MS,
+  };
+}
+
+/** The phone's clock can be anywhere after a restart or a manual change. */
+function clampToSession(
+  { startTime, deadline }: MockSession,
+  time: number,
+): number {
+  return Math.min(Math.max(time, startTime), deadline);
+}
+
+export function getRemainingMs(session: MockSession, now: number): number {
+  return session.deadline - clampToSession(session, now);
+}
+
+/** Ignores an answer given at or after the deadline. */
+export function answerCurrentQuestion(
+  session: MockSession,
+  answer: number,
+  now: number,
+): MockSession {
+  if (getRemainingMs(session, now) === 0) {
+    return session;
+  }
+  return {
+    ...session,
+    answers: session.answers.map((previous, index) =>
+      index === session.currentIndex ? answer : previous,
+    ),
+  };
+}
+
+/** A session submitted after its deadline is recorded as finished at the deadline. */
+export function finishMockSession(
+  session: MockSession,
+  now: number,
+): ScoredAttempt {
+  return scoreAttempt({
+    id: session.attemptId,
+    exam: session.exam,
+    mode: 'mock',
+    questions: session.questions,
+    answers: session.answers,
+    startedAt: new Date(session.startTime).toISOString(),
+    finishedAt: new Date(clampToSession(session, now)).toISOString(),
+  });
+}
+
+function getDurationMs({ startedAt, finishedAt }: ScoredAttempt): number {
+  return Math.max(Date.parse(finishedAt) - Date.parse(startedAt), 0);
+}
+
+export function hasTimedOut(attempt: ScoredAttempt): boolean {
+  return attempt.mode === 'mock' && getDurationMs(attempt) >= MOCK_DURATION_MS;
+}
+
+/** Formats as `mm:ss`, rounding up so that `00:00` appears only at the deadline. */
+export function formatClock(durationMs: number): string {
+  const secondCount = Math.ceil(durationMs / 1000);
+  return [Math.floor(secondCount / 60), secondCount % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+export function formatTimeTaken(attempt: ScoredAttempt): string {
+  return formatClock(getDurationMs(attempt));
+}

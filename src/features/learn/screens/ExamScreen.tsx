@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  ChoiceChips,
+  EmptyState,
+  Field,
+  ListSkeleton,
+  Notice,
+  QueryState,
+  Screen,
+  SkeletonBlock,
+  SkeletonGroup,
+} from '../../../components/common';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { useRefresh } from '../../../hooks/useRefresh';
+import { LANGUAGE_NAMES } from '../../../i18n/languages';
+import type { ScreenProps } from '../../../navigation/types';
+import { HistoryButton } from '../components/HistoryButton';
+import { PracticeSections } from '../components/PracticeSections';
+import { RecentResults } from '../components/RecentResults';
+import { ResumeTestCard } from '../components/ResumeTestCard';
+import { StartTestCard } from '../components/StartTestCard';
+import {
+  useExamProgress,
+  useQuestionLanguage,
+  type ExamProgress,
+} from '../hooks/useExamProgress';
+import { useMockSession } from '../hooks/useMockSession';
+import type { Syllabus } from '../syllabus';
+
+const HERO_HEIGHT = 220;
+
+function LanguageChoice({
+  syllabus,
+}: {
+  syllabus: Syllabus;
+}): ReactElement | null {
+  const { t } = useTranslation('learn');
+  const appLanguage = useLanguage();
+  const [, setQuestionLanguage] = useQuestionLanguage();
+  if (syllabus.availableLanguages.length === 1) {
+    return appLanguage === 'en' ? null : <Notice message={t('englishOnly')} />;
+  }
+  return (
+    <Field label={t('questionLanguage')}>
+      <ChoiceChips
+        label={t('questionLanguage')}
+        options={syllabus.availableLanguages.map(language => ({
+          value: language,
+          label: LANGUAGE_NAMES[language],
+        }))}
+        value={syllabus.language}
+        onChange={setQuestionLanguage}
+      />
+    </Field>
+  );
+}
+
+export default function ExamScreen({
+  route,
+}: ScreenProps<'Exam'>): ReactElement {
+  const { exam } = route.params;
+  const { t } = useTranslation(['learn', 'common']);
+  const query = useExamProgress(exam);
+  const refresh = useRefresh(query.refetch);
+  const session = useMockSession().data;
+
+  function renderProgress(progress: ExamProgress): ReactElement {
+    if (progress.syllabus.questions.length === 0) {
+      return (
+        <EmptyState
+          icon="document-text-outline"
+          title={t('noQuestions.title')}
+          message={t('noQuestions.message')}
+          action={{
+            label: t('common:actions.retry'),
+            onPress: refresh.onRefresh,
+          }}
+        />
+      );
+    }
+    return (
+      <>
+        {session ? (
+          <ResumeTestCard session={session} />
+        ) : (
+          <StartTestCard exam={exam} syllabus={progress.syllabus} />
+        )}
+        <Notice message={t(`exams.${exam}.format`)} />
+        <LanguageChoice syllabus={progress.syllabus} />
+        <PracticeSections exam={exam} progress={progress} />
+        <RecentResults attempts={progress.attempts} exam={exam} />
+        <AppText variant="caption" tone="textSecondary" align="center">
+          {t('availableOffline')}
+        </AppText>
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={t(`exams.${exam}.title`)}
+      headerActions={<HistoryButton exam={exam} />}
+      refresh={refresh}
+    >
+      <QueryState
+        query={query}
+        skeleton={
+          <>
+            <SkeletonGroup>
+              <SkeletonBlock height={HERO_HEIGHT} />
+            </SkeletonGroup>
+            <ListSkeleton />
+          </>
+        }
+      >
+        {renderProgress}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  HeroCard,
+  HeroValue,
+  ListRow,
+  RowGroup,
+  Screen,
+  Section,
+} from '../../../components/common';
+import type { Exam } from '../../../api/endpoints/questions';
+import type { ScreenProps } from '../../../navigation/types';
+import { useTheme } from '../../../theme';
+import { HistoryButton } from '../components/HistoryButton';
+import { MockSummaryTiles } from '../components/MockSummaryTiles';
+import { RecentResults } from '../components/RecentResults';
+import { ResumeTestCard } from '../components/ResumeTestCard';
+import { EXAM_DEFINITIONS, EXAMS } from '../exams';
+import { useAttempts } from '../hooks/useAttempts';
+import { useMockSession } from '../hooks/useMockSession';
+import { summarizeMockTests } from '../progress';
+
+export default function LearnScreen({
+  navigation,
+}: ScreenProps<'Learn'>): ReactElement {
+  const { t } = useTranslation('learn');
+  const { hero } = useTheme().colors;
+  const session = useMockSession().data;
+  const attempts = useAttempts().data ?? [];
+  const summary = summarizeMockTests(attempts);
+
+  function renderExam(exam: Exam): ReactElement {
+    const examSummary = summarizeMockTests(
+      attempts.filter(attempt => attempt.exam === exam),
+    );
+    return (
+      <ListRow
+        key={exam}
+        icon={EXAM_DEFINITIONS[exam].icon}
+        accent={EXAM_DEFINITIONS[exam].accent}
+        title={t(`exams.${exam}.title`)}
+        subtitle={t(`exams.${exam}.subtitle`)}
+        onPress={() => navigation.navigate('Exam', { exam })}
+      >
+        {examSummary && (
+          <AppText variant="label" tone="primary">
+            {t('bestScore', { percent: examSummary.bestPercent })}
+          </AppText>
+        )}
+      </ListRow>
+    );
+  }
+
+  return (
+    <Screen title={t('title')} headerActions={<HistoryButton />}>
+      {session ? (
+        <ResumeTestCard session={session} />
+      ) : (
+        <HeroCard>
+          <HeroValue caption={t('intro.caption')} value={t('intro.title')} />
+          <AppText variant="small" color={hero.caption}>
+            {t('intro.message')}
+          </AppText>
+        </HeroCard>
+      )}
+      {summary && <MockSummaryTiles summary={summary} />}
+      <Section title={t('chooseExam')}>
+        <RowGroup>{EXAMS.map(renderExam)}</RowGroup>
+      </Section>
+      <RecentResults attempts={attempts} />
+      <AppText variant="caption" tone="textSecondary" align="center">
+        {t('disclaimer')}
+      </AppText>
+    </Screen>
+  );
+}
