@@ -11,6 +11,7 @@ const excludedDirectories = [
   'screenshots',
   'server',
   'test',
+  'test-results',
 ];
 
 function createDirectoryPattern(directory) {

@@ -4,6 +4,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { stripVTControlCharacters } from 'node:util';
 
 const POLL_INTERVAL_MS = 200;
 const STOP_TIMEOUT_MS = 10_000;
@@ -38,7 +39,10 @@ export function startProcess(options: ProcessOptions): RunningProcess {
   });
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', line => {
-      if (line.trim() && !hiddenLinePattern?.test(line)) {
+      if (
+        stripVTControlCharacters(line).trim() &&
+        !hiddenLinePattern?.test(line)
+      ) {
         console.log(`[${name}] ${line}`);
       }
     });

@@ -62,7 +62,7 @@ export function startMetro(port: number, apiBaseUrl: string): RunningProcess {
       '--no-interactive',
     ],
     environment: { API_BASE_URL: apiBaseUrl },
-    // Metro's logo.
-    hiddenLinePattern: /[▒▓]/,
+    // Metro's banner.
+    hiddenLinePattern: /[▒▓]|Welcome to|Fast - Scalable/,
   });
 }

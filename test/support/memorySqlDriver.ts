@@ -13,7 +13,7 @@ function convertParameter(value: SqlValue): SqlValue | bigint {
     : value;
 }
 
-function runStatement<Row>(
+export function runStatement<Row>(
   database: Database.Database,
   sql: string,
   parameters: SqlValue[],

@@ -1,7 +1,6 @@
-import Clipboard from '@react-native-clipboard/clipboard';
-import BootSplash from 'react-native-bootsplash';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import type { PlatformServices } from '../types';
+import { clipboard } from './clipboard';
 import { contacts } from './contacts';
 import { documentPicker } from './documentPicker';
 import { fileSystem } from './fileSystem';
@@ -13,6 +12,7 @@ import { createNetworkStatus } from './networkStatus';
 import { createNotifications } from './notifications';
 import { printer } from './printer';
 import { shareSheet } from './shareSheet';
+import { hideSplashScreen } from './splashScreen';
 import { sqlDriver } from './sqlDriver';
 import { createStoreReview } from './storeReview';
 import { tokenStorage } from './tokenStorage';
@@ -41,7 +41,7 @@ export function createNativePlatform({
     linking,
     contacts,
     printer,
-    clipboard: { copyText: text => Clipboard.setString(text) },
+    clipboard,
     networkStatus: createNetworkStatus(),
     notifications: createNotifications(),
     storeReview: createStoreReview(appStoreId),
@@ -53,6 +53,6 @@ export function createNativePlatform({
       KeyboardProvider,
       KeyboardAvoidingView,
     },
-    hideSplashScreen: () => BootSplash.hide({ fade: true }),
+    hideSplashScreen,
   };
 }

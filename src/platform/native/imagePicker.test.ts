@@ -108,12 +108,10 @@ it.each([
 });
 
 it('rejects with the message of any other picker failure', async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      errorCode: 'others',
-      errorMessage: 'Unsupported file type',
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    errorCode: 'others',
+    errorMessage: 'Unsupported file type',
+  });
 
   await expect(imagePicker.pickImage(photoRequest)).rejects.toThrow(
     'Unsupported file type',

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import type { ApiAccount } from '../../../dev/api/apiAccount';
+import { readSignInCode, type ApiAccount } from '../../../dev/api/apiAccount';
 import { storageKeys } from '../../../dev/preview/browser/storageKeys';
 import type {} from '../../../dev/preview/phoneControls';
 import {
@@ -81,6 +81,23 @@ export class Phone {
   async restart(): Promise<void> {
     await this.page.reload();
     await this.waitForLaunch();
+  }
+
+  /** Completes the open sign-in screen with the code that the server sends to `phoneNumber`. */
+  async signIn(phoneNumber: string): Promise<void> {
+    const { page, translate } = this;
+    await page
+      .getByRole('textbox', { name: translate('auth:phone.label') })
+      .fill(phoneNumber);
+    await page
+      .getByRole('button', { name: translate('auth:sendCode') })
+      .click();
+    const codeField = page.getByRole('textbox', {
+      name: translate('auth:codeLabel'),
+    });
+    await codeField.waitFor();
+    await codeField.fill(await readSignInCode(this.apiUrl, phoneNumber));
+    await codeField.waitFor({ state: 'hidden' });
   }
 
   async navigate(route: string, params?: object): Promise<void> {
