@@ -1,20 +1,13 @@
-import { createMemorySqlDriver } from '../../test/support/memorySqlDriver';
+import { openMemoryStore } from '../../test/support/memoryStore';
 import { buildDrafts, clientDraft } from '../../test/support/recordDrafts';
 import { migrateDatabase } from './migrations';
 import { countMutations } from './outboxTable';
-import { createRecordStore } from './recordStore';
 import { DeletedRecordError } from './recordWriter';
 import { createId } from './records';
-import { createRepositories } from './repositories';
 
 const CURRENT_TIME = Date.parse('2027-01-10T10:00:00.000Z');
 
-async function openStore() {
-  const database = await createMemorySqlDriver().openDatabase('test');
-  await migrateDatabase(database);
-  const store = createRecordStore(database, () => CURRENT_TIME);
-  return { database, store, ...createRepositories(store) };
-}
+const openStore = () => openMemoryStore(() => CURRENT_TIME);
 
 describe('saving', () => {
   it('fills the fields that a draft omits', async () => {

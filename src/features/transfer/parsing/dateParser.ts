@@ -14,7 +14,9 @@ export interface DateOptions {
 const EARLIEST_YEAR = 1900;
 const DAY_MS = 86_400_000;
 const EXCEL_EPOCH_TIME = Date.UTC(1899, 11, 30);
-const TIME_SUFFIX = /(?:t|,?\s+(?:at\s+)?)\d{1,2}:\d\d.*$|t\d{6}.*$/;
+const TIME_SUFFIX = /(?:t|,?\s+(?:at\s+)?)\d{1,2}:\d\d.*$/;
+/** The time of a vCard's basic form, as in `20090808T1430`. */
+const BASIC_TIME_SUFFIX = /^(\d{8})t.*$/;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
 
 const parseMonthName = createKeywordParser<number>([
@@ -49,6 +51,7 @@ function splitDate(text: string, dateOrder: DateOrder): DateParts {
   const dateText = normalizeDigits(text)
     .toLowerCase()
     .replace(TIME_SUFFIX, '')
+    .replace(BASIC_TIME_SUFFIX, '$1')
     .replace(WEEKDAY_PREFIX, '')
     .replace(/(\d)(?:st|nd|rd|th)\b(?: of)?/, '$1');
   if (/^\d+(\.\d+)?$/.test(dateText)) {
