@@ -19,12 +19,17 @@ export function groupItems<Item, Key>(
 export function indexById<Item extends { id: string }>(
   items: readonly Item[],
 ): Map<string, Item> {
-  return new Map(items.map(item => [item.id, item]));
+  const itemsById = new Map<string, Item>();
+  items.forEach(item => itemsById.set(item.id, item));
+  return itemsById;
 }
 
 /** Compares by code unit. It orders ISO dates, and is much faster than `localeCompare` on Hermes. */
 export function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
 }
 
 export function sortNewestFirst<Item extends { createdAt: string }>(
@@ -40,4 +45,20 @@ export function listByFrequency(values: readonly string[]): string[] {
   return [...groupItems(values, value => value)]
     .sort(([, first], [, second]) => second.length - first.length)
     .map(([value]) => value);
+}
+
+/** Computes once per object. The object must not be mutated afterwards. */
+export function memoizeByIdentity<
+  Input extends object,
+  Result extends object | string,
+>(computeResult: (input: Input) => Result): (input: Input) => Result {
+  const results = new WeakMap<Input, Result>();
+  return input => {
+    let result = results.get(input);
+    if (result === undefined) {
+      result = computeResult(input);
+      results.set(input, result);
+    }
+    return result;
+  };
 }

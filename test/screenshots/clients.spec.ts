@@ -44,7 +44,7 @@ forEachVariant(() => {
       .getByLabel(phone.translate('clients:form.name'))
       .fill('Asha Patel');
     await page.getByLabel(phone.translate('clients:form.phone')).fill('12345');
-    await getButton(page, phone, 'common:actions.save').click();
+    await page.getByLabel(phone.translate('clients:form.phone')).blur();
     await takeScreenshot(page, 'clients-form-invalid');
     await getButton(page, phone, 'common:actions.cancel').click();
     await getButton(page, phone, 'common:unsaved.discard').click();

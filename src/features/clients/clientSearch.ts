@@ -1,19 +1,19 @@
 import type { Client, Policy } from '../../database/records';
 import { normalizeName } from '../../utils/clientMatching';
-import { compareText, groupItems } from '../../utils/collections';
+import {
+  compareText,
+  groupItems,
+  memoizeByIdentity,
+} from '../../utils/collections';
 import { createPhoneticKey, createPhoneticPattern } from './phoneticKey';
 
-interface ClientKeys {
-  /** The normalised name after a space, so that a word start is a substring. */
-  nameKey: string;
-  /** Name, city and phone number. */
-  textKey: string;
-  phoneticKey: string;
-}
-
-interface SearchEntry extends ClientKeys {
+interface SearchEntry {
   client: Client;
-  policyKey: string;
+  nameKey: string;
+  /** Name, city, phone number and policy numbers. */
+  textKey: string;
+  /** Name and city. */
+  phoneticKey: string;
 }
 
 /** Entries in name order. */
@@ -25,23 +25,35 @@ export interface ClientFilter {
   tag?: string | null;
 }
 
-/** An unchanged record keeps its identity, so an edit recomputes one client's keys. */
-const keyCache = new WeakMap<Client, ClientKeys>();
-
-function getClientKeys(client: Client): ClientKeys {
-  let keys = keyCache.get(client);
-  if (!keys) {
-    const name = normalizeName(client.name);
-    const nameAndCity = `${name} ${normalizeName(client.city ?? '')}`;
-    keys = {
-      nameKey: ` ${name}`,
-      textKey: `${nameAndCity} ${client.phone}`,
-      phoneticKey: createPhoneticKey(nameAndCity),
-    };
-    keyCache.set(client, keys);
-  }
-  return keys;
+interface SearchTerm {
+  word: string;
+  wordStart: string;
+  phoneticPattern: RegExp | null;
 }
+
+/** From best to worst. */
+const MATCH_RANKS = { nameStart: 0, text: 1, sound: 2, none: 3 };
+
+// An unchanged record keeps its identity, so an edit recomputes the keys of one record.
+
+/** The normalised name after a space, so that a word start is a substring. */
+export const getNameKey = memoizeByIdentity(
+  (client: Pick<Client, 'name'>) => ` ${normalizeName(client.name)}`,
+);
+
+const getClientKeys = memoizeByIdentity((client: Client) => {
+  const nameAndCity = `${getNameKey(client)} ${normalizeName(client.city ?? '')}`;
+  // A number may be typed with +91 or with the trunk prefix 0.
+  const trunkNumber = client.phone.replace('+91', '0');
+  return {
+    textKey: `${nameAndCity} ${client.phone} ${trunkNumber}`,
+    phoneticKey: createPhoneticKey(nameAndCity),
+  };
+});
+
+const getPolicyKey = memoizeByIdentity((policy: Policy) =>
+  policy.policyNo.toLowerCase().replace(/[\s./_-]/g, ''),
+);
 
 export function createSearchIndex(
   clients: readonly Client[],
@@ -49,23 +61,48 @@ export function createSearchIndex(
 ): SearchIndex {
   const policiesByClient = groupItems(policies, policy => policy.clientId);
   return clients
-    .map(client => ({
-      ...getClientKeys(client),
-      client,
-      policyKey: (policiesByClient.get(client.id) ?? [])
-        .map(policy => policy.policyNo.toLowerCase().replace(/[\s./_-]/g, ''))
-        .join(' '),
-    }))
+    .map(client => {
+      const { textKey, phoneticKey } = getClientKeys(client);
+      const policyKeys =
+        policiesByClient.get(client.id)?.map(getPolicyKey) ?? [];
+      return {
+        client,
+        nameKey: getNameKey(client),
+        textKey: [textKey, ...policyKeys].join(' '),
+        phoneticKey,
+      };
+    })
     .sort((first, second) => compareText(first.nameKey, second.nameKey));
 }
 
-function createTextTest(word: string): (entry: SearchEntry) => boolean {
-  // A number may be typed with the trunk prefix 0, which the stored E.164 form lacks.
-  const nationalNumber = /^0\d+$/.test(word) ? `+91${word.slice(1)}` : null;
-  return ({ textKey, policyKey }) =>
-    textKey.includes(word) ||
-    policyKey.includes(word) ||
-    (nationalNumber !== null && textKey.includes(nationalNumber));
+function parseQuery(query: string): SearchTerm[] {
+  // The groups of a phone number form one word.
+  const words = normalizeName(query)
+    .replace(/(\d) (?=\d)/g, '$1')
+    .split(' ')
+    .filter(Boolean);
+  return words.map(word => ({
+    word,
+    wordStart: ` ${word}`,
+    phoneticPattern: createPhoneticPattern(word),
+  }));
+}
+
+/** Returns the rank of the term that matches worst. */
+function rankEntry(entry: SearchEntry, terms: SearchTerm[]): number {
+  let rank = MATCH_RANKS.nameStart;
+  for (const { word, wordStart, phoneticPattern } of terms) {
+    if (entry.textKey.includes(word)) {
+      rank = entry.nameKey.includes(wordStart)
+        ? rank
+        : Math.max(rank, MATCH_RANKS.text);
+    } else if (phoneticPattern?.test(entry.phoneticKey)) {
+      rank = MATCH_RANKS.sound;
+    } else {
+      return MATCH_RANKS.none;
+    }
+  }
+  return rank;
 }
 
 /**
@@ -76,41 +113,16 @@ export function searchClients(
   index: SearchIndex,
   { query, stage, tag }: ClientFilter,
 ): Client[] {
-  // The groups of a phone number form one word.
-  const words = normalizeName(query)
-    .replace(/(\d) (?=\d)/g, '$1')
-    .split(' ')
-    .filter(Boolean);
-  const terms = words.map(word => ({
-    wordStart: ` ${word}`,
-    matchesText: createTextTest(word),
-    phoneticPattern: createPhoneticPattern(word),
-  }));
-  const nameMatches: Client[] = [];
-  const textMatches: Client[] = [];
-  const phoneticMatches: Client[] = [];
-
+  const terms = parseQuery(query);
+  const clientsByRank: Client[][] = [[], [], []];
   for (const entry of index) {
     const { client } = entry;
     if (
-      (stage && client.pipelineStage !== stage) ||
-      (tag && !client.tags.includes(tag))
+      (!stage || client.pipelineStage === stage) &&
+      (!tag || client.tags.includes(tag))
     ) {
-      continue;
-    }
-    if (terms.every(term => entry.nameKey.includes(term.wordStart))) {
-      nameMatches.push(client);
-    } else if (terms.every(term => term.matchesText(entry))) {
-      textMatches.push(client);
-    } else if (
-      terms.every(
-        term =>
-          term.phoneticPattern?.test(entry.phoneticKey) ||
-          term.matchesText(entry),
-      )
-    ) {
-      phoneticMatches.push(client);
+      clientsByRank[rankEntry(entry, terms)]?.push(client);
     }
   }
-  return nameMatches.concat(textMatches, phoneticMatches);
+  return ([] as Client[]).concat(...clientsByRank);
 }

@@ -1,5 +1,6 @@
 import type { Client } from '../../database/records';
 import { normalizeName } from '../../utils/clientMatching';
+import { getNameKey } from './clientSearch';
 import { createPhoneticKey } from './phoneticKey';
 
 export interface LikelyDuplicate {
@@ -12,7 +13,7 @@ type Candidate = Pick<Client, 'name' | 'phone' | 'dob'> &
   Partial<Pick<Client, 'id' | 'householdId'>>;
 
 /** Ignores script, word order, spelling variants and the honorifics -bhai and -ben. */
-function createNameKey(name: string): string {
+function createSoundKey(name: string): string {
   return createPhoneticKey(normalizeName(name))
     .split(' ')
     .map(word => word.replace(/(bai|benA?)$/, '').replace(/(?!^)[aA]/g, ''))
@@ -30,19 +31,19 @@ export function findLikelyDuplicate(
   const samePhoneClients = otherClients.filter(
     client => client.phone === candidate.phone,
   );
-  const nameKey = createNameKey(candidate.name);
+  const soundKey = createSoundKey(candidate.name);
   const samePerson = samePhoneClients.find(
-    client => createNameKey(client.name) === nameKey,
+    client => createSoundKey(client.name) === soundKey,
   );
   if (samePerson) {
     return { client: samePerson, reason: 'samePerson' };
   }
 
-  const name = normalizeName(candidate.name);
+  const nameKey = getNameKey(candidate);
   const namesake = otherClients.find(
     client =>
       (!client.dob || !candidate.dob || client.dob === candidate.dob) &&
-      normalizeName(client.name) === name,
+      getNameKey(client) === nameKey,
   );
   if (namesake) {
     return { client: namesake, reason: 'sameName' };

@@ -6,8 +6,13 @@ import {
 
 export type ClientParamList = {
   ClientDetail: { clientId: string };
-  /** `clientId` edits a client. `relativeId` adds a member to that client's family. */
-  ClientForm: { clientId?: string; relativeId?: string } | undefined;
+  /**
+   * `clientId` edits a client. `relativeId` adds a member to that client's family.
+   * `newClientId` adds a client with that id and returns to the calling screen.
+   */
+  ClientForm:
+    | { clientId?: string; relativeId?: string; newClientId?: string }
+    | undefined;
   PolicyForm: { clientId: string; policyId?: string };
   NeedsAnalysisForm: { clientId: string };
   NeedsAnalysis: { analysisId: string };

@@ -1,4 +1,4 @@
-import { addHours, format, isSameDay, parseISO, startOfHour } from 'date-fns';
+import { addHours, format, parseISO, setHours, startOfHour } from 'date-fns';
 import { boolean, object, string, type InferType } from 'yup';
 import { RECORD_LIMITS } from '../../database/recordLimits';
 import type { RecordDraft, Task } from '../../database/records';
@@ -17,10 +17,12 @@ export const taskSchema = object({
 
 export type TaskValues = InferType<typeof taskSchema>;
 
-/** A new task is due at the next full hour, or the next morning when no full hour remains today. */
+const FIRST_WORKING_HOUR = 10;
+
+/** A new task is due at the next full hour, but not before the working day starts. */
 function getDefaultDue(now: Date): Date {
   const nextHour = startOfHour(addHours(now, 1));
-  return isSameDay(nextHour, now) ? nextHour : addHours(nextHour, 10);
+  return setHours(nextHour, Math.max(nextHour.getHours(), FIRST_WORKING_HOUR));
 }
 
 export function toTaskValues(task: Partial<Task>, now: Date): TaskValues {

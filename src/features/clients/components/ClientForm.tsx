@@ -19,7 +19,7 @@ import {
 import { createId, type Client } from '../../../database/records';
 import { useRecords, useSaveRecords } from '../../../hooks/api/useRecords';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n/languages';
+import { LANGUAGE_OPTIONS } from '../../../i18n/languages';
 import { normalizePhoneNumber } from '../../../utils/phoneNumber';
 import {
   clientSchema,
@@ -40,11 +40,14 @@ interface ClientFormProps {
   client?: Client;
   /** A member of the family that a new client joins. */
   relative?: Client;
+  /** The id for a new client that the calling screen waits for. */
+  newClientId?: string;
 }
 
 export function ClientForm({
   client,
   relative,
+  newClientId,
 }: ClientFormProps): ReactElement {
   const { t } = useTranslation('clients');
   const navigation = useNavigation();
@@ -68,7 +71,7 @@ export function ClientForm({
   const name = useDebouncedValue(typedName.trim(), DUPLICATE_CHECK_DELAY_MS);
   const phone = normalizePhoneNumber(typedPhone) ?? '';
   // The new record's id is fixed in advance, so that it is not reported as its own duplicate while the form closes.
-  const [id] = useState(() => client?.id ?? createId());
+  const [id] = useState(() => client?.id ?? newClientId ?? createId());
   const householdId = (client ?? relative)?.householdId;
   const duplicate = useMemo(() => {
     const isUnchanged = name === client?.name && phone === client.phone;
@@ -104,7 +107,7 @@ export function ClientForm({
       }
       onSave={saveClient}
       onSaved={
-        client || relative
+        client || relative || newClientId
           ? undefined
           : () =>
               navigation.dispatch(
@@ -170,7 +173,7 @@ export function ClientForm({
         label={t('form.language')}
         options={[
           { value: null, label: t('form.appLanguage') },
-          ...LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] })),
+          ...LANGUAGE_OPTIONS,
         ]}
       />
       <FormTextField

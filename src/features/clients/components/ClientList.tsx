@@ -1,11 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  memo,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -18,6 +12,7 @@ import {
 } from '../../../components/common';
 import { GroupedList } from '../../../components/records';
 import type { Client } from '../../../database/records';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { SCREEN_GUTTER, spacing, useTheme } from '../../../theme';
 import { listByFrequency } from '../../../utils/collections';
 import { SyncMarker } from '../../sync';
@@ -30,6 +25,7 @@ import {
 import { useCallClient } from '../useCallClient';
 import { ClientRow } from './ClientRow';
 
+const FILTER_DELAY_MS = 50;
 const NO_FILTER: Required<ClientFilter> = { query: '', stage: null, tag: null };
 
 const ClientListRow = memo(function ClientListRowContent({
@@ -104,8 +100,9 @@ const ClientResults = memo(function ClientResultsContent({
 export function ClientList({ index }: { index: SearchIndex }): ReactElement {
   const { t } = useTranslation(['clients', 'common']);
   const [filter, setFilter] = useState(NO_FILTER);
-  // The typed letter appears first, and the rows follow in a render that the next letter can interrupt.
-  const deferredFilter = useDeferredValue(filter);
+  // The typed letter appears before the rows. useDeferredValue cannot do this: FlashList mutates its
+  // state while rendering, and crashes when React interrupts a render that shrinks the list.
+  const appliedFilter = useDebouncedValue(filter, FILTER_DELAY_MS);
   const tags = useMemo(
     () => listByFrequency(index.flatMap(entry => entry.client.tags)),
     [index],
@@ -148,7 +145,7 @@ export function ClientList({ index }: { index: SearchIndex }): ReactElement {
       </View>
       <ClientResults
         index={index}
-        filter={deferredFilter}
+        filter={appliedFilter}
         onFilterChange={setFilter}
       />
     </>

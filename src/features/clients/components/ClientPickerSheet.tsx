@@ -9,8 +9,12 @@ import {
   SearchField,
   Sheet,
 } from '../../../components/common';
-import type { Client } from '../../../database/records';
+import { createId, type Client } from '../../../database/records';
+import { navigationRef } from '../../../navigation/navigationRef';
+import { waitUntilClosed } from '../../../navigation/waitUntilClosed';
+import { useAccountGetter } from '../../../services/account';
 import { formatNumber } from '../../../utils/money';
+import { useAccountGate } from '../../auth';
 import { searchClients, type SearchIndex } from '../clientSearch';
 import { useSearchIndex } from '../useSearchIndex';
 import { ClientRow } from './ClientRow';
@@ -31,8 +35,24 @@ function ClientPicker({
   excludedIds = [],
 }: ClientPickerSheetProps): ReactElement {
   const { t } = useTranslation('clients');
+  const { requireAccount } = useAccountGate();
+  const getAccount = useAccountGetter();
   const indexQuery = useSearchIndex();
   const [query, setQuery] = useState('');
+
+  async function addClient(): Promise<void> {
+    onClose();
+    if (!(await requireAccount())) {
+      return;
+    }
+    const newClientId = createId();
+    navigationRef.navigate('ClientForm', { newClientId });
+    await waitUntilClosed(['ClientForm']);
+    const client = await getAccount().repositories.client.get(newClientId);
+    if (client) {
+      onSelect(client);
+    }
+  }
 
   function renderMatches(index: SearchIndex): ReactElement {
     const matches = searchClients(index, { query }).filter(
@@ -44,6 +64,7 @@ function ClientPicker({
           isCompact
           icon="people-outline"
           title={t(query ? 'noMatch.title' : 'picker.empty')}
+          action={{ label: t('add'), onPress: addClient }}
         />
       );
     }

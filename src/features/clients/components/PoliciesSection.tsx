@@ -14,44 +14,50 @@ import { joinDetails } from '../../../utils/text';
 import { SyncMarker } from '../../sync';
 import { POLICY_APPEARANCES } from './policyAppearance';
 
+const STATUS_ACCENTS = {
+  active: 'emerald',
+  lapsed: 'red',
+  matured: 'slate',
+  surrendered: 'slate',
+} as const;
+
 function PolicyRow({ policy }: { policy: Policy }): ReactElement {
   const { t } = useTranslation('clients');
   const language = useLanguage();
   const navigation = useNavigation();
   const { id, clientId, policyType, status, nextDue, premium, sumAssured } =
     policy;
+  const amounts = joinDetails([
+    sumAssured > 0 &&
+      t('policy.cover', { amount: formatRupeesInWords(sumAssured, language) }),
+    premium > 0 &&
+      `${formatExactRupees(premium)} ${t(`policy.modes.${policy.mode}`).toLowerCase()}`,
+  ]);
+  const isDueShown = status === 'active' && nextDue !== null;
+  const statusLabel = isDueShown
+    ? t('policy.dueOn', { date: formatDate(nextDue, language) })
+    : t(`policy.statuses.${status}`);
   return (
     <ListRow
       {...POLICY_APPEARANCES[policyType]}
       title={policy.planName || t(`policy.types.${policyType}`)}
       subtitle={joinDetails([policy.insurer, policy.policyNo])}
+      childrenLabel={joinDetails([amounts, statusLabel])}
       onPress={() =>
         navigation.navigate('PolicyForm', { clientId, policyId: id })
       }
     >
-      <AppText variant="caption">
-        {joinDetails([
-          sumAssured > 0 &&
-            t('policy.cover', {
-              amount: formatRupeesInWords(sumAssured, language),
-            }),
-          `${premium > 0 ? formatExactRupees(premium) : ''} ${t(`policy.modes.${policy.mode}`).toLowerCase()}`.trim(),
-        ])}
-      </AppText>
+      {amounts !== '' && <AppText variant="caption">{amounts}</AppText>}
       <View style={styles.tags}>
-        {status !== 'active' && (
-          <Tag
-            label={t(`policy.statuses.${status}`)}
-            accent={status === 'lapsed' ? 'red' : 'slate'}
-          />
-        )}
-        {status === 'active' && nextDue !== null && (
-          <Tag
-            icon="calendar-outline"
-            accent={nextDue < getToday() ? 'amber' : 'emerald'}
-            label={t('policy.dueOn', { date: formatDate(nextDue, language) })}
-          />
-        )}
+        <Tag
+          label={statusLabel}
+          icon={isDueShown ? 'calendar-outline' : undefined}
+          accent={
+            isDueShown && nextDue < getToday()
+              ? 'amber'
+              : STATUS_ACCENTS[status]
+          }
+        />
         <SyncMarker entity="policy" id={id} />
       </View>
     </ListRow>

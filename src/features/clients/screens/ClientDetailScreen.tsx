@@ -15,6 +15,7 @@ import {
   useClientRecords,
 } from '../../../hooks/api/useRecordViews';
 import type { ScreenProps } from '../../../navigation/types';
+import { SavedCalculations } from '../../calculators';
 import { GoalsSection } from '../../goals';
 import { SyncMarker } from '../../sync';
 import { TasksSection } from '../../tasks';
@@ -74,6 +75,7 @@ function ClientDetail({
           <FamilySection client={client} clients={clients} />
           <NeedsSection clientId={clientId} analyses={analyses} />
           <GoalsSection clientId={clientId} goals={goals} />
+          <SavedCalculations clientId={clientId} />
           <TasksSection clientId={clientId} tasks={tasks} />
           <HistorySection events={events} />
           <Button

@@ -8,7 +8,7 @@ export default function ClientFormScreen({
   route,
 }: ScreenProps<'ClientForm'>): ReactElement {
   const { t } = useTranslation('clients');
-  const { clientId, relativeId } = route.params ?? {};
+  const { clientId, relativeId, newClientId } = route.params ?? {};
   if (clientId) {
     return (
       <RecordLoader
@@ -33,5 +33,5 @@ export default function ClientFormScreen({
       </RecordLoader>
     );
   }
-  return <ClientForm />;
+  return <ClientForm newClientId={newClientId} />;
 }

@@ -26,6 +26,13 @@ export function GoalRow({
   const { futureCost, fundedFraction, requiredMonthlySip } =
     calculateGoalPlan(goal);
   const appearance = GOAL_APPEARANCES[goal.type];
+  const progressText =
+    requiredMonthlySip > 0
+      ? joinDetails([
+          t('fundedShare', { percent: Math.floor(fundedFraction * 100) }),
+          t('sipPerMonth', { amount: formatRupees(requiredMonthlySip) }),
+        ])
+      : t('covered');
   return (
     <ListRow
       {...appearance}
@@ -37,6 +44,7 @@ export function GoalRow({
           amount: formatRupeesInWords(futureCost, language),
         }),
       ])}
+      childrenLabel={progressText}
       onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
     >
       <View style={styles.progress}>
@@ -45,14 +53,7 @@ export function GoalRow({
           label={t('progress')}
           color={colors.accents[appearance.accent]}
         />
-        <AppText variant="caption">
-          {requiredMonthlySip > 0
-            ? joinDetails([
-                t('fundedShare', { percent: Math.floor(fundedFraction * 100) }),
-                t('sipPerMonth', { amount: formatRupees(requiredMonthlySip) }),
-              ])
-            : t('covered')}
-        </AppText>
+        <AppText variant="caption">{progressText}</AppText>
         <SyncMarker entity="goal" id={goal.id} />
       </View>
     </ListRow>

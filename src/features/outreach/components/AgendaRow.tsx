@@ -124,6 +124,8 @@ export function AgendaRow({
   const { item, today, contactLog } = props;
   const { title, subtitle } = describeAgendaItem(item, today, language);
 
+  const isContacted = contactLog.isContacted(item);
+
   function openItem(): void {
     if ('task' in item) {
       navigation.navigate('TaskForm', { taskId: item.task.id });
@@ -141,10 +143,11 @@ export function AgendaRow({
         subtitleTone={
           item.date < today && item.kind !== 'enquiry' ? 'danger' : undefined
         }
+        childrenLabel={isContacted ? t('row.contacted') : undefined}
         onPress={openItem}
         trailing={<RowAction {...props} title={title} />}
       >
-        {contactLog.isContacted(item) && (
+        {isContacted && (
           <View style={styles.tag}>
             <Tag icon="checkmark" accent="emerald" label={t('row.contacted')} />
           </View>

@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   EmptyState,
+  FilterChips,
   ListRow,
   QueryState,
   RowGroup,
-  SearchField,
   Sheet,
 } from '../../../components/common';
 import { useContent } from '../../../hooks/api/useContent';
 import { useLanguage } from '../../../hooks/useLanguage';
 import type { Language } from '../../../i18n/languages';
-import { normalizeName } from '../../../utils/clientMatching';
 import { selectByLanguage } from '../../../utils/contentLanguage';
+import { fillMessage } from '../../../utils/messageTemplate';
+import type { Message, MessageCategory } from '../../reference';
 
 interface MessagePickerSheetProps {
   /** Receives the chosen message in every language; a missing translation is empty. */
@@ -21,14 +21,29 @@ interface MessagePickerSheetProps {
   onClose: () => void;
 }
 
+/** Birthdays and anniversaries are personal, so the ones that suit a whole list come first. */
+const CATEGORIES: MessageCategory[] = [
+  'festival',
+  'good-morning',
+  'protection',
+  'savings',
+  'service',
+  'renewal',
+  'thank-you',
+  'welcome',
+  'recruitment',
+  'birthday',
+  'anniversary',
+];
+
 function MessagePicker({
   onSelect,
   onClose,
 }: MessagePickerSheetProps): ReactElement {
-  const { t } = useTranslation('outreach');
+  const { t } = useTranslation(['outreach', 'reference']);
   const language = useLanguage();
   const messageQuery = useContent('message');
-  const [query, setQuery] = useState('');
+  const [category, setCategory] = useState<MessageCategory>('festival');
 
   function selectMessage(itemId: string): void {
     const findBody = (bodyLanguage: Language): string =>
@@ -40,49 +55,48 @@ function MessagePicker({
     onSelect({ en: findBody('en'), hi: findBody('hi'), gu: findBody('gu') });
   }
 
+  function renderMessages(messages: readonly Message[]): ReactElement {
+    const matches = selectByLanguage(messages, language).filter(
+      message => message.details.category === category,
+    );
+    if (matches.length === 0) {
+      return (
+        <EmptyState
+          isCompact
+          icon="chatbubbles-outline"
+          title={t('campaign.noMessages')}
+        />
+      );
+    }
+    return (
+      <RowGroup>
+        {matches.map(({ itemId, title, body }) => (
+          <ListRow
+            key={itemId}
+            title={title}
+            subtitle={fillMessage(body ?? '', {
+              recipientName: '',
+              agentName: '',
+            })}
+            onPress={() => selectMessage(itemId)}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+
   return (
     <>
-      <SearchField
-        label={t('campaign.searchMessages')}
-        value={query}
-        onChangeText={setQuery}
+      <FilterChips
+        label={t('campaign.messageCategory')}
+        value={category}
+        onChange={setCategory}
+        options={CATEGORIES.map(value => ({
+          value,
+          label: t(`reference:messageCategories.${value}`),
+        }))}
       />
-      <QueryState query={messageQuery}>
-        {messages => {
-          const searchText = normalizeName(query);
-          const matches = selectByLanguage(messages, language).filter(
-            ({ title, body, tags }) =>
-              normalizeName([title, body, ...tags].join(' ')).includes(
-                searchText,
-              ),
-          );
-          return matches.length === 0 ? (
-            <EmptyState
-              isCompact
-              icon="chatbubbles-outline"
-              title={t('campaign.noMessages')}
-            />
-          ) : (
-            <RowGroup>
-              {matches.map(({ itemId, title, body }) => (
-                <ListRow
-                  key={itemId}
-                  title={title}
-                  onPress={() => selectMessage(itemId)}
-                >
-                  <AppText
-                    variant="caption"
-                    tone="textSecondary"
-                    numberOfLines={2}
-                  >
-                    {body}
-                  </AppText>
-                </ListRow>
-              ))}
-            </RowGroup>
-          );
-        }}
-      </QueryState>
+      <QueryState query={messageQuery}>{renderMessages}</QueryState>
     </>
   );
 }

@@ -10,7 +10,7 @@ import {
   type Option,
 } from '../../../components/common';
 import type { Client } from '../../../database/records';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n/languages';
+import { LANGUAGE_OPTIONS } from '../../../i18n/languages';
 import { listByFrequency } from '../../../utils/collections';
 import { listCities, type RecipientFilter } from '../campaign/recipients';
 
@@ -116,10 +116,7 @@ export function RecipientFilters({
       />
       <MultiChoice
         label={t('clients:form.language')}
-        options={LANGUAGES.map(value => ({
-          value,
-          label: LANGUAGE_NAMES[value],
-        }))}
+        options={LANGUAGE_OPTIONS}
         values={filter.languages}
         onChange={languages => onChange({ ...filter, languages })}
       />

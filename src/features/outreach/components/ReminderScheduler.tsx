@@ -8,7 +8,10 @@ import { useLanguage } from '../../../hooks/useLanguage';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { usePlatform } from '../../../platform/context';
 import type { ScheduledNotification } from '../../../platform/types';
-import { parseTaskLink } from '../../../services/reminders/reminderLinks';
+import {
+  parseTaskLink,
+  TODAY_LINK,
+} from '../../../services/reminders/reminderLinks';
 import { buildReminderSchedule } from '../../../services/reminders/reminderSchedule';
 import { useAgenda } from '../hooks/useAgenda';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
@@ -19,6 +22,7 @@ const SUMMARY_DAY_COUNT = 30;
 /** A sync or an import changes records in bursts, which are rescheduled once. */
 const RESCHEDULE_DELAY_MS = 500;
 
+/** Other apps can send links too, so an unknown one is ignored. */
 function openReminderLink(link: string): void {
   if (!navigationRef.isReady()) {
     const unsubscribe = navigationRef.addListener('ready', () => {
@@ -31,7 +35,7 @@ function openReminderLink(link: string): void {
   if (taskId) {
     // Pushing keeps a task form that is already open, with its unsaved input.
     navigationRef.dispatch(StackActions.push('TaskForm', { taskId }));
-  } else {
+  } else if (link === TODAY_LINK) {
     navigationRef.navigate('Today');
   }
 }
@@ -40,7 +44,7 @@ function openReminderLink(link: string): void {
 export function ReminderScheduler(): null {
   const { t } = useTranslation('outreach');
   const language = useLanguage();
-  const { notifications } = usePlatform();
+  const { notifications, linking } = usePlatform();
   const [settings] = useReminderSettings();
   const { status, checkTime } = useNotificationPermission();
   const { data: items, today } = useAgenda(SUMMARY_DAY_COUNT);
@@ -57,6 +61,8 @@ export function ReminderScheduler(): null {
     () => notifications.subscribeToPresses(openReminderLink),
     [notifications],
   );
+
+  useEffect(() => linking.subscribeToLinks(openReminderLink), [linking]);
 
   useEffect(() => {
     if (status !== 'granted' || !items || !tasks) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -30,14 +30,17 @@ export function TodaySection(): ReactElement {
   const contactLog = useContactLog();
   const { openSheet, sheet } = useComposeSheet(contactLog);
   const remainingCount = useCampaign().remainingRecipients.length;
+  // The row that was used last stays in view with its mark; earlier ones give way to rows that wait.
+  const [lastReference, setLastReference] = useState<string | null>(null);
   const highlights = useMemo(
     () =>
       selectHighlights(items ?? [], {
         today,
         maxCount: MAX_ROW_COUNT,
-        isContacted: contactLog.isContacted,
+        isContacted: item =>
+          item.reference !== lastReference && contactLog.isContacted(item),
       }),
-    [contactLog, items, today],
+    [contactLog, items, lastReference, today],
   );
   const hiddenCount = (items?.length ?? 0) - highlights.length;
   const openToday = (): void => navigation.navigate('Today');
@@ -73,7 +76,10 @@ export function TodaySection(): ReactElement {
               item={item}
               today={today}
               contactLog={contactLog}
-              onCompose={openSheet}
+              onCompose={(_item, client) => {
+                setLastReference(item.reference);
+                openSheet(item, client);
+              }}
             />
           ))}
           {items.length === 0 && (
