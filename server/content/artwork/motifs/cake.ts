@@ -15,7 +15,7 @@ import {
 } from '../pipeline/index.js';
 
 /** A striped candle 90 high whose base is at the origin. */
-export function drawCandle(color: string, isLit = true): string {
+function drawCandle(color: string, isLit = true): string {
   return svg`
     <rect x="-7" y="-58" width="14" height="58" rx="3" fill="${color}"/>
     <path d="M-6-42L6-50M-6-24L6-32M-6-6L6-14" stroke="#FFFFFFCC" stroke-width="4" stroke-linecap="butt"/>

@@ -64,7 +64,7 @@ const MIN_WISH_SIZE = 37;
 const MAX_WISH_SIZE = 48;
 const ACCENT_SIZE_RATIO = 0.54;
 
-export function getGreetingTitle({
+function getGreetingTitle({
   prefix,
   name,
   suffix,
@@ -169,7 +169,7 @@ function fitGreetingLines(
   return fitLines(size);
 }
 
-export function drawGreetingLines(
+function drawGreetingLines(
   { copy, language, drawText }: DrawingContext<GreetingCopy>,
   style: GreetingStyle,
 ): string {

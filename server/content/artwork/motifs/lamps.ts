@@ -57,24 +57,3 @@ export function drawBell(chainLength = 900): string {
     <path d="M-27 40H27M-31 64H31" stroke="#9A5A0E" stroke-width="2.5"/>
     <path d="M-22 52H24" stroke="#9A5A0E" stroke-width="5" stroke-dasharray="0 11"/>`;
 }
-
-/** A standing brass lamp 330 high whose base is at the origin. */
-export function drawStandingLamp(): string {
-  return svg`
-    ${drawAt(0, -270, drawGlow(150, '#FFB938', 0.55))}
-    <path d="M-66 0Q-60-22-24-32Q-9-40-8-70V-300L0-330L8-300V-70Q9-40 24-32Q60-22 66 0Z" fill="${BRASS}"/>
-    ${[
-      [-70, 22],
-      [-92, 15],
-      [-140, 25],
-      [-186, 15],
-      [-204, 21],
-      [-290, 15],
-    ].map(
-      ([y = 0, radius = 0]) =>
-        svg`<ellipse cy="${y}" rx="${radius}" ry="9" fill="${BRASS}"/>`,
-    )}
-    <path d="M-74-252Q-56-218 0-216Q56-218 74-252Z" fill="${BRASS}"/>
-    <ellipse cy="-252" rx="74" ry="8" fill="#FFE08A"/>
-    ${mirrorShape([drawAt(-62, -253, drawFlame(), 0.42), drawAt(-27, -248, drawFlame(), 0.36)])}`;
-}

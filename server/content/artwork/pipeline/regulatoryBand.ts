@@ -11,7 +11,7 @@ import {
 } from './types.js';
 
 /** SEBI prescribes the English sentence; it must not be altered. */
-export const FUND_RISK_WARNING: Localized<string> = {
+const FUND_RISK_WARNING: Localized<string> = {
   en: 'Mutual Fund investments are subject to market risks, read all scheme related documents carefully.',
   hi: 'म्यूचुअल फंड निवेश बाज़ार जोखिमों के अधीन हैं, योजना से संबंधित सभी दस्तावेज़ ध्यान से पढ़ें।',
   gu: 'મ્યુચ્યુઅલ ફંડ રોકાણો બજારનાં જોખમોને આધીન છે, યોજના સંબંધિત તમામ દસ્તાવેજો ધ્યાનથી વાંચો.',

@@ -110,15 +110,15 @@ export async function seedDesigns(
     .onConflict(conflict =>
       conflict
         .column('id')
-        .doUpdateSet(({ ref }) => ({
-          mediaPath: ref('excluded.mediaPath'),
-          thumbPath: ref('excluded.thumbPath'),
-          width: ref('excluded.width'),
-          height: ref('excluded.height'),
-          safeZone: ref('excluded.safeZone'),
-          safeZoneTone: ref('excluded.safeZoneTone'),
-          photoZone: ref('excluded.photoZone'),
-          durationSeconds: ref('excluded.durationSeconds'),
+        .doUpdateSet(builder => ({
+          mediaPath: builder.ref('excluded.mediaPath'),
+          thumbPath: builder.ref('excluded.thumbPath'),
+          width: builder.ref('excluded.width'),
+          height: builder.ref('excluded.height'),
+          safeZone: builder.ref('excluded.safeZone'),
+          safeZoneTone: builder.ref('excluded.safeZoneTone'),
+          photoZone: builder.ref('excluded.photoZone'),
+          durationSeconds: builder.ref('excluded.durationSeconds'),
         }))
         .where('templates.mediaPath', 'like', `${STARTER_DIRECTORY}/%`)
         .whereRef('templates.mediaPath', '<>', 'excluded.mediaPath'),

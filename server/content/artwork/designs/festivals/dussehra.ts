@@ -41,7 +41,8 @@ function drawEffigyHead(): string {
 function drawEffigy(): string {
   return svg`
     ${[-5, 4, -4, 3, -3, 2, -2, 1, -1].map(index => drawAt(index * 48 + Math.sign(index) * 12, -400, drawEffigyHead(), 0.92 - Math.abs(index) * 0.05))}
-    <path d="M-96-310L-168-250L-196-296M96-310L160-240L130-190" fill="none" stroke="${EFFIGY_COLOR}" stroke-width="38"/>
+    <path d="M-170-190Q-226-120-290-110Q-236-160-196-214Z" fill="#FFF3C4"/><path d="M-206-226L-158-180" stroke="#E5A93A" stroke-width="10"/>
+    <path d="M-96-310L-140-260L-164-222M96-310L160-240L130-190" fill="none" stroke="${EFFIGY_COLOR}" stroke-width="38"/>
     <path d="M-40-346H40L112-326L70-190L150-30H60V0H-60V-30H-150L-70-190L-112-326Z" fill="${EFFIGY_COLOR}"/>
     ${repeatShape(3, row => repeatShape(7, column => drawAt((column - 3) * (22 + row * 7), -166 + row * 44, svg`<path d="M-12 0H12L0 34Z" fill="${getCyclicItem(['#E11D48', '#FFC21A', '#12A5A0'], column + row)}"/>`)))}
     <path d="M-74-190H74M-146-34H146M-50-336Q0-270 50-336" fill="none" stroke="#E5A93A" stroke-width="12"/>
@@ -77,7 +78,7 @@ export const dussehra = defineFestival({
     drawAt(1000, 70, drawFirework('#FFE28A'), 0.8),
     drawAt(730, 50, drawFirework('#FF9CCB'), 0.55),
     drawStarField([540, 0, 540, 620], 44, '#FFE28A'),
-    drawAt(830, 700, drawEffigy(), 1.04),
+    drawAt(836, 700, drawEffigy(), 0.94),
     repeatShape(9, index =>
       drawAt(
         630 + index * 52,

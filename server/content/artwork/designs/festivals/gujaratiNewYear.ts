@@ -50,6 +50,8 @@ export const gujaratiNewYear = defineFestival({
   tags: ['bestu varas', 'saal mubarak', 'nutan varsh', 'સાલ મુબારક'],
   copy: {
     en: {
+      title: 'Saal Mubarak',
+      prefix: 'Happy New Year',
       name: 'Saal Mubarak',
       wish: 'A prosperous new year to you and your family',
     },
