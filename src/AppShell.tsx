@@ -6,6 +6,7 @@ import {
   OverlayHost,
   ToastHost,
 } from './components/common';
+import { LearnMonitor } from './features/learn';
 import { useFeedbackDelivery, useReviewPrompt } from './features/settings';
 import { useConnectionMonitor } from './hooks/useConnectionMonitor';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
@@ -25,6 +26,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
     <ErrorBoundary>
       <AccountProvider>
         <BackgroundTasks />
+        <LearnMonitor />
         <CaptureProvider>
           <ThemedNavigationContainer>
             <ConfirmProvider>

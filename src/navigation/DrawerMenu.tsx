@@ -12,7 +12,7 @@ import { openTab } from './navigationRef';
 const MENU_GROUPS: Record<'clients' | 'brand' | 'tools', DestinationName[]> = {
   clients: ['today', 'tasks', 'goals', 'sendToMany', 'directMessage'],
   brand: ['creations', 'website', 'calendar'],
-  tools: ['reference', 'banking', 'settings'],
+  tools: ['learn', 'reference', 'banking', 'settings'],
 };
 
 const GROUP_NAMES = Object.keys(MENU_GROUPS) as (keyof typeof MENU_GROUPS)[];

@@ -25,6 +25,11 @@ export const destinations = {
     accent: 'blue',
     open: () => openTab('Clients'),
   },
+  learn: {
+    icon: 'school-outline',
+    accent: 'orange',
+    open: () => navigationRef.navigate('Learn'),
+  },
   reference: {
     icon: 'library-outline',
     accent: 'cyan',

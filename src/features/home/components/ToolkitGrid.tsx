@@ -17,6 +17,7 @@ const TILES: DestinationName[] = [
   'posters',
   'calculators',
   'clients',
+  'learn',
   'reference',
   'banking',
 ];
