@@ -14,7 +14,9 @@ export interface MessageLog {
     message: Pick<SentMessage, 'channel' | 'recipient' | 'text'>,
   ): void;
   /** Newest first. */
-  listMessages(): SentMessage[];
+  listMessages: () => SentMessage[];
+  /** Throws if `recipient` has received no code. */
+  getLatestCode: (recipient: string) => string;
 }
 
 export function createMessageLog(
@@ -32,5 +34,14 @@ export function createMessageLog(
       onMessage?.(message);
     },
     listMessages: () => messages,
+    getLatestCode: recipient => {
+      const code = messages.find(
+        message => message.recipient === recipient,
+      )?.code;
+      if (!code) {
+        throw new Error(`No code was sent to ${recipient}`);
+      }
+      return code;
+    },
   };
 }

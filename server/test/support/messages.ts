@@ -6,31 +6,14 @@ import {
   type MessageReceivers,
 } from '../../dev/messageReceivers.js';
 
-interface TestMessages
-  extends
-    Pick<MessageLog, 'listMessages'>,
-    Pick<MessageReceivers, 'environment'> {
-  getLatestCode: (recipient: string) => string;
-}
+type TestMessages = MessageLog & Pick<MessageReceivers, 'environment'>;
 
 /** Starts the SMTP server and SMS relay for a test file. Pass `environment` to the server. */
 export async function startTestMessages(): Promise<TestMessages> {
   const messageLog = createMessageLog();
   const { environment, stop } = await startMessageReceivers(messageLog);
   afterAll(stop);
-  return {
-    environment,
-    listMessages: () => messageLog.listMessages(),
-    getLatestCode: recipient => {
-      const code = messageLog
-        .listMessages()
-        .find(message => message.recipient === recipient)?.code;
-      if (!code) {
-        throw new Error(`No code was sent to ${recipient}`);
-      }
-      return code;
-    },
-  };
+  return { ...messageLog, environment };
 }
 
 let nextNationalNumber = 9_000_000_000;

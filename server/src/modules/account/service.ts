@@ -3,6 +3,7 @@ import { addMinutes } from 'date-fns';
 import type { Dependencies } from '../../dependencies.js';
 import { addJob } from '../../jobs/task.js';
 import { getAccountPath } from '../../storage/mediaStorage.js';
+import { lockRevision } from '../sync/repository.js';
 import {
   copyTokenHashes,
   deleteAccountRow,
@@ -19,6 +20,8 @@ export async function deleteAccount(
 ): Promise<void> {
   await database.transaction().execute(async transaction => {
     await lockAccount(transaction, accountId);
+    // A sync in progress holds this lock and still needs the account's row, so it must finish first.
+    await lockRevision(transaction, accountId);
     await copyTokenHashes(transaction, accountId);
     await deleteAccountRow(transaction, accountId);
     // The job commits with the deletion, so the files are removed even if this process dies now.
