@@ -18,16 +18,13 @@ create table sync_records (
   revision integer not null,
   client_id uuid,
   data json not null,
+  mutation_ids text[] not null,
   primary key (account_id, entity, id)
 );
-create unique index sync_records_revision_index on sync_records (account_id, revision);
+-- The predicate is always true. It keeps lookups by id off this index: for an account that is newer
+-- than the statistics, the planner would otherwise use it to scan the whole account once per id.
+create unique index sync_records_revision_index on sync_records (account_id, revision) where revision > 0;
 create index sync_records_client_id_index on sync_records (account_id, client_id) where client_id is not null;
 comment on column sync_records.data is 'The validated record, or a tombstone with only id, updatedAt and deleted';
 comment on column sync_records.client_id is 'Copy of data.clientId. Not a foreign key: a record may arrive before its client';
-
-create table sync_mutations (
-  account_id uuid not null references accounts (id) on delete cascade,
-  id text collate "C" not null,
-  primary key (account_id, id)
-);
-comment on table sync_mutations is 'Ids of applied mutations, so that a replayed batch changes nothing';
+comment on column sync_records.mutation_ids is 'The mutations applied to this record, so that a replayed batch changes nothing';

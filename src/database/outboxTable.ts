@@ -77,14 +77,16 @@ export async function selectBatch(
   return batch;
 }
 
+/** Returns the ids that it found. The others have been replaced by a later edit. */
 export async function deleteMutations(
   executor: SqlExecutor,
   mutationIds: readonly string[],
-): Promise<void> {
-  await executor.execute(
-    'DELETE FROM outbox WHERE mutation_id IN (SELECT value FROM json_each(?))',
+): Promise<Set<string>> {
+  const rows = await executor.execute<{ mutation_id: string }>(
+    'DELETE FROM outbox WHERE mutation_id IN (SELECT value FROM json_each(?)) RETURNING mutation_id',
     [JSON.stringify(mutationIds)],
   );
+  return new Set(rows.map(row => row.mutation_id));
 }
 
 export async function deleteMutationsOfRecords(

@@ -3,7 +3,7 @@ import { clientDraft } from '../support/recordDrafts';
 import { setUpSyncServer } from './support/syncServer';
 import { syncInOrder } from './support/testDevice';
 
-const TABLES = ['sync_records', 'sync_revisions', 'sync_mutations'];
+const TABLES = ['sync_records', 'sync_revisions'];
 const server = setUpSyncServer();
 
 /** Returns the function that restores the sync tables and changes the epoch. */

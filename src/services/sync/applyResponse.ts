@@ -15,37 +15,32 @@ import {
   formatRecordKey,
   getRecordKey,
   type RecordChange,
-  type StoredRecord,
 } from '../../database/records';
 import type { SqlExecutor } from '../../platform/storage';
 
-function isSameRecord(
-  sent: StoredRecord | undefined,
-  pulled: StoredRecord,
-): boolean {
-  return (
-    sent !== undefined &&
-    Object.keys(pulled).every(
-      field =>
-        sent[field] === pulled[field] ||
-        JSON.stringify(sent[field]) === JSON.stringify(pulled[field]),
-    )
-  );
-}
-
+/** `results` has one entry for each mutation of `batch`, in order. */
 async function applyResults(
   transaction: SqlExecutor,
+  batch: Mutation[],
   results: Schemas['SyncResult'][],
 ): Promise<void> {
-  const acknowledgedIds: string[] = [];
   for (const { id, reason } of results) {
     if (reason) {
       await markMutationRejected(transaction, id, reason);
-    } else {
-      acknowledgedIds.push(id);
     }
   }
-  await deleteMutations(transaction, acknowledgedIds);
+  const acknowledged = batch.filter(
+    (_, index) => results[index]?.status !== 'rejected',
+  );
+  const deletedIds = await deleteMutations(
+    transaction,
+    acknowledged.map(mutation => mutation.id),
+  );
+  for (const editedInFlight of acknowledged.filter(
+    mutation => !deletedIds.has(mutation.id),
+  )) {
+    await updateServerRecord(transaction, editedInFlight);
+  }
 }
 
 /** The server deletes every other record of a deleted client, but has never stored these. */
@@ -78,7 +73,7 @@ export async function applyResponse(
   response: Schemas['SyncResponse'],
   currentTime: number,
 ): Promise<RecordChange[]> {
-  await applyResults(transaction, response.results);
+  await applyResults(transaction, batch, response.results);
 
   // A newer server may know entities that this version of the app does not.
   const pulledChanges: RecordChange[] = response.changes.filter(({ entity }) =>
@@ -94,18 +89,12 @@ export async function applyResponse(
   const queuedMapKeys = new Set(
     queuedKeys.map(({ entity, id }) => formatRecordKey(entity, id)),
   );
-  const sentRecords = new Map(
-    batch.map(({ entity, record }) => [
-      formatRecordKey(entity, record.id),
-      record,
-    ]),
-  );
   const changes: RecordChange[] = [];
   for (const change of pulledChanges) {
     const mapKey = formatRecordKey(change.entity, change.record.id);
     if (queuedMapKeys.has(mapKey)) {
       await updateServerRecord(transaction, change);
-    } else if (!isSameRecord(sentRecords.get(mapKey), change.record)) {
+    } else {
       changes.push(change);
     }
   }

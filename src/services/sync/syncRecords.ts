@@ -51,7 +51,7 @@ export async function syncRecords(
   while (hasMore || batch.length > 0) {
     const response = await postSync(
       apiClient,
-      { ...checkpoint, mutations: batch },
+      { ...checkpoint, skipEcho: true, mutations: batch },
       requestConfig,
     );
     if (response.results.length !== batch.length) {

@@ -16,6 +16,15 @@ export interface RecordKey {
   id: string;
 }
 
+export interface IncomingChange extends Change {
+  mutationId: string;
+}
+
+export interface StoredChange extends Change {
+  /** The mutations that have been applied to the record. */
+  mutationIds: string[];
+}
+
 export function formatRecordKey(entity: Entity, id: string): string {
   return `${entity}:${id}`;
 }

@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Database } from '../../database/connection.js';
 import type { Language } from '../../schemas/common.js';
-import { parseMutation } from './changes.js';
+import { parseMutation, type IncomingChange } from './changes.js';
 import type { Entity } from './recordSchemas.js';
 import { lockRevision, selectClientsByPhone } from './repository.js';
-import type { Change } from './schemas.js';
 import { writeChanges } from './service.js';
 
 export interface Enquiry {
@@ -20,7 +19,7 @@ export interface Enquiry {
   message: string | null;
 }
 
-function createChange(entity: Entity, fields: object): Change {
+function createChange(entity: Entity, fields: object): IncomingChange {
   const parsed = parseMutation({
     entity,
     record: {
@@ -34,7 +33,7 @@ function createChange(entity: Entity, fields: object): Change {
       `Enquiry has an invalid ${entity}.${parsed.rejection.field}: ${parsed.rejection.message}`,
     );
   }
-  return parsed.change;
+  return { ...parsed.change, mutationId: randomUUID() };
 }
 
 /**

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
+import type { StoredChange } from './changes.js';
 import { mergeChanges } from './merge.js';
 import { RECORD_SCHEMAS } from './recordSchemas.js';
 import type { Change } from './schemas.js';
@@ -26,10 +27,15 @@ function buildVersion(minuteOffset: number, name = 'Asha'): Change {
 }
 
 function mergeOneByOne(changes: Change[]): Change[] {
-  return changes.reduce<Change[]>((stored, change) => {
-    const { writes } = mergeChanges(stored, [change], NOW);
+  const storedChanges = changes.reduce<StoredChange[]>((stored, change) => {
+    const { writes } = mergeChanges(
+      stored,
+      [{ ...change, mutationId: randomUUID() }],
+      NOW,
+    );
     return writes.length > 0 ? writes : stored;
   }, []);
+  return storedChanges.map(({ entity, record }) => ({ entity, record }));
 }
 
 function getMergedTime(changes: Change[]): number {

@@ -1,5 +1,11 @@
 import { clampUpdatedAt } from '../../utils/timestamps.js';
-import { formatRecordKey, getChangeKey, getClientId } from './changes.js';
+import {
+  formatRecordKey,
+  getChangeKey,
+  getClientId,
+  type IncomingChange,
+  type StoredChange,
+} from './changes.js';
 import type { Entity } from './recordSchemas.js';
 import type { Change, SyncRecord } from './schemas.js';
 
@@ -14,7 +20,7 @@ export interface MergeResult {
   /** The outcome of each incoming change, in order. */
   statuses: ('applied' | 'superseded')[];
   /** The records to store, one per key. */
-  writes: Change[];
+  writes: StoredChange[];
 }
 
 /** A clamped time is later than `stored`, because the device's own time was. */
@@ -65,19 +71,18 @@ function detachFromClient({ entity, record }: Change): SyncRecord {
  * incoming record, each client that one refers to, and each record of a client that one deletes.
  */
 export function mergeChanges(
-  storedChanges: Change[],
-  incomingChanges: Change[],
+  storedChanges: StoredChange[],
+  incomingChanges: IncomingChange[],
   now: Date,
 ): MergeResult {
   const current = new Map(
     storedChanges.map(change => [getChangeKey(change), change]),
   );
-  const writes = new Map<string, Change>();
+  const writes = new Map<string, StoredChange>();
 
-  function writeRecord(entity: Entity, record: SyncRecord): void {
-    const change = { entity, record };
-    current.set(getChangeKey(change), change);
-    writes.set(getChangeKey(change), change);
+  function writeChange(key: string, change: StoredChange): void {
+    current.set(key, change);
+    writes.set(key, change);
   }
 
   function hasDeletedClient(record: SyncRecord): boolean {
@@ -88,30 +93,38 @@ export function mergeChanges(
     );
   }
 
-  const comparisons = incomingChanges.map(change => {
-    const stored = current.get(getChangeKey(change))?.record;
-    const record = clampRecordTime(change.record, stored, now);
-    const comparison = stored ? compareVersions(record, stored) : 1;
-    if (comparison > 0) {
-      writeRecord(change.entity, record);
+  /** Returns false when the change loses to the stored version. */
+  function applyChange(change: IncomingChange): boolean {
+    const key = getChangeKey(change);
+    const { record: storedRecord, mutationIds = [] } = current.get(key) ?? {};
+    if (mutationIds.includes(change.mutationId)) {
+      return true;
     }
-    return comparison;
-  });
+    const record = clampRecordTime(change.record, storedRecord, now);
+    const comparison = storedRecord ? compareVersions(record, storedRecord) : 1;
+    if (comparison > 0) {
+      writeChange(key, {
+        entity: change.entity,
+        record,
+        mutationIds: [...mutationIds, change.mutationId],
+      });
+    }
+    return comparison >= 0;
+  }
+
+  const isWinner = incomingChanges.map(applyChange);
 
   // This covers the stored records of a client deleted now, and new records of a client deleted earlier.
-  for (const change of current.values()) {
+  for (const [key, change] of current) {
     if (hasDeletedClient(change.record)) {
-      writeRecord(change.entity, detachFromClient(change));
+      writeChange(key, { ...change, record: detachFromClient(change) });
     }
   }
 
-  const statuses = incomingChanges.map((change, index) => {
+  const statuses = incomingChanges.map(({ entity, record }, index) => {
     const isDeletedWithClient =
-      CLIENT_OWNED_ENTITIES.includes(change.entity) &&
-      hasDeletedClient(change.record);
-    return isDeletedWithClient || (comparisons[index] ?? 0) < 0
-      ? 'superseded'
-      : 'applied';
+      CLIENT_OWNED_ENTITIES.includes(entity) && hasDeletedClient(record);
+    return isWinner[index] && !isDeletedWithClient ? 'applied' : 'superseded';
   });
   return { statuses, writes: [...writes.values()] };
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
-import { getClientId, type RecordKey } from './changes.js';
+import { getClientId, type RecordKey, type StoredChange } from './changes.js';
 import type { Client } from './recordSchemas.js';
 import type { Change } from './schemas.js';
 
@@ -56,17 +56,17 @@ export async function selectRecords(
   accountId: string,
   keys: RecordKey[],
   clientIds: string[],
-): Promise<Change[]> {
+): Promise<StoredChange[]> {
   // LATERAL with LIMIT forces an index lookup per key. Statistics lag during a first upload,
   // and the planner would otherwise scan the whole account for every batch.
-  const { rows } = await sql<Change>`
+  const { rows } = await sql<StoredChange>`
     select stored.* from unnest(${keys.map(key => key.entity)}::text[], ${keys.map(key => key.id)}::uuid[]) as key (entity, id),
       lateral (
-        select entity, data as record from sync_records
+        select entity, data as record, mutation_ids from sync_records
         where account_id = ${accountId} and entity = key.entity and id = key.id limit 1
       ) as stored
     union all
-    select entity, data from sync_records where account_id = ${accountId} and client_id = any(${clientIds}::uuid[])
+    select entity, data, mutation_ids from sync_records where account_id = ${accountId} and client_id = any(${clientIds}::uuid[])
   `.execute(database);
   return rows;
 }
@@ -76,48 +76,27 @@ export async function upsertRecords(
   transaction: Database,
   accountId: string,
   lastRevision: number,
-  changes: Change[],
+  changes: StoredChange[],
 ): Promise<void> {
   await sql`
     with new_revision as (
       update sync_revisions set revision = ${lastRevision + changes.length} where account_id = ${accountId}
     )
-    insert into sync_records (account_id, entity, id, client_id, data, revision)
-    select ${accountId}, entity, id, client_id, data, ${lastRevision} + position
+    insert into sync_records (account_id, entity, id, client_id, data, mutation_ids, revision)
+    select ${accountId}, entity, id, client_id, data, string_to_array(mutation_ids, ','), ${lastRevision} + position
     from rows from (
       unnest(${changes.map(change => change.entity)}::text[]),
       unnest(${changes.map(change => change.record.id)}::uuid[]),
       unnest(${changes.map(change => getClientId(change.record))}::uuid[]),
+      unnest(${changes.map(change => change.mutationIds.join(','))}::text[]),
       json_array_elements(${JSON.stringify(changes.map(change => change.record))}::json)
-    ) with ordinality as change (entity, id, client_id, data, position)
+    ) with ordinality as change (entity, id, client_id, mutation_ids, data, position)
     on conflict (account_id, entity, id) do update
-      set client_id = excluded.client_id, data = excluded.data, revision = excluded.revision
+      set client_id = excluded.client_id, data = excluded.data, mutation_ids = excluded.mutation_ids, revision = excluded.revision
   `.execute(transaction);
 }
 
-/** Stores `mutationIds` and returns those that were not stored before. */
-export async function insertMutationIds(
-  transaction: Database,
-  accountId: string,
-  mutationIds: string[],
-): Promise<Set<string>> {
-  const { rows } = await sql<{ id: string }>`
-    insert into sync_mutations (account_id, id) select ${accountId}, unnest(${mutationIds}::text[])
-    on conflict do nothing returning id
-  `.execute(transaction);
-  return new Set(rows.map(row => row.id));
-}
-
-export async function deleteMutationIds(
-  transaction: Database,
-  accountId: string,
-  mutationIds: string[],
-): Promise<void> {
-  await sql`delete from sync_mutations where account_id = ${accountId} and id = any(${mutationIds}::text[])`.execute(
-    transaction,
-  );
-}
-
+/** `revision > 0` repeats the predicate of the revision index. */
 export async function selectChangePage(
   database: Database,
   accountId: string,
@@ -131,7 +110,7 @@ export async function selectChangePage(
       select entity, data as record, revision,
         sum(octet_length(data::text)) over (order by revision rows between unbounded preceding and 1 preceding) as byte_offset
       from sync_records
-      where account_id = ${accountId} and revision > ${cursor} order by revision limit ${MAX_PAGE_ROW_COUNT}
+      where account_id = ${accountId} and revision > ${cursor} and revision > 0 order by revision limit ${MAX_PAGE_ROW_COUNT}
     ) as candidate
     where coalesce(byte_offset, 0) < ${MAX_PAGE_BYTE_COUNT}
     order by revision

@@ -271,6 +271,19 @@ describe('pulling', () => {
     expect(pulledIds.size).toBe(2000);
   });
 
+  it('omits only the unchanged records of the request when asked to skip the echo', async () => {
+    const sync = await createSyncClient();
+    const unchanged = buildMutation('client', { deleted: true });
+    const normalized = buildClientMutation({ phone: '98765 43210' });
+
+    const response = await sync([unchanged, normalized], { skipEcho: true });
+
+    expect(response).toMatchObject({
+      cursor: 2,
+      changes: [{ record: { phone: '+919876543210' } }],
+    });
+  });
+
   it('ends a page of large records early', async () => {
     const sync = await createSyncClient();
     const fields = {

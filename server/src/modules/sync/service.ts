@@ -1,15 +1,18 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Database } from '../../database/connection.js';
 import {
+  formatRecordKey,
   getChangeKey,
   getClientId,
   parseMutation,
+  type IncomingChange,
   type RecordKey,
+  type StoredChange,
 } from './changes.js';
 import { mergeChanges, type MergeResult } from './merge.js';
 import {
-  deleteMutationIds,
   getSyncEpoch,
-  insertMutationIds,
   lockRevision,
   selectChangePage,
   selectRecords,
@@ -23,16 +26,19 @@ import type {
   SyncResponse,
 } from './schemas.js';
 
-interface ValidMutation {
-  change: Change;
-  result: MutationResult;
+interface PushOutcome {
+  results: MutationResult[];
+  /** The records as they were sent, by key. */
+  sentRecords: Map<string, unknown>;
+  /** The records of valid mutations that got no new revision. */
+  unchangedKeys: RecordKey[];
 }
 
 function selectAffectedRecords(
   transaction: Database,
   accountId: string,
   changes: Change[],
-): Promise<Change[]> {
+): Promise<StoredChange[]> {
   const linkedClientIds = new Set(
     changes.flatMap(({ record }) => getClientId(record) ?? []),
   );
@@ -51,7 +57,7 @@ export async function writeChanges(
   transaction: Database,
   accountId: string,
   lastRevision: number,
-  changes: Change[],
+  changes: IncomingChange[],
 ): Promise<MergeResult> {
   const storedChanges = await selectAffectedRecords(
     transaction,
@@ -70,62 +76,78 @@ export async function writeChanges(
   return mergeResult;
 }
 
-/** Marks the mutations that lost as superseded, and returns the keys of the records that it wrote. */
-function pushMutations(
+async function commitChanges(
   database: Database,
   accountId: string,
-  mutations: ValidMutation[],
-): Promise<Set<string>> {
-  return database.transaction().execute(async transaction => {
-    const lastRevision = await lockRevision(transaction, accountId);
-    const newIds = await insertMutationIds(
-      transaction,
-      accountId,
-      mutations.map(({ result }) => result.id),
-    );
-    // `delete` is true once per id, which also skips an id that is repeated within the batch.
-    const newMutations = mutations.filter(({ result }) =>
-      newIds.delete(result.id),
-    );
-    const { statuses, writes } = await writeChanges(
-      transaction,
-      accountId,
-      lastRevision,
-      newMutations.map(({ change }) => change),
-    );
-
-    const supersededResults = newMutations
-      .filter((_, index) => statuses[index] === 'superseded')
-      .map(({ result }) => result);
-    for (const result of supersededResults) {
-      result.status = 'superseded';
-    }
-    if (supersededResults.length > 0) {
-      await deleteMutationIds(
+  changes: IncomingChange[],
+): Promise<MergeResult> {
+  if (changes.length === 0) {
+    return { statuses: [], writes: [] };
+  }
+  return database
+    .transaction()
+    .execute(async transaction =>
+      writeChanges(
         transaction,
         accountId,
-        supersededResults.map(result => result.id),
-      );
-    }
-    return new Set(writes.map(getChangeKey));
-  });
+        await lockRevision(transaction, accountId),
+        changes,
+      ),
+    );
 }
 
-function validateMutations(mutations: Mutation[]): {
-  results: MutationResult[];
-  validMutations: ValidMutation[];
-} {
-  const validMutations: ValidMutation[] = [];
-  const results = mutations.map((mutation): MutationResult => {
+async function pushMutations(
+  database: Database,
+  accountId: string,
+  mutations: Mutation[],
+): Promise<PushOutcome> {
+  const sentRecords = new Map<string, unknown>();
+  const changes: IncomingChange[] = [];
+  const outcomes = mutations.map(mutation => {
     const parsed = parseMutation(mutation);
     if ('rejection' in parsed) {
-      return { id: mutation.id, status: 'rejected', reason: parsed.rejection };
+      return { id: mutation.id, reason: parsed.rejection };
     }
-    const result: MutationResult = { id: mutation.id, status: 'applied' };
-    validMutations.push({ change: parsed.change, result });
-    return result;
+    sentRecords.set(getChangeKey(parsed.change), mutation.record);
+    changes.push({ ...parsed.change, mutationId: mutation.id });
+    return { id: mutation.id, changeIndex: changes.length - 1 };
   });
-  return { results, validMutations };
+
+  const { statuses, writes } = await commitChanges(
+    database,
+    accountId,
+    changes,
+  );
+  const writtenKeys = new Set(writes.map(getChangeKey));
+  return {
+    results: outcomes.map(({ id, reason, changeIndex = -1 }) => ({
+      id,
+      status: statuses[changeIndex] ?? 'rejected',
+      reason,
+    })),
+    sentRecords,
+    unchangedKeys: changes
+      .filter(change => !writtenKeys.has(getChangeKey(change)))
+      .map(({ entity, record }) => ({ entity, id: record.id })),
+  };
+}
+
+/** The version that beat a mutation, or followed a replayed one, may lie before the device's cursor. */
+async function selectMissingWinners(
+  database: Database,
+  accountId: string,
+  keys: RecordKey[],
+  pageChanges: Change[],
+): Promise<Change[]> {
+  const missingKeys = new Map(
+    keys.map(key => [formatRecordKey(key.entity, key.id), key]),
+  );
+  pageChanges.forEach(change => missingKeys.delete(getChangeKey(change)));
+  const winners =
+    missingKeys.size > 0
+      ? await selectRecords(database, accountId, [...missingKeys.values()], [])
+      : [];
+  return winners.map(({ entity, record }) => ({ entity, record }));
 }
 
 /** Pushes the request's mutations in one transaction, then pulls one page of changes. */
@@ -135,11 +157,11 @@ export async function syncAccount(
   request: SyncRequest,
 ): Promise<SyncResponse> {
   const syncEpoch = await getSyncEpoch(database);
-  const { results, validMutations } = validateMutations(request.mutations);
-  const writtenKeys =
-    validMutations.length > 0
-      ? await pushMutations(database, accountId, validMutations)
-      : new Set<string>();
+  const { results, sentRecords, unchangedKeys } = await pushMutations(
+    database,
+    accountId,
+    request.mutations,
+  );
 
   const isCursorStale =
     request.syncEpoch !== undefined && request.syncEpoch !== syncEpoch;
@@ -148,25 +170,22 @@ export async function syncAccount(
     accountId,
     isCursorStale ? 0 : request.cursor,
   );
-
-  // The version that beat a mutation, or followed a replayed one, may lie before the device's cursor.
-  const pageKeys = new Set(page.changes.map(getChangeKey));
-  const missingKeys = new Map(
-    validMutations
-      .filter(
-        ({ change, result }) =>
-          result.status === 'superseded' ||
-          !writtenKeys.has(getChangeKey(change)),
-      )
-      .filter(({ change }) => !pageKeys.has(getChangeKey(change)))
-      .map(({ change }) => [
-        getChangeKey(change),
-        { entity: change.entity, id: change.record.id },
-      ]),
+  const winners = await selectMissingWinners(
+    database,
+    accountId,
+    unchangedKeys,
+    page.changes,
   );
-  const winners =
-    missingKeys.size > 0
-      ? await selectRecords(database, accountId, [...missingKeys.values()], [])
-      : [];
-  return { results, ...page, changes: page.changes.concat(winners), syncEpoch };
+  const isEcho = (change: Change): boolean =>
+    isDeepStrictEqual(sentRecords.get(getChangeKey(change)), change.record);
+  const changes = page.changes
+    .concat(winners)
+    .filter(change => !(request.skipEcho && isEcho(change)));
+  return {
+    results,
+    changes,
+    cursor: page.cursor,
+    hasMore: page.hasMore,
+    syncEpoch,
+  };
 }
