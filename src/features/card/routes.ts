@@ -1,5 +1,9 @@
-import type { RouteTable } from '../../navigation/routeTable';
+import { defineScreen, type RouteTable } from '../../navigation/routeTable';
 
-export type CardParamList = Record<never, never>;
+export type CardParamList = {
+  VisitingCard: undefined;
+};
 
-export const cardRoutes: RouteTable<CardParamList> = {};
+export const cardRoutes: RouteTable<CardParamList> = {
+  VisitingCard: defineScreen(() => import('./screens/VisitingCardScreen')),
+};

@@ -1,5 +1,18 @@
-import type { RouteTable } from '../../navigation/routeTable';
+import type { Template } from '../../api/endpoints/templates';
+import { defineScreen, type RouteTable } from '../../navigation/routeTable';
+import type { PosterSettings } from '../posters';
 
-export type VideoParamList = Record<never, never>;
+export interface VideoDraft {
+  creationId: string;
+  template: Template;
+  settings: PosterSettings;
+}
 
-export const videoRoutes: RouteTable<VideoParamList> = {};
+export type VideoParamList = {
+  /** Stores the video as a Creation and gives way to the Share screen. */
+  VideoExport: VideoDraft & { shouldSaveToGallery: boolean };
+};
+
+export const videoRoutes: RouteTable<VideoParamList> = {
+  VideoExport: defineScreen(() => import('./screens/VideoExportScreen')),
+};

@@ -1,5 +1,14 @@
-import type { RouteTable } from '../../navigation/routeTable';
+import { defineScreen, type RouteTable } from '../../navigation/routeTable';
+import type { Wallpaper } from './wallpapers';
 
-export type WallpaperParamList = Record<never, never>;
+export type WallpaperParamList = {
+  Wallpapers: undefined;
+  WallpaperDetail: { wallpaper: Wallpaper };
+};
 
-export const wallpaperRoutes: RouteTable<WallpaperParamList> = {};
+export const wallpaperRoutes: RouteTable<WallpaperParamList> = {
+  Wallpapers: defineScreen(() => import('./screens/WallpapersScreen')),
+  WallpaperDetail: defineScreen(
+    () => import('./screens/WallpaperDetailScreen'),
+  ),
+};

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../../../components/common';
-import { useShareActions } from '../../../share';
-import { useSavePoster, type CreationDraft } from '../../hooks/useCreations';
+import type { CreationDraft } from '../../hooks/useCreations';
 import { useCreationSharer } from '../../hooks/useCreationSharer';
 
 interface EditorActionsProps {
@@ -18,18 +17,8 @@ export function EditorActions({
   onSaved,
 }: EditorActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { saveToGallery } = useShareActions();
-  const { shareCreation, isRendering } = useCreationSharer();
-  const posterSave = useSavePoster();
-
-  function savePoster(): void {
-    posterSave.mutate(draft, {
-      onSuccess(file) {
-        onSaved();
-        saveToGallery({ ...file, creationId: draft.id });
-      },
-    });
-  }
+  const saver = useCreationSharer();
+  const sharer = useCreationSharer();
 
   return (
     <ButtonRow>
@@ -37,16 +26,16 @@ export function EditorActions({
         variant="outline"
         icon="download-outline"
         label={t('actions.save')}
-        onPress={savePoster}
-        isLoading={posterSave.isPending}
-        isDisabled={isDisabled || isRendering}
+        onPress={() => saver.saveCreation(draft, onSaved)}
+        isLoading={saver.isRendering}
+        isDisabled={isDisabled || sharer.isRendering}
       />
       <Button
         icon="share-social"
         label={t('actions.share')}
-        onPress={() => shareCreation(draft, onSaved)}
-        isLoading={isRendering}
-        isDisabled={isDisabled || posterSave.isPending}
+        onPress={() => sharer.shareCreation(draft, onSaved)}
+        isLoading={sharer.isRendering}
+        isDisabled={isDisabled || saver.isRendering}
       />
     </ButtonRow>
   );

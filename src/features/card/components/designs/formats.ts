@@ -1,0 +1,5 @@
+import type { PixelSize } from '../../../../platform/types';
+
+/** A 3.5 x 2 inch card at 500 dpi. */
+export const LANDSCAPE: PixelSize = { width: 1750, height: 1000 };
+export const PORTRAIT: PixelSize = { width: 1000, height: 1750 };

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  QueryState,
+  Screen,
+  SkeletonBlock,
+  SkeletonGroup,
+} from '../../../components/common';
+import { useProfile } from '../../../hooks/api/useProfile';
+import { radii } from '../../../theme';
+import { BrandPrompt, useBrand, useSampleBrand } from '../../brand';
+import { CardEditor } from '../components/CardEditor';
+import { CardPreview } from '../components/CardPreview';
+import { CARD_DESIGNS } from '../components/designs';
+
+export default function VisitingCardScreen(): ReactElement {
+  const { t } = useTranslation('card');
+  const profileQuery = useProfile();
+  const brand = useBrand();
+  const sampleBrand = useSampleBrand();
+  if (brand) {
+    return <CardEditor brand={brand} />;
+  }
+  return (
+    <Screen title={t('title')}>
+      <QueryState
+        query={profileQuery}
+        skeleton={
+          <SkeletonGroup>
+            <SkeletonBlock aspectRatio={1.75} borderRadius={radii.md} />
+            <SkeletonBlock height={72} />
+          </SkeletonGroup>
+        }
+      >
+        {() => (
+          <>
+            <CardPreview
+              design={CARD_DESIGNS[0]}
+              content={{
+                brand: sampleBrand,
+                websiteAddress: '',
+                qrValue: null,
+              }}
+            />
+            <BrandPrompt isCompact />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
