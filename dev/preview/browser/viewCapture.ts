@@ -8,12 +8,20 @@ export function createViewCapture(fileSystem: BlobFileSystem): ViewCapture {
       if (!(view instanceof HTMLElement)) {
         throw new Error('captureView needs a mounted view');
       }
+      const { width, height } = getComputedStyle(view);
       const blob = await toBlob(view, {
-        canvasWidth: size.width,
-        canvasHeight: size.height,
+        ...size,
         pixelRatio: 1,
-        // A native capture ignores the view's own position and transform.
-        style: { position: 'relative', inset: '0', transform: 'none' },
+        style: {
+          // A native capture ignores the view's own position and transform.
+          position: 'relative',
+          inset: '0',
+          transform: 'none',
+          width,
+          height,
+          // Unlike a scaled canvas, zoom lays the view out on the output's pixel grid, as a phone does.
+          zoom: String(size.width / parseFloat(width)),
+        },
       });
       if (!blob) {
         throw new Error(`Capture of ${size.width}x${size.height} is empty`);

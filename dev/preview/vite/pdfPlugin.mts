@@ -1,7 +1,29 @@
 import { chromium } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 import { text } from 'node:stream/consumers';
 import type { Connect, Plugin } from 'vite';
 import { findChromium } from '../../chromium.mts';
+
+const fontFamilies = ['Inter', 'Noto Sans Devanagari', 'Noto Sans Gujarati'];
+const fontStyleNames = ['400Regular', '700Bold'];
+
+function createFontRule(family: string, styleName: string): string {
+  const packageName = family.toLowerCase().replaceAll(' ', '-');
+  const fileName = `${family.replaceAll(' ', '')}_${styleName}.ttf`;
+  const font = readFileSync(
+    `node_modules/@expo-google-fonts/${packageName}/${styleName}/${fileName}`,
+    'base64',
+  );
+  return `@font-face { font-family: '${family}'; font-weight: ${parseInt(styleName, 10)}; src: url(data:font/ttf;base64,${font}); }`;
+}
+
+/** A phone has system fonts for Hindi and Gujarati, which this computer may lack. */
+function createFontStyleElement(): string {
+  const rules = fontFamilies.flatMap(family =>
+    fontStyleNames.map(styleName => createFontRule(family, styleName)),
+  );
+  return `<style>${rules.join('')}</style>`;
+}
 
 async function renderPdf(html: string): Promise<Buffer> {
   const browser = await chromium.launch({ executablePath: findChromium() });
@@ -10,7 +32,7 @@ async function renderPdf(html: string): Promise<Buffer> {
       javaScriptEnabled: false,
       offline: true,
     });
-    await page.setContent(html);
+    await page.setContent(html + createFontStyleElement());
     return await page.pdf({ format: 'A4', printBackground: true });
   } finally {
     await browser.close();
