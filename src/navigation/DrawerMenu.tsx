@@ -11,8 +11,8 @@ import { openTab } from './navigationRef';
 
 const MENU_GROUPS: Record<'clients' | 'brand' | 'tools', DestinationName[]> = {
   clients: ['today', 'tasks', 'goals', 'sendToMany', 'directMessage'],
-  brand: ['creations', 'website', 'calendar'],
-  tools: ['learn', 'reference', 'banking', 'settings'],
+  brand: ['creations', 'card', 'website', 'calendar'],
+  tools: ['learn', 'reference', 'banking', 'wallpapers', 'settings'],
 };
 
 const GROUP_NAMES = Object.keys(MENU_GROUPS) as (keyof typeof MENU_GROUPS)[];

@@ -35,6 +35,16 @@ export const destinations = {
     accent: 'cyan',
     open: () => navigationRef.navigate('Reference'),
   },
+  wallpapers: {
+    icon: 'phone-portrait-outline',
+    accent: 'rose',
+    open: () => navigationRef.navigate('Wallpapers'),
+  },
+  card: {
+    icon: 'id-card-outline',
+    accent: 'violet',
+    open: () => navigationRef.navigate('VisitingCard'),
+  },
   banking: {
     icon: 'business-outline',
     accent: 'amber',

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,10 +14,17 @@ import { RowGroup } from './RowGroup';
 interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
 }
 
 /** A bottom sheet, open while mounted. Its children see the root navigator, not the screen's route. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -48,6 +55,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           >
             {children}
           </ScrollView>
+          {!!footer && <View style={styles.footer}>{footer}</View>}
         </Entrance>
       </KeyboardAvoidingView>
     </Overlay>
@@ -104,5 +112,12 @@ const useStyles = createStyles(colors => ({
     paddingTop: spacing.sm,
   },
   title: { flex: 1 },
+  footer: {
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: spacing.md,
+    gap: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
   content: { padding: SCREEN_GUTTER, paddingTop: spacing.xs, gap: spacing.md },
 }));

@@ -19,7 +19,9 @@ const TILES: DestinationName[] = [
   'clients',
   'learn',
   'reference',
+  'wallpapers',
   'banking',
+  'card',
 ];
 
 /** The width that the longest label needs at the normal font size. */

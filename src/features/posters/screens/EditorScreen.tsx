@@ -44,8 +44,9 @@ function FavouriteButton({ template }: { template: Template }): ReactElement {
 
 export default function EditorScreen({
   route,
+  navigation,
 }: ScreenProps<'Editor'>): ReactElement {
-  const { t } = useTranslation('posters');
+  const { t } = useTranslation(['posters', 'common']);
   const { creation, heading = null, ...initialBase } = route.params;
   const brand = useBrand();
   const isBrandLoading = useProfile().isPending;
@@ -64,6 +65,7 @@ export default function EditorScreen({
   const { template } = base;
   const { category, language, photoZone } = getCanvas(base);
   const hasStrip = photoZone === null;
+  const isPoster = hasStrip && category !== 'cover';
   const changeSettings = (change: Partial<PosterSettings>): void =>
     setSettings(current => ({ ...current, ...change }));
 
@@ -76,7 +78,20 @@ export default function EditorScreen({
     <Screen
       title={t('editor.title')}
       isScrollable={false}
-      headerActions={template && <FavouriteButton template={template} />}
+      headerActions={
+        template && (
+          <>
+            {template.mediaType === 'image' && isPoster && (
+              <IconButton
+                icon="paper-plane-outline"
+                label={t('common:destinations.sendToMany')}
+                onPress={() => navigation.navigate('SendToMany', { template })}
+              />
+            )}
+            <FavouriteButton template={template} />
+          </>
+        )
+      }
       footer={
         brand && (
           <EditorActions
@@ -99,7 +114,7 @@ export default function EditorScreen({
         {!brand && !isBrandLoading && <BrandPrompt isCompact />}
         {brand && (
           <>
-            {hasStrip && category !== 'cover' && (
+            {isPoster && (
               <View style={styles.layouts}>
                 <FilterChips
                   label={t('editor.layout')}

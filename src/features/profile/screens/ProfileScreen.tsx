@@ -15,6 +15,7 @@ export default function ProfileScreen(): ReactElement {
       <ProfileCard />
       <Section title={t('common:menu.brand')}>
         <RowGroup>
+          <DestinationRow name="card" />
           <DestinationRow name="website" />
           <DestinationRow name="creations" />
         </RowGroup>
