@@ -247,12 +247,12 @@ describe('removal', () => {
     expect(hasFiles()).toBe(false);
   });
 
-  it('ignores a deletion by another account', async () => {
+  it('refuses a deletion by another account', async () => {
     const { account, url } = await storeReadyVideo();
     await request
       .delete(url)
       .set((await server.signIn()).headers)
-      .expect(204);
+      .expect(404);
     await request.get(`${url}/file`).set(account.headers).expect(200);
   });
 

@@ -68,9 +68,10 @@ export function createVideosRoutes(dependencies: Dependencies): Route[] {
       method: 'delete',
       path: '/videos/:id',
       operationId: 'deleteVideo',
-      summary: 'Cancel or discard a video. A missing one is not an error',
+      summary: 'Cancel a render or discard its result',
       auth: 'required',
       params: videoParamsSchema,
+      errors: { 404: NOT_FOUND_DESCRIPTION },
       handler: ({ params: { id }, session: { accountId } }) =>
         deleteVideo(dependencies, { accountId, id }),
     }),

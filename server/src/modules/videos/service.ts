@@ -141,8 +141,7 @@ export async function getVideoFilePath(
   return dependencies.mediaStorage.getAbsolutePath(getVideoPaths(key).output);
 }
 
-/** Also cancels a render: its job stops when it finds the row gone. */
-export async function deleteVideo(
+async function removeRowAndFiles(
   { database, mediaStorage }: Dependencies,
   key: VideoKey,
 ): Promise<void> {
@@ -153,6 +152,15 @@ export async function deleteVideo(
   });
 }
 
+/** Also cancels a render: its job stops when it finds the row gone. */
+export async function deleteVideo(
+  dependencies: Dependencies,
+  key: VideoKey,
+): Promise<void> {
+  await getVideo(dependencies, key);
+  await removeRowAndFiles(dependencies, key);
+}
+
 export async function removeExpiredVideos(
   dependencies: Dependencies,
 ): Promise<void> {
@@ -161,6 +169,6 @@ export async function removeExpiredVideos(
     subHours(new Date(), RETENTION_HOURS),
   );
   for (const key of expiredKeys) {
-    await deleteVideo(dependencies, key);
+    await removeRowAndFiles(dependencies, key);
   }
 }
