@@ -147,3 +147,30 @@ test('makes the family report offline, with policy numbers masked', async ({
   }
   expect(text).not.toContain('086802019');
 });
+
+for (const [languageName, expectedWord] of [
+  ['हिन्दी', 'लाख'],
+  ['ગુજરાતી', 'લાખ'],
+] as const) {
+  test(`prints the report in ${languageName} without a missing glyph`, async ({
+    page,
+    phone,
+    server,
+  }) => {
+    const account = await server.createAccount();
+    const { sunita } = await seedClientBook(account);
+    await phone.open({
+      account,
+      route: 'ClientReport',
+      params: { clientId: sunita },
+    });
+
+    await page.getByRole('radio', { name: languageName }).click();
+    await getButton(page, 'Share PDF').click();
+
+    // A missing glyph has no character in the PDF, so the word could not be read back.
+    expect(
+      await readPdfText((await phone.waitForFile('sharedFiles')).bytes),
+    ).toContain(expectedWord);
+  });
+}

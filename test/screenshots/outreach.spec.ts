@@ -38,7 +38,7 @@ forEachVariant(() => {
       `${phone.translate('outreach:actions.remind')}: Imran Vora`,
     ).click();
     await takeScreenshot(page, 'outreach-remind');
-    await phone.pressBack();
+    await getButton(phone.translate('common:actions.close')).click();
 
     await phone.navigate('Reminders');
     await expect(

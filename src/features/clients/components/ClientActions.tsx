@@ -51,7 +51,7 @@ export function ClientActions({ client }: { client: Client }): ReactElement {
           style={styles.action}
         >
           <IconBadge icon={icon} accent={accent} size={48} />
-          <AppText variant="label" align="center">
+          <AppText variant="label" align="center" maxFontSizeMultiplier={1.4}>
             {label}
           </AppText>
         </Touchable>

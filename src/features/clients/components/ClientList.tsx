@@ -1,28 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
-  Chip,
   EmptyState,
   IconButton,
-  ScrollRow,
   SearchField,
 } from '../../../components/common';
 import { GroupedList } from '../../../components/records';
 import type { Client } from '../../../database/records';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { SCREEN_GUTTER, spacing, useTheme } from '../../../theme';
-import { listByFrequency } from '../../../utils/collections';
 import { SyncMarker } from '../../sync';
-import { PIPELINE_STAGES } from '../clientSchema';
 import {
   searchClients,
   type ClientFilter,
   type SearchIndex,
 } from '../clientSearch';
 import { useCallClient } from '../useCallClient';
+import { ClientFilterChips } from './ClientFilterChips';
 import { ClientRow } from './ClientRow';
 
 const FILTER_DELAY_MS = 50;
@@ -98,18 +95,16 @@ const ClientResults = memo(function ClientResultsContent({
 });
 
 export function ClientList({ index }: { index: SearchIndex }): ReactElement {
-  const { t } = useTranslation(['clients', 'common']);
+  const { t } = useTranslation('clients');
   const [filter, setFilter] = useState(NO_FILTER);
+  const changeFilter = useCallback(
+    (change: Partial<ClientFilter>) =>
+      setFilter(current => ({ ...current, ...change })),
+    [],
+  );
   // The typed letter appears before the rows. useDeferredValue cannot do this: FlashList mutates its
   // state while rendering, and crashes when React interrupts a render that shrinks the list.
   const appliedFilter = useDebouncedValue(filter, FILTER_DELAY_MS);
-  const tags = useMemo(
-    () => listByFrequency(index.flatMap(entry => entry.client.tags)),
-    [index],
-  );
-  const { query, stage, tag } = filter;
-  // A selected tag stays visible after its last use is removed, so that it can be deselected.
-  const visibleTags = tag && !tags.includes(tag) ? [tag, ...tags] : tags;
 
   return (
     <>
@@ -117,31 +112,15 @@ export function ClientList({ index }: { index: SearchIndex }): ReactElement {
         <SearchField
           label={t('search')}
           placeholder={t('searchPlaceholder')}
-          value={query}
-          onChangeText={text => setFilter({ ...filter, query: text })}
+          value={filter.query}
+          onChangeText={query => changeFilter({ query })}
         />
-        <ScrollRow>
-          {[null, ...PIPELINE_STAGES].map(option => (
-            <Chip
-              key={option ?? 'all'}
-              label={option ? t(`stageFilters.${option}`) : t('common:all')}
-              isSelected={option === stage}
-              onPress={() => setFilter({ ...filter, stage: option })}
-            />
-          ))}
-          {visibleTags.map(option => (
-            <Chip
-              key={option}
-              role="checkbox"
-              icon="pricetag-outline"
-              label={option}
-              isSelected={option === tag}
-              onPress={() =>
-                setFilter({ ...filter, tag: option === tag ? null : option })
-              }
-            />
-          ))}
-        </ScrollRow>
+        <ClientFilterChips
+          index={index}
+          stage={filter.stage}
+          tag={filter.tag}
+          onChange={changeFilter}
+        />
       </View>
       <ClientResults
         index={index}

@@ -6,9 +6,10 @@ import {
   Button,
   ListRow,
   Tag,
+  type Action,
   type IconName,
 } from '../../../components/common';
-import type { Client } from '../../../database/records';
+import type { Client, Task } from '../../../database/records';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { spacing, type AccentName } from '../../../theme';
 import { formatDate, type CalendarDate } from '../../../utils/dates';
@@ -42,7 +43,7 @@ export interface AgendaRowProps {
   item: AgendaItem;
   today: CalendarDate;
   contactLog: ContactLog;
-  onCompose: (item: AgendaItem, client: Client) => void;
+  onCompose: (client: Client) => void;
 }
 
 function MoveDueButton({
@@ -65,53 +66,66 @@ function MoveDueButton({
       label={label}
       accessibilityLabel={`${label}: ${client.name}`}
       onPress={() => moveDueDate(policy)}
-      style={styles.moveButton}
+      style={styles.secondAction}
     />
   );
 }
 
-function RowAction({
+function CloseEnquiryButton({
+  task,
+  title,
+}: {
+  task: Task;
+  title: string;
+}): ReactElement {
+  const { t } = useTranslation('outreach');
+  const toggleTask = useToggleTask();
+  const label = t('actions.closeEnquiry');
+  return (
+    <Button
+      variant="text"
+      size="small"
+      icon="checkmark-done"
+      label={label}
+      accessibilityLabel={`${label}: ${title}`}
+      onPress={() => toggleTask(task)}
+      style={styles.secondAction}
+    />
+  );
+}
+
+/** The one thing to do next with an item. */
+function useMainAction({
   item,
   contactLog,
   onCompose,
-  title,
-}: AgendaRowProps & { title: string }): ReactElement {
+}: AgendaRowProps): Action {
   const { t } = useTranslation(['outreach', 'common']);
   const toggleTask = useToggleTask();
   const callClient = useCallClient();
   const { kind, client } = item;
-  const isContacted = contactLog.isContacted(item);
-  const renderButton = (
-    label: string,
-    onPress: () => void,
-    variant: 'tinted' | 'text' = 'tinted',
-  ): ReactElement => (
-    <Button
-      variant={variant}
-      size="small"
-      label={label}
-      accessibilityLabel={`${label}: ${title}`}
-      onPress={onPress}
-      style={styles.action}
-    />
-  );
 
-  if (kind !== 'task' && client && !isContacted) {
-    return client.isMessagingOptedOut
-      ? renderButton(t('actions.call'), () =>
-          callClient(client, item.reference),
-        )
-      : renderButton(t(`actions.${CONTACT_ACTIONS[kind]}`), () =>
-          onCompose(item, client),
-        );
+  if (contactLog.isContacted(item)) {
+    return {
+      label: t('common:actions.undo'),
+      onPress: () => contactLog.undoContact(item),
+    };
   }
-  return 'task' in item
-    ? renderButton(t('actions.done'), () => toggleTask(item.task))
-    : renderButton(
-        t('common:actions.undo'),
-        () => contactLog.undoContact(item),
-        'text',
-      );
+  if (kind === 'task' || !client) {
+    return {
+      label: t('actions.done'),
+      onPress: () => 'task' in item && toggleTask(item.task),
+    };
+  }
+  return client.isMessagingOptedOut
+    ? {
+        label: t('actions.call'),
+        onPress: () => callClient(client, item.reference),
+      }
+    : {
+        label: t(`actions.${CONTACT_ACTIONS[kind]}`),
+        onPress: () => onCompose(client),
+      };
 }
 
 export function AgendaRow({
@@ -123,8 +137,8 @@ export function AgendaRow({
   const navigation = useNavigation();
   const { item, today, contactLog } = props;
   const { title, subtitle } = describeAgendaItem(item, today, language);
-
   const isContacted = contactLog.isContacted(item);
+  const mainAction = useMainAction(props);
 
   function openItem(): void {
     if ('task' in item) {
@@ -145,7 +159,15 @@ export function AgendaRow({
         }
         childrenLabel={isContacted ? t('row.contacted') : undefined}
         onPress={openItem}
-        trailing={<RowAction {...props} title={title} />}
+        trailing={
+          <Button
+            {...mainAction}
+            variant={isContacted ? 'text' : 'tinted'}
+            size="small"
+            accessibilityLabel={`${mainAction.label}: ${title}`}
+            style={styles.action}
+          />
+        }
       >
         {isContacted && (
           <View style={styles.tag}>
@@ -156,6 +178,9 @@ export function AgendaRow({
       {item.kind === 'premiumDue' && (canMoveDue || item.date <= today) && (
         <MoveDueButton item={item} />
       )}
+      {item.kind === 'enquiry' && isContacted && (
+        <CloseEnquiryButton task={item.task} title={title} />
+      )}
     </View>
   );
 }
@@ -164,7 +189,7 @@ const styles = StyleSheet.create({
   action: { flexShrink: 1 },
   tag: { marginTop: spacing.xs },
   // Aligned with the row's text.
-  moveButton: {
+  secondAction: {
     alignSelf: 'flex-start',
     marginLeft: 64,
     marginRight: spacing.md,

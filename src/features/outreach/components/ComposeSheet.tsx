@@ -19,11 +19,13 @@ import type { AgendaItem } from '../agenda/agenda';
 import { createAgendaMessage } from '../agenda/messages';
 import { OutgoingPreview, SendButtons, type Outgoing } from './Composer';
 
-interface ComposeSheetProps {
+export interface ComposeTarget {
   item: AgendaItem;
   client: Client;
-  /** WhatsApp or the share sheet was opened. */
-  onOpened: () => void;
+}
+
+interface ComposeSheetProps extends ComposeTarget {
+  /** Also called once WhatsApp or the share sheet has opened. */
   onClose: () => void;
 }
 
@@ -35,10 +37,11 @@ interface ComposerProps extends ComposeSheetProps {
 function Composer({
   item,
   client,
-  onOpened,
+  onClose,
   template = null,
   children,
 }: ComposerProps): ReactElement {
+  const { t } = useTranslation('outreach');
   const appLanguage = useLanguage();
   const language = client.language ?? appLanguage;
   const agentName = useBrand()?.name;
@@ -52,17 +55,24 @@ function Composer({
     });
   const outgoing = { client, language, template, message };
   return (
-    <>
+    <Sheet
+      title={t(
+        `composer.titles.${item.kind === 'task' ? 'enquiry' : item.kind}`,
+      )}
+      onClose={onClose}
+      footer={
+        <SendButtons
+          outgoing={outgoing}
+          purpose={item.kind}
+          reference={item.reference}
+          onOpened={onClose}
+        />
+      }
+    >
       <OutgoingPreview outgoing={outgoing} onMessageChange={setEditedMessage}>
         {children}
       </OutgoingPreview>
-      <SendButtons
-        outgoing={outgoing}
-        purpose={item.kind}
-        reference={item.reference}
-        onOpened={onOpened}
-      />
-    </>
+    </Sheet>
   );
 }
 
@@ -135,19 +145,11 @@ function PosterComposer({
 
 /** The first of the two taps: shows what will be sent, and to whom. */
 export function ComposeSheet(props: ComposeSheetProps): ReactElement {
-  const { t } = useTranslation('outreach');
   const { kind } = props.item;
-  return (
-    <Sheet
-      title={t(`composer.titles.${kind === 'task' ? 'enquiry' : kind}`)}
-      onClose={props.onClose}
-    >
-      {kind === 'birthday' || kind === 'anniversary' ? (
-        <PosterComposer {...props} tag={kind} />
-      ) : (
-        <Composer {...props} />
-      )}
-    </Sheet>
+  return kind === 'birthday' || kind === 'anniversary' ? (
+    <PosterComposer {...props} tag={kind} />
+  ) : (
+    <Composer {...props} />
   );
 }
 

@@ -83,6 +83,7 @@ export function OutgoingPreview({
         value={message}
         onChangeText={onMessageChange}
         multiline
+        numberOfLines={template ? 4 : 7}
       />
     </>
   );

@@ -15,9 +15,9 @@ import { useAddTaskAction } from '../../tasks';
 import { selectHighlights } from '../agenda/agendaViews';
 import { useAgenda } from '../hooks/useAgenda';
 import { useCampaign } from '../hooks/useCampaign';
-import { useComposeSheet } from '../hooks/useComposeSheet';
 import { useContactLog } from '../hooks/useContactLog';
 import { AgendaRow } from './AgendaRow';
+import { ComposeSheet, type ComposeTarget } from './ComposeSheet';
 
 const MAX_ROW_COUNT = 5;
 
@@ -28,7 +28,7 @@ export function TodaySection(): ReactElement {
   const addTaskAction = useAddTaskAction();
   const { data: items, error, refetch, today } = useAgenda(1);
   const contactLog = useContactLog();
-  const { openSheet, sheet } = useComposeSheet(contactLog);
+  const [target, setTarget] = useState<ComposeTarget | null>(null);
   const remainingCount = useCampaign().remainingRecipients.length;
   // The row that was used last stays in view with its mark; earlier ones give way to rows that wait.
   const [lastReference, setLastReference] = useState<string | null>(null);
@@ -76,9 +76,9 @@ export function TodaySection(): ReactElement {
               item={item}
               today={today}
               contactLog={contactLog}
-              onCompose={(_item, client) => {
+              onCompose={client => {
                 setLastReference(item.reference);
-                openSheet(item, client);
+                setTarget({ item, client });
               }}
             />
           ))}
@@ -110,7 +110,7 @@ export function TodaySection(): ReactElement {
           )}
         </RowGroup>
       )}
-      {sheet}
+      {target && <ComposeSheet {...target} onClose={() => setTarget(null)} />}
     </Section>
   );
 }

@@ -6,20 +6,20 @@ export function createReportStyles(brandColor: string): string {
   return `
     @page { size: A4; margin: 12mm; }
     * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; }
-    body { color: ${text}; font: 13px/1.55 Inter, system-ui, 'Noto Sans Devanagari', 'Noto Sans Gujarati', sans-serif; overflow-wrap: anywhere; }
+    body { color: ${text}; font: 13px/1.5 Inter, system-ui, 'Noto Sans Devanagari', 'Noto Sans Gujarati', sans-serif; overflow-wrap: anywhere; }
     header { display: flex; align-items: center; gap: 16px; padding: 18px 20px; border-radius: 14px; background: ${brandColor}; color: ${background}; }
     header strong { display: block; font-size: 20px; }
     header .photo { width: 72px; height: 72px; border: 2px solid ${background}; border-radius: 50%; }
     header .logo { width: 76px; height: 76px; padding: 6px; border-radius: 10px; background: ${background}; object-fit: contain; }
-    h1 { margin-top: 20px; font-size: 24px; }
-    h2 { margin: 22px 0 8px; color: ${brandColor}; font-size: 16px; page-break-after: avoid; }
+    h1 { margin-top: 14px; font-size: 24px; }
+    h2 { margin: 16px 0 6px; color: ${brandColor}; font-size: 16px; page-break-after: avoid; }
     h3 { margin-bottom: 4px; font-size: 14px; }
     table { width: 100%; border-collapse: collapse; }
     th { padding: 7px 8px; background: ${mutedFill}; color: ${textOnTint}; font-size: 11px; text-align: left; }
     td { padding: 7px 8px; border-bottom: 1px solid ${cardBorder}; vertical-align: top; }
     tr, .card, footer { page-break-inside: avoid; }
     svg { flex: none; }
-    footer { margin-top: 22px; padding-top: 10px; border-top: 1px solid ${cardBorder}; color: ${textOnTint}; font-size: 12px; }
+    footer { page-break-before: avoid; margin-top: 14px; padding-top: 10px; border-top: 1px solid ${cardBorder}; color: ${textOnTint}; font-size: 12px; }
     .grow { flex: 1; }
     .note { color: ${textOnTint}; font-size: 11px; }
     .amount { text-align: right; white-space: nowrap; }

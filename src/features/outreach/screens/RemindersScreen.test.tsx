@@ -18,7 +18,7 @@ const task = buildTask({
 const taskLink = `pehchaan://tasks/${task.id}`;
 const options = { isSignedIn: true, records: { task: [task] } };
 
-function waitForLinks(platform: FakePlatform, expectedLinks: string[]) {
+function expectScheduledLinks(platform: FakePlatform, expectedLinks: string[]) {
   return waitFor(() =>
     expect(
       platform.store
@@ -32,7 +32,7 @@ function waitForLinks(platform: FakePlatform, expectedLinks: string[]) {
 it('schedules a summary and a task alert without client details', async () => {
   const platform = await renderScreen('Reminders', options);
 
-  await waitForLinks(platform, [taskLink, 'pehchaan://today']);
+  await expectScheduledLinks(platform, [taskLink, 'pehchaan://today']);
 
   expect(JSON.stringify(platform.store.getState().notifications)).not.toContain(
     'Asha',
@@ -61,11 +61,11 @@ it('moves the summary to the chosen time', async () => {
 
 it('cancels the reminders of a completed task', async () => {
   const platform = await renderScreen('Tasks', options);
-  await waitForLinks(platform, [taskLink, 'pehchaan://today']);
+  await expectScheduledLinks(platform, [taskLink, 'pehchaan://today']);
 
   await userEvent.press(screen.getByRole('checkbox', { name: task.title }));
 
-  await waitForLinks(platform, []);
+  await expectScheduledLinks(platform, []);
 });
 
 it.each([

@@ -69,6 +69,25 @@ it('offers a call instead of a message to a client who opted out', async () => {
   expect(screen.queryByRole('button', { name: /^Remind:/ })).toBeNull();
 });
 
+it('closes an enquiry after the reply', async () => {
+  await renderToday({
+    client: [rohit],
+    task: [
+      buildTask({
+        source: 'enquiry',
+        clientId: rohit.id,
+        due: '2020-01-01T04:30:00.000Z',
+      }),
+    ],
+  });
+  await pressButton('Reply: Rohit Desai');
+  await pressButton('Message');
+
+  await pressButton('Close enquiry: Rohit Desai');
+
+  expect(await screen.findByText('Nothing for today')).toBeVisible();
+});
+
 it('shows later dates in the 30-day view', async () => {
   await renderToday({
     client: [rohit],

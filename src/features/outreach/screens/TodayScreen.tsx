@@ -21,9 +21,9 @@ import { useAddTaskAction } from '../../tasks';
 import type { AgendaItem } from '../agenda/agenda';
 import { groupAgendaByDay } from '../agenda/agendaViews';
 import { AgendaRow } from '../components/AgendaRow';
+import { ComposeSheet, type ComposeTarget } from '../components/ComposeSheet';
 import { ReminderPrompt } from '../components/ReminderPrompt';
 import { useAgenda } from '../hooks/useAgenda';
-import { useComposeSheet } from '../hooks/useComposeSheet';
 import { useContactLog } from '../hooks/useContactLog';
 
 const DAY_COUNTS = [1, 7, 30];
@@ -37,7 +37,7 @@ export default function TodayScreen({
   const [dayCount, setDayCount] = useState(1);
   const query = useAgenda(dayCount);
   const contactLog = useContactLog();
-  const { openSheet, sheet } = useComposeSheet(contactLog);
+  const [target, setTarget] = useState<ComposeTarget | null>(null);
   const { data: items, today } = query;
 
   const groups = useMemo(() => {
@@ -100,7 +100,7 @@ export default function TodayScreen({
                 item={item}
                 today={today}
                 contactLog={contactLog}
-                onCompose={openSheet}
+                onCompose={client => setTarget({ item, client })}
                 canMoveDue
               />
             )}
@@ -118,7 +118,7 @@ export default function TodayScreen({
           />
         )}
       </QueryState>
-      {sheet}
+      {target && <ComposeSheet {...target} onClose={() => setTarget(null)} />}
     </Screen>
   );
 }
