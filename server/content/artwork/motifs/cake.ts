@@ -58,9 +58,9 @@ export const CAKE_CANDLE_POSITIONS: Point[] = [
 export function drawCake(isLit = true): string {
   return svg`
     <path d="M-90 0Q-30-10-26-46H26Q30-10 90 0Z" fill="${BRASS}"/>
-    ${drawAt(0, -56, drawTier(370, 122, '#FF7BA5', '#FFF6E5'))}
+    ${drawAt(0, -56, drawTier(370, 122, '#FF7BA5', '#FFE2B0'))}
     ${drawAt(0, -180, drawTier(276, 108, '#FFC94D', '#7A3418'))}
-    ${drawAt(0, -290, drawTier(180, 96, '#43C6BD', '#FFF6E5'))}
+    ${drawAt(0, -290, drawTier(180, 96, '#43C6BD', '#FF9DBD'))}
     ${mirrorShape([drawAt(162, -180, drawStrawberry()), drawAt(114, -290, drawStrawberry())])}
     <rect x="-220" y="-58" width="440" height="16" rx="8" fill="${BRASS}"/>
     ${CAKE_CANDLE_POSITIONS.map(([x, y], index) => drawAt(x, y, drawCandle(getCyclicItem(['#8B5CF6', '#F43F5E'], index), isLit)))}`;

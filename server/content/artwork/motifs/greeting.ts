@@ -59,7 +59,7 @@ interface FittedLine {
 }
 
 const LINE_GAP = 16;
-const WISH_GAP = 28;
+const WISH_GAP_RATIO = 0.82;
 const MIN_WISH_SIZE = 37;
 const MAX_WISH_SIZE = 48;
 const ACCENT_SIZE_RATIO = 0.54;
@@ -131,7 +131,7 @@ function fitGreetingLines(
       size: wishSize,
       maxLines: wishLineCount,
     },
-    WISH_GAP,
+    wishSize * WISH_GAP_RATIO,
   );
   const fitLines = (size: number): FittedLine[] => {
     const fitAccent = (text: string | undefined): FittedLine[] =>

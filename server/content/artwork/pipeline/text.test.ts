@@ -40,6 +40,18 @@ describe('layoutText', () => {
     },
   );
 
+  it('renders the space between Latin and Devanagari text', async () => {
+    const { markup, bounds } = layoutText('SIP के साथ', 'hi', OPTIONS);
+    const image = await rasterizeSvg(createSvgDocument(1000, 300, markup));
+
+    const { info } = await image
+      .trim()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+
+    expect(Math.abs(info.width - bounds.w)).toBeLessThan(4);
+  });
+
   it('keeps the text inside any box', () => {
     const sideLength = fc.integer({ min: 40, max: 1000 });
     fc.assert(

@@ -170,7 +170,8 @@ export function layoutText(
     const x = getLeftEdge(width) - left * fontSize;
     const y = bounds.y + (block.ascent + index * lineHeight) * fontSize;
     // An unquoted family name that ends in a digit is invalid CSS and falls back silently.
-    return svg`<text x="${x}" y="${y}" font-family="'${face.family}'" font-weight="${face.weight}" font-size="${fontSize}">${serializeLine(line, language)}</text>`;
+    // Without xml:space, the renderer drops a space at the end of a tspan.
+    return svg`<text x="${x}" y="${y}" font-family="'${face.family}'" font-weight="${face.weight}" font-size="${fontSize}" xml:space="preserve">${serializeLine(line, language)}</text>`;
   });
   return {
     text,

@@ -32,8 +32,8 @@ export const facebookCover = defineDesign({
   copy: {
     en: {
       title: 'Facebook cover',
-      lead: 'For all that you have built,',
-      accent: 'stay protected.',
+      lead: 'You worked hard for it.',
+      accent: 'Keep it protected.',
     },
     hi: {
       title: 'फ़ेसबुक कवर',

@@ -36,7 +36,7 @@ export const whatsappCover = defineDesign({
   copy: {
     en: {
       title: 'WhatsApp Business cover',
-      lead: 'Questions on insurance?',
+      lead: 'Questions about insurance?',
       accent: 'Just message me.',
     },
     hi: {

@@ -84,11 +84,7 @@ export const buddhaPurnima = defineFestival({
     drawAt(540, 206, drawFullMoon(), 1.7),
     drawWaveBand(372, 22, 620, '#134A70', 150),
     mirrorShape(
-      [
-        drawAt(70, 430, drawRoundTree('#0E4558'), 0.6),
-        drawAt(230, 430, drawRoundTree('#0E4558'), 0.45),
-        drawBodhiBough(),
-      ],
+      [drawAt(70, 430, drawRoundTree('#0E4558'), 0.6), drawBodhiBough()],
       540,
     ),
     drawWaveBand(

@@ -37,12 +37,20 @@ function drawEffigyHead(): string {
       <path d="M3-14L26-24" stroke="${EFFIGY_COLOR}" stroke-width="4"/><path d="M0 10Q14 22 30 4Q26 32 0 20Z" fill="${EFFIGY_COLOR}"/>`)}`;
 }
 
+/** A curved sword that points up from the fist at the origin. */
+function drawSword(): string {
+  return svg`
+    <path d="M-10-24Q-6-100-34-168Q22-120 12-24Z" fill="#FFF3C4" stroke="${EFFIGY_COLOR}" stroke-width="3"/>
+    <path d="M-24-24H26M0-24V26" stroke="#E5A93A" stroke-width="10"/>
+    <circle r="19" fill="#E8823A" stroke="${EFFIGY_COLOR}" stroke-width="3"/>`;
+}
+
 /** The ten-headed festival effigy, 540 high, whose base is at the origin. */
 function drawEffigy(): string {
   return svg`
     ${[-5, 4, -4, 3, -3, 2, -2, 1, -1].map(index => drawAt(index * 48 + Math.sign(index) * 12, -400, drawEffigyHead(), 0.92 - Math.abs(index) * 0.05))}
-    <path d="M-170-190Q-226-120-290-110Q-236-160-196-214Z" fill="#FFF3C4"/><path d="M-206-226L-158-180" stroke="#E5A93A" stroke-width="10"/>
     <path d="M-96-310L-140-260L-164-222M96-310L160-240L130-190" fill="none" stroke="${EFFIGY_COLOR}" stroke-width="38"/>
+    ${drawAt(-172, -212, drawSword(), 1, -48)}
     <path d="M-40-346H40L112-326L70-190L150-30H60V0H-60V-30H-150L-70-190L-112-326Z" fill="${EFFIGY_COLOR}"/>
     ${repeatShape(3, row => repeatShape(7, column => drawAt((column - 3) * (22 + row * 7), -166 + row * 44, svg`<path d="M-12 0H12L0 34Z" fill="${getCyclicItem(['#E11D48', '#FFC21A', '#12A5A0'], column + row)}"/>`)))}
     <path d="M-74-190H74M-146-34H146M-50-336Q0-270 50-336" fill="none" stroke="#E5A93A" stroke-width="12"/>
@@ -108,10 +116,6 @@ export const dussehra = defineFestival({
       ],
       0.7,
       -8,
-    ),
-    [0, 1, 2].map(
-      index =>
-        svg`<path d="M${420 + index * 16} ${470 + index * 20}l${130 - index * 24} -18" stroke="#FFE28A" stroke-width="4" stroke-dasharray="50 14"/>`,
     ),
     drawGreeting({
       box: [50, 34, 490, 280],

@@ -89,12 +89,12 @@ export const eidAlFitr = defineFestival({
       drawBackground(starPattern),
       drawAt(290, 300, [
         drawGlow(380, '#FFE9A8', 0.4),
-        drawAt(0, 0, drawCrescent(GOLD), 2.4, -8),
+        drawAt(0, -136, drawCrescent(GOLD), 1.3, -8),
       ]),
-      drawStarField([240, 30, 300, 260], 16, '#FFF3C4'),
-      drawAt(420, 150, drawSparkle(36, '#FFF3C4')),
+      drawStarField([20, 20, 540, 360], 30, '#FFF3C4', [[120, 40, 340, 340]]),
+      drawAt(346, 124, drawSparkle(36, '#FFF3C4')),
 
-      drawAt(1010, 710, drawPalm('#0F7A66', '#0F7A66'), 0.4),
+      drawAt(1020, 710, drawPalm('#0F7A66', '#0F7A66'), 0.3),
       repeatShape(4, index =>
         drawAt(
           640 + index * 96,
@@ -109,7 +109,7 @@ export const eidAlFitr = defineFestival({
       drawAt(740, 60, drawFanous('#19B5A5'), 0.46),
       drawAt(1000, 130, drawFanous('#E8467C'), 0.9),
       drawGreeting({
-        box: [600, 170, 440, 410],
+        box: [600, 160, 440, 400],
         font: 'serif',
         fill: GOLD,
         accentFill: '#FFFFFF',

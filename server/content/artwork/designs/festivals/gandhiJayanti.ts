@@ -18,7 +18,7 @@ const INK_COLOR = '#4A2A14';
 /** A spinning wheel 640 wide whose base is at the origin, below the wheel's axle. */
 function drawCharkha(): string {
   return svg`
-    <path d="M-20-432L-392-112L-40-44" fill="none" stroke="#FFFFFF" stroke-width="4"/>
+    <path d="M-128-362L-392-112L-34-60" fill="none" stroke="#8A6A44" stroke-width="3"/>
     ${drawAt(
       0,
       -236,
@@ -89,7 +89,7 @@ export const gandhiJayanti = defineFestival({
       drawAt(800, 690, drawCharkha(), 1.08),
       drawAt(150, 620, drawSpectacles(), 0.66, -6),
       drawGreeting({
-        box: [54, 40, 440, 450],
+        box: [54, 36, 410, 410],
         font: 'serif',
         align: 'left',
         fill: INK_COLOR,

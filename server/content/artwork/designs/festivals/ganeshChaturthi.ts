@@ -37,8 +37,8 @@ function drawGaneshaEmblem(): string {
 
 function drawModak(): string {
   return svg`
-    <path d="M0-62C8-40 38-28 34-2Q30 10 0 10T-34-2C-38-28-8-40 0-62Z" fill="#FFF8E6" stroke="#E0B877" stroke-width="2"/>
-    ${mirrorShape('<path d="M0-56Q26-16 20 8M0-56Q8-16 7 10" fill="none" stroke="#E0B877" stroke-width="2"/>')}<circle cy="-58" r="3.5" fill="#FF8A00"/>`;
+    <path d="M0-60C10-44 36-26 35 0Q34 10 0 10T-35 0C-36-26-10-44 0-60Z" fill="${createRadialGradient(['#FFD45C', '#F28A0C'], 0.4, 0.45, 0.7)}"/>
+    ${mirrorShape('<path d="M0-54Q26-16 22 7M0-54Q9-16 8 9" fill="none" stroke="#C9620A" stroke-width="2"/>')}`;
 }
 
 function drawMouse(): string {

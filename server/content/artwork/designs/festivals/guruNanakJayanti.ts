@@ -32,8 +32,20 @@ function drawGurdwara(): string {
     <path d="M-560-12H560V4H-560Z" fill="#FFF8EC"/>`;
 }
 
+/** The Sikh emblem, 62 high, around the origin: a double-edged sword, a chakkar and two kirpans. */
+function drawKhanda(color: string): string {
+  return svg`
+    <circle cy="-7" r="11.5" fill="none" stroke="${color}" stroke-width="4"/>
+    <g fill="${color}">
+      <path d="M0-33L5-27Q2-8 4.5 11H1.5V27H-1.5V11H-4.5Q-2-8-5-27Z"/><circle cy="28" r="2.6"/>
+      ${mirrorShape('<path d="M13-25C31-14 29 9 9 18L-9 27L-11 24L5 14C20 5 23-11 13-25Z"/><circle cx="-11" cy="26" r="2.6"/>')}
+    </g>`;
+}
+
 function drawNishanSahib(): string {
-  return svg`<path d="M0 0V-340" stroke="#FF9F1C" stroke-width="8"/><path d="M0-366L8-344L0-334L-8-344Z" fill="#E8EEF7"/><path d="M4-334Q54-310 104-264Q50-258 4-262Z" fill="#FF9F1C"/>`;
+  return svg`
+    <path d="M0 0V-340" stroke="#FF9F1C" stroke-width="8"/><path d="M0-366L8-344L0-334L-8-344Z" fill="#E8EEF7"/>
+    <path d="M4-336Q80-300 160-228Q80-220 4-222Z" fill="#FF9F1C"/>${drawAt(42, -264, drawKhanda('#101C5C'), 1.05)}`;
 }
 
 export const guruNanakJayanti = defineFestival({
@@ -81,7 +93,7 @@ export const guruNanakJayanti = defineFestival({
       ],
       540,
     ),
-    drawAt(826, 640, drawNishanSahib(), 0.82),
+    drawAt(780, 640, drawNishanSahib(), 0.92),
     drawAt(540, 646, drawGurdwara(), 0.9),
     drawWaveBand(
       650,
@@ -100,7 +112,7 @@ export const guruNanakJayanti = defineFestival({
       540,
     ),
     drawGreeting({
-      box: [170, 26, 740, 244],
+      box: [170, 38, 740, 236],
       font: 'rounded',
       fill: GOLD,
       accentFill: '#FFFFFF',

@@ -27,19 +27,18 @@ const GULAL_COLORS = [
   '#FF6B1A',
 ];
 
-/** A splash of about radius 100 around the origin. */
-function drawSplash(color: string, seed: number): string {
+/** A cloud of thrown powder of about radius 150 around the origin. */
+function drawGulalCloud(color: string, seed: number): string {
   const random = createRandom(seed);
-  return svg`
-    ${drawGlow(150, color, 0.55)}
-    <g fill="${color}">
-      <circle r="52"/>
-      ${repeatAround(15, () => {
-        const length = 58 + random() * 52;
-        const radius = 5 + random() * 8;
-        return svg`<path d="M-15-46Q-2-54 ${-radius * 0.7} ${-length}H${radius * 0.7}Q2-54 15-46Z"/><circle cy="${-length}" r="${radius}"/><circle cx="${random() * 30}" cy="${-length - 22 - random() * 24}" r="${1 + random() * 4}"/>`;
-      })}
-    </g>`;
+  const puffs = repeatAround(18, () =>
+    drawAt(0, -random() * 92, drawGlow(44 + random() * 46, color, 0.95)),
+  );
+  const grains = repeatAround(
+    320,
+    () =>
+      svg`<circle cy="${-30 - (random() + random()) * 68}" r="${0.5 + random() ** 3 * 2.6}"/>`,
+  );
+  return svg`${drawGlow(130, color, 1)}${puffs}<g fill="${color}">${grains}</g>`;
 }
 
 function drawGulalBowl(color: string): string {
@@ -66,7 +65,11 @@ export const holi = defineFestival({
   format: SQUARE,
   tags: ['dhuleti', 'colours', 'gulal', 'रंग', 'ધુળેટી'],
   copy: {
-    en: { prefix: 'Happy', name: 'Holi', wish: 'A year full of colour to you' },
+    en: {
+      prefix: 'Happy',
+      name: 'Holi',
+      wish: 'Wishing you a year full of colour',
+    },
     hi: {
       name: 'होली',
       suffix: 'की शुभकामनाएँ',
@@ -85,12 +88,12 @@ export const holi = defineFestival({
       (index, random) =>
         svg`<circle r="${1.5 + random() * 5}" fill="${getCyclicItem(GULAL_COLORS, index)}"/>`,
     ),
-    drawAt(190, 10, drawSplash('#FFB400', 2), 1.1),
-    drawAt(30, 130, drawSplash('#F5197D', 1), 1.6),
-    drawAt(1060, 240, drawSplash('#3DBE3A', 5), 1.2),
-    drawAt(980, 50, drawSplash('#12B5C9', 3), 1.6),
-    drawAt(10, 450, drawSplash('#7C3AED', 7), 1.05),
-    drawAt(1070, 520, drawSplash('#FF6B1A', 8), 1.1),
+    drawAt(190, 10, drawGulalCloud('#FFB400', 2), 1.1),
+    drawAt(30, 130, drawGulalCloud('#F5197D', 1), 1.6),
+    drawAt(1060, 240, drawGulalCloud('#3DBE3A', 5), 1.2),
+    drawAt(980, 50, drawGulalCloud('#12B5C9', 3), 1.6),
+    drawAt(10, 450, drawGulalCloud('#7C3AED', 7), 1.05),
+    drawAt(1070, 520, drawGulalCloud('#FF6B1A', 8), 1.1),
     drawWaveBand(650, 16, 520, '#F5197D', 120),
     drawWaveBand(676, 12, 620, '#4A1486'),
     svg`<rect y="720" width="1080" height="360" fill="${createBandhaniPattern('#FF8FC2', 0.22)}"/>`,

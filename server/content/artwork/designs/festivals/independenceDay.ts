@@ -111,7 +111,7 @@ export const independenceDay = defineFestival({
       ),
     ),
     '<path d="M540 1010V580" stroke="#6B7280" stroke-width="10"/><circle cx="540" cy="574" r="12" fill="#E5A93A"/>',
-    drawAt(545, 592, drawNationalFlag(), 1.3),
+    drawAt(545, 590, drawNationalFlag(), 1.04),
     drawAt(540, 1300, drawRedFort()),
     drawWaveBand(1298, 0, 1080, createLinearGradient(['#14702F', '#063A18'])),
     drawGrassTufts([0, 1370, 1080, 540], 48, '#1B7A36'),

@@ -70,7 +70,7 @@ export const karwaChauth = defineFestival({
     gu: {
       name: 'કરવા\nચોથની',
       suffix: 'શુભકામનાઓ',
-      wish: 'તમારો સાથ ચાંદ જેવો ઊજળો અને અખંડ રહે',
+      wish: 'આપનો સાથ ચાંદ જેવો ઊજળો અને અખંડ રહે',
     },
   },
   draw: ({ drawGreeting }) => [

@@ -76,7 +76,10 @@ export const mahaShivaratri = defineFestival({
       createLinearGradient(['#050B2E', ['#0F2B73', 0.3], ['#2E86C9', 0.64]]),
       1920,
     ),
-    drawStarField([0, 0, 1080, 1050], 130, '#DCEEFF', [[70, 130, 940, 380]]),
+    drawStarField([0, 0, 1080, 1050], 130, '#DCEEFF', [
+      [70, 130, 940, 380],
+      [820, 500, 210, 210],
+    ]),
     drawAt(
       540,
       830,

@@ -31,7 +31,7 @@ function drawClockTower(): string {
       0,
       -311,
       svg`
-      ${drawGlow(200, '#FFD66B', 0.5)}<circle r="86" fill="#FFF8E1" stroke="#E5A93A" stroke-width="9"/>
+      ${drawGlow(104, '#FFD66B', 0.9)}<circle r="86" fill="#FFF8E1" stroke="#E5A93A" stroke-width="9"/>
       ${repeatAround(12, '<path d="M0-72V-59" stroke="#1B1E63" stroke-width="5"/>')}
       <path d="M0 8V-42" stroke="#1B1E63" stroke-width="10"/><path d="M1 12L-7-62" stroke="#E11D48" stroke-width="5"/><circle r="8" fill="#1B1E63"/>`,
     )}`;
@@ -85,7 +85,7 @@ export const newYear = defineFestival({
     drawAt(110, 100, drawFirework('#FF5CA8'), 1.35),
     drawAt(370, 70, drawFirework('#4DE0F0'), 0.85),
     drawAt(700, 30, drawFirework('#FF8A3D'), 0.8),
-    drawAt(970, 80, drawFirework('#FFD426'), 1.25),
+    drawAt(1000, 44, drawFirework('#FFD426'), 0.95),
     drawAt(30, 380, drawFirework('#FFD426'), 0.7),
     drawSkyline(670, '#43308F', '#9B7FE0', 7),
     drawSkyline(716, '#17185A', '#FFD66B', 2),

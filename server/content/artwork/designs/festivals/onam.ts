@@ -52,7 +52,7 @@ export const onam = defineFestival({
     en: {
       prefix: 'Happy',
       name: 'Onam',
-      wish: 'A season of flowers, feasts and plenty to you',
+      wish: 'Wishing you a season of\nflowers, feasts and plenty',
     },
     hi: {
       name: 'ओणम',
@@ -64,13 +64,13 @@ export const onam = defineFestival({
   draw: ({ drawGreeting }) => [
     drawBackground(createLinearGradient(['#FFFBEA', ['#F4F7CF', 0.55]])),
     drawWaveBand(570, 12, 500, '#BFDD8A'),
-    [60, 200, 620, 760].map((x, index) =>
+    [470, 790].map((x, index) =>
       drawAt(x, 610, drawPalm('#7DB85A', '#8FA85A'), 0.42 + (index % 2) * 0.1),
     ),
     drawAt(980, 620, drawPalm('#1F7A36', '#7A4E18'), 0.58, -8),
     drawWaveBand(606, 0, 1080, '#3DC1C4'),
-    drawAt(150, 170, drawPookalam(), 0.98),
-    drawAt(560, 650, drawSnakeBoat(), 1.2),
+    drawAt(140, 150, drawPookalam(), 0.96),
+    drawAt(620, 654, drawSnakeBoat(), 1.08),
     drawWaveBand(684, 7, 120, '#149AA6', 30),
     drawWaveBand(
       706,

@@ -54,7 +54,16 @@ export const uttarayan = defineFestival({
     drawAt(560, 500, drawCloud('#FFFFFF', 0.55), 0.9),
     drawAt(1010, 400, drawCloud('#FFFFFF', 0.35), 1.1),
     scatterShapes(
-      { box: [40, 400, 1000, 130], count: 12, seed: 4 },
+      {
+        box: [40, 400, 1000, 130],
+        count: 12,
+        seed: 4,
+        exclude: [
+          [350, 390, 140, 150],
+          [600, 390, 190, 150],
+          [910, 390, 150, 150],
+        ],
+      },
       (index, random) =>
         drawAt(
           0,

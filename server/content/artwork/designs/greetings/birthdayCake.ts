@@ -31,12 +31,12 @@ export const birthdayCake = defineGreeting({
     hi: {
       name: 'जन्मदिन',
       suffix: 'की शुभकामनाएँ',
-      wish: 'आप स्वस्थ रहें, मुस्कुराते रहें\nऔर खूब आगे बढ़ें',
+      wish: 'आप स्वस्थ रहें, खुश रहें\nऔर खूब आगे बढ़ें',
     },
     gu: {
       name: 'જન્મદિવસની',
       suffix: 'શુભેચ્છાઓ',
-      wish: 'તમે સ્વસ્થ રહો, હસતા રહો\nઅને ખૂબ પ્રગતિ કરો',
+      wish: 'તમે સ્વસ્થ રહો, ખુશ રહો\nઅને ખૂબ પ્રગતિ કરો',
     },
   },
   draw: ({ drawGreeting }) => [
@@ -45,7 +45,7 @@ export const birthdayCake = defineGreeting({
       drawRays(1100, 18, '#FF7BA5', 0.09),
       '<circle r="250" fill="#FFFFFF99"/>',
     ]),
-    drawConfetti([20, 110, 1040, 540], 70, PARTY_COLORS, [[30, 150, 580, 380]]),
+    drawConfetti([20, 110, 1040, 540], 70, PARTY_COLORS, [[30, 130, 580, 430]]),
     drawAt(1000, 260, drawBalloon('#8B5CF6', 350), 1, 8),
     drawAt(930, 190, drawBalloon('#FFB020', 500), 0.82, -2),
     drawAt(1036, 420, drawBalloon('#14B8A6'), 0.78, 10),

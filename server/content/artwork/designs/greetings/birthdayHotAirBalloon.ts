@@ -38,7 +38,7 @@ export const birthdayHotAirBalloon = defineGreeting({
   tags: ['birthday', 'balloon', 'गुब्बारा', 'ફુગ્ગો'],
   copy: {
     en: {
-      title: 'A birthday to soar',
+      title: 'Birthday hot-air balloon',
       name: 'Happy\nBirthday',
       wish: 'May you reach new heights this year',
     },
@@ -89,7 +89,7 @@ export const birthdayHotAirBalloon = defineGreeting({
       ],
       540,
     ),
-    drawWaveBand(1330, 10, 270, '#FFFFFF'),
+    drawWaveBand(1318, 10, 270, '#FFFFFF'),
     drawWaveBand(1560, 22, 360, '#F5EEFF', 90),
     drawWaveBand(1780, 22, 360, '#E9DDFF', 250),
     drawGreeting({

@@ -51,10 +51,10 @@ export const congratulations = defineGreeting({
       name: 'Congratulations',
       wish: 'You have earned it. Here’s to many more wins!',
     },
-    hi: { name: 'हार्दिक बधाई', wish: 'आपकी मेहनत रंग लाई। यूँ ही आगे बढ़ते रहें!' },
+    hi: { name: 'हार्दिक बधाई', wish: 'आपकी मेहनत रंग लाई। सफलता यूँ ही मिलती रहे!' },
     gu: {
       name: 'ખૂબ ખૂબ અભિનંદન',
-      wish: 'તમારી મહેનત રંગ લાવી. આમ જ આગળ વધતા રહો!',
+      wish: 'તમારી મહેનત રંગ લાવી. સફળતા આમ જ મળતી રહે!',
     },
   },
   draw: ({ copy, drawText }) => [

@@ -30,7 +30,7 @@ function drawBiscuit(): string {
 
 function drawSparrow(): string {
   return svg`
-    <path d="M-4 0V-18M10 0V-18" stroke="#6B3A1A" stroke-width="3"/>
+    <path d="M-4 0V-18M10 0V-18" stroke="#F2B56B" stroke-width="3"/>
     <path d="M-30-34L-84-62L-76-42L-30-20Z" fill="#6B3A1A"/>
     <path d="M-44-40Q-10-54 6-70A24 24 0 0 1 46-58Q48-14 2-14Q-30-14-44-40Z" fill="#F6E2C0"/>
     <path d="M-46-42Q-10-54 4-72A24 24 0 0 1 46-66Q22-68 18-48Q6-20-46-42Z" fill="#A3602B"/>
@@ -44,8 +44,8 @@ export const goodMorningChai = defineGreeting({
   tags: ['good-morning', 'tea', 'chai', 'suprabhat', 'चाय', 'ચા'],
   copy: {
     en: { name: 'Good\nMorning', wish: 'A warm cup and a bright new day' },
-    hi: { name: 'सुप्रभात', wish: 'चाय की चुस्की के साथ आपका दिन शुभ हो' },
-    gu: { name: 'સુપ્રભાત', wish: 'ચાની ચૂસકી સાથે તમારો દિવસ મંગલમય રહે' },
+    hi: { name: 'सुप्रभात', wish: 'चाय की चुस्की के साथ\nआपका दिन शुभ हो' },
+    gu: { name: 'સુપ્રભાત', wish: 'ચાની ચૂસકી સાથે\nતમારો દિવસ મંગલમય રહે' },
   },
   draw: ({ drawGreeting }) => [
     drawBackground(

@@ -48,7 +48,7 @@ export const dailyHabits = defineDesign({
   copy: {
     en: {
       title: 'Health is the first wealth',
-      lead: 'Four habits a day, because',
+      lead: 'Four daily habits, because',
       accent: 'health comes first',
       habits: ['Walk', 'Drink water', 'Eat fresh', 'Sleep well'],
     },

@@ -42,7 +42,7 @@ export const washHands = defineDesign({
     en: {
       title: 'Wash your hands for 20 seconds',
       lead: 'Wash with soap for',
-      accent: 'a full 20\nseconds',
+      accent: 'a full\n20 seconds',
       points: [
         'Before you eat',
         'When you get home',
@@ -52,13 +52,13 @@ export const washHands = defineDesign({
     hi: {
       title: '20 सेकंड हाथ धोएँ',
       lead: 'साबुन से हाथ धोएँ',
-      accent: 'पूरे 20\nसेकंड',
+      accent: 'पूरे\n20 सेकंड',
       points: ['खाने से पहले', 'घर लौटने पर', 'खाँसने या छींकने के बाद'],
     },
     gu: {
       title: '20 સેકન્ડ હાથ ધુઓ',
       lead: 'સાબુથી હાથ ધુઓ',
-      accent: 'પૂરી 20\nસેકન્ડ',
+      accent: 'પૂરી\n20 સેકન્ડ',
       points: ['જમતાં પહેલાં', 'ઘરે આવ્યા પછી', 'ઉધરસ કે છીંક પછી'],
     },
   },

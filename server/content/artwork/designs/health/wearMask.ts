@@ -37,7 +37,7 @@ export const wearMask = defineDesign({
       title: 'Cough or fever? Wear a mask',
       lead: 'Cough or fever?',
       accent: 'Mask up\nfor them.',
-      points: ['Cover your nose and mouth', 'Rest at home', 'Talk to a doctor'],
+      points: ['Cover nose and mouth', 'Rest at home', 'Talk to a doctor'],
     },
     hi: {
       title: 'खाँसी-बुखार में मास्क पहनें',
@@ -49,7 +49,7 @@ export const wearMask = defineDesign({
       title: 'ઉધરસ-તાવમાં માસ્ક પહેરો',
       lead: 'ઉધરસ કે તાવ?',
       accent: 'સ્વજનો માટે\nમાસ્ક પહેરો',
-      points: ['નાક અને મોં ઢાંકો', 'ઘરે આરામ કરો', 'ડોક્ટરની સલાહ લો'],
+      points: ['નાક અને મોં ઢાંકો', 'ઘરે આરામ કરો', 'ડૉક્ટરની સલાહ લો'],
     },
   },
   draw: context => svg`
@@ -61,5 +61,5 @@ export const wearMask = defineDesign({
     ${drawAt(850, 900, drawPerson({ ...GIRL, accessories: ['mask'], leftArm: 'wave' }), 1.16)}
     <path d="M0 680Q540 730 1080 690V1080H0Z" fill="#071736"/>
     ${drawHeadline(context, { box: [56, 80, 460, 340], font: 'rounded', colors: ['#FFFFFF', '#7FE8DA'] })}
-    ${drawChecklist(context, [56, 462, 460, 180], ['#FFFFFF', '#F2664B'])}`,
+    ${drawChecklist(context, [56, 462, 436, 180], ['#FFFFFF', '#F2664B'])}`,
 });

@@ -29,7 +29,7 @@ export const childEducation = defineDesign({
     en: {
       title: 'Child plan for her education',
       label: 'CHILD PLAN',
-      lead: 'Small today,',
+      lead: 'Little steps today,',
       accent: 'big dreams\ntomorrow.',
       body: 'Start saving now for\nher college years.',
     },
@@ -53,7 +53,7 @@ export const childEducation = defineDesign({
     return svg`
       ${drawBackground('#FFD23F')}
       ${drawAt(836, 236, drawRays(1300, 20, '#FFFFFF', 0.17))}
-      <g fill="#FFFFFF"><circle cx="836" cy="236" r="222"/><circle cx="716" cy="452" r="20"/><circle cx="678" cy="448" r="10"/></g>
+      <g fill="#FFFFFF"><circle cx="836" cy="236" r="222"/><circle cx="594" cy="262" r="13"/><circle cx="570" cy="290" r="8"/></g>
       <g clip-path="${createClipPath(bubble)}">
         ${drawBackground('#A9DDF7')}${drawAt(836, 450, drawCollege('#F3A988', '#FFF4E0'), 0.8)}
         ${drawConfetti([640, 40, 400, 240], 26, ['#E23464', '#FFFFFF', '#8B5CF6'])}
@@ -61,8 +61,7 @@ export const childEducation = defineDesign({
       </g>
       <path d="M0 656H1080V1080H0Z" fill="#33206B"/><path d="M0 656H1080V672H0Z" fill="#5B3FB0"/>
       <rect y="672" width="1080" height="408" fill="${createPattern(54, 54, '<path d="M0 0H54M0 0V54" stroke="#422C85" stroke-width="4"/>')}"/>
-      ${drawAt(590, 656, drawBook('#0F8B80', 300), 0.8)}
-      ${drawAt(584, 616, drawPerson({ ...GIRL, gaze: 1, headTiltDegrees: -7, leftArm: 'hip', rightArm: 'relaxed' }), 0.9)}
+      ${drawAt(566, 658, drawPerson({ ...GIRL, gaze: 1, headTiltDegrees: -7, leftArm: 'hip', rightArm: 'relaxed' }), 0.9)}
       ${[drawAt(850, 656, drawBook('#E23464', 220), 0.8), drawAt(842, 616, drawBook('#2F6FDE', 190), 0.8), drawAt(854, 576, drawBook('#F2600C', 170), 0.8)]}
       ${drawAt(1010, 656, drawFlowerPot('#33206B', drawSapling('#1F9D62', 3)), 0.72)}
       ${drawLabel(context, [56, 62], ['#FFFFFF', '#33206B'])}

@@ -70,8 +70,8 @@ export const childRocket = defineDesign({
       drawAt(x, y, drawCloud('#F79CC4'), scale),
     )}${drawAt(720, 1290, drawCloud('#FFE3F0'), 2.2)}
     <path d="M0 1250Q300 1220 560 1256T1080 1262V1920H0Z" fill="#1B0B45"/>
-    ${drawAt(320, 1262, drawBook('#0FA595', 380))}${drawAt(306, 1212, drawBook('#FFB03A', 340))}
-    ${drawAt(300, 1162, drawPerson({ ...BOY, gaze: 1, headTiltDegrees: -8, leftArm: 'hip', rightArm: { elbow: [70, -14], wrist: [140, -56], hand: 'pointing' } }), 1.3)}
+    ${drawAt(430, 1252, [drawBook('#0FA595', 220), drawAt(-8, -50, drawBook('#FFB03A', 190)), drawAt(6, -100, drawBook('#2F6FDE', 170))], 0.8)}
+    ${drawAt(220, 1244, drawPerson({ ...BOY, gaze: 1, headTiltDegrees: -8, leftArm: 'hip', rightArm: { elbow: [70, -14], wrist: [140, -56], hand: 'pointing' } }), 1.45)}
     ${drawStarField([0, 1320, 1080, 600], 40, '#4A2B96')}
     ${drawLabel(context, [72, 120], ['#1B0B45', '#5BE3D0'])}
     ${drawHeadline(context, { box: [72, 190, 900, 240], font: 'rounded', colors: ['#FFFFFF', '#FFD45C'] })}

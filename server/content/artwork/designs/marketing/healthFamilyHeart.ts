@@ -41,7 +41,7 @@ export const healthFamilyHeart = defineDesign({
       title: 'Family floater health insurance',
       label: 'FAMILY HEALTH COVER',
       lead: 'One policy for',
-      accent: 'all you love',
+      accent: 'the whole family',
       body: 'A shared sum insured. Waiting periods apply.',
     },
     hi: {
@@ -66,13 +66,13 @@ export const healthFamilyHeart = defineDesign({
     ${drawAt(540, 872, drawHeart('#FFB4A8'), 9.6)}${drawAt(540, 880, drawHeart('#E23450'), HEART_SCALE)}
     <g transform="translate(540 880) scale(${HEART_SCALE})" clip-path="${HEART_CLIP_PATH}"><g transform="scale(${String(1 / HEART_SCALE)}) translate(-540 -880)">
       ${drawAt(540, 900, drawRays(600, 18, '#FFFFFF', 0.1))}
-      ${drawAt(280, 1230, drawPerson({ ...GRANDFATHER, gaze: 1, headTiltDegrees: 6, topColor: '#0F7C78' }), 1.04)}
-      ${drawAt(800, 1220, drawPerson({ ...GRANDMOTHER, gaze: -1, headTiltDegrees: -6, topColor: '#FFF1D6', accentColor: '#2F4A8C' }), 1)}
+      ${drawAt(280, 1230, drawPerson({ ...GRANDFATHER, accessories: ['beard', 'moustache', 'glasses', 'turban'], gaze: 1, headTiltDegrees: 6, topColor: '#0F7C78' }), 1.04)}
+      ${drawAt(800, 1220, drawPerson({ ...GRANDMOTHER, gaze: -1, headTiltDegrees: -6, topColor: '#2F4A8C', accentColor: '#FFC533' }), 1)}
       ${drawAt(544, 1350, drawCouple(SIKH_MAN, { ...YOUNG_WOMAN, accentColor: '#0F8B80' }), 1.14)}
       ${drawAt(540, 1400, drawPerson({ ...GIRL, expression: 'laugh', leftArm: 'wave', rightArm: 'wave' }), 1.26)}
     </g></g>
     ${drawAt(900, 1030, drawShield('#12A06F', '#FFFFFF', drawMedicalCross('#FFFFFF')), 0.9, 8)}
     </g>${drawLabel(context, [540, 84], ['#FFFFFF', '#0F7C78'], 'center')}
-    ${drawHeadline(context, { box: [110, 140, 860, 226], font: 'rounded', colors: ['#5A1430', '#D01F42'], align: 'center' })}
+    ${drawHeadline(context, { box: [110, 140, 860, 210], font: 'rounded', colors: ['#5A1430', '#D01F42'], align: 'center' })}
     ${drawBody(context, [90, 378, 900, 50], '#5A1430', 'center', 36)}`,
 });

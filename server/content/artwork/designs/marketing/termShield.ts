@@ -39,9 +39,9 @@ export const termShield = defineDesign({
     en: {
       title: 'Life cover for your whole world',
       label: 'LIFE INSURANCE',
-      lead: 'They are your world.',
+      lead: 'This is your world.',
       accent: 'Protect it.',
-      body: 'Is your life cover enough? Let us work it out.',
+      body: 'Is your life cover enough? Let’s work it out.',
     },
     hi: {
       title: 'आपकी दुनिया के लिए जीवन बीमा',

@@ -60,7 +60,7 @@ export const termUmbrella = defineDesign({
     ${drawAt(640, 70, drawCloud('#0F5560'), 1.5)}${drawAt(1010, 110, drawCloud('#11606A'), 1.3)}
     ${drawAt(-20, 672, drawCityRow(1100, '#08505A', '#0C6268'))}
     <path d="M560 0H1080V680H400Z" fill="${RAIN}"/>
-    <path d="M545 232H1045L1080 680H510Z" fill="${createLinearGradient(['#FFD98A', '#FFF1C9'])}" opacity=".92"/>
+    <path d="M545 232H1045L1080 680H510Z" fill="${createLinearGradient(['#FFD98A', '#FFF1C9'])}"/>
     ${drawAt(795, 680, drawCityRow(270, '#F7CF85', '#FFE9B5'), 0.9)}${drawAt(546, 680, drawCityRow(270, '#F7CF85', '#FFE9B5'), 0.9)}
     ${drawAt(795, 226, drawUmbrella('#F2600C', '#FFB627', 250), 1.02)}
     ${drawAt(795, 760, drawFamily(), 0.82)}

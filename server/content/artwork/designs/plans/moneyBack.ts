@@ -38,7 +38,7 @@ export const moneyBack = defineDesign({
     en: {
       title: 'Money-back plan',
       lead: 'Money-back plan',
-      accent: 'Payouts on the way',
+      accent: 'Payouts along the way',
       body: 'Part of the sum assured at set\nintervals, with life cover all along.',
     },
     hi: {

@@ -5,13 +5,11 @@ import {
 } from '../../motifs/business/index.js';
 import { drawHeart } from '../../motifs/celebration.js';
 import { drawBackground } from '../../motifs/light.js';
-import { drawDotRing } from '../../motifs/ornaments.js';
 import { AGENT, drawPerson } from '../../motifs/people/index.js';
 import {
   createPattern,
   defineDesign,
   drawAt,
-  mirrorShape,
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
@@ -52,7 +50,6 @@ export const unitLinked = defineDesign({
     ${drawBackground('#0B2239')}<path d="M540 0H1080V1080H540Z" fill="#0F2F4D"/>
     ${drawBackground(createPattern(60, 60, '<path d="M0 0H60M0 0V60" stroke="#FFFFFF" stroke-opacity=".05" stroke-width="3"/>'))}
     <circle cx="230" cy="360" r="144" fill="#17B8A6"/><circle cx="850" cy="360" r="144" fill="#FF9F43"/>
-    ${mirrorShape(svg`<g transform="translate(230 360)">${drawDotRing(48, 162, 2.5, '#7FA8CC')}</g>`, 540)}
     ${drawAt(230, 364, drawShield('#0B5563', '#FFFFFF', drawAt(0, -2, drawHeart('#FF7A8A'), 1)), 0.86)}
     ${drawAt(
       850,

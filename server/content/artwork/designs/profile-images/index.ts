@@ -1,7 +1,7 @@
 import type { Design } from '../../pipeline/index.js';
 import { blueArcs } from './blueArcs.js';
 import { goldLaurel } from './goldLaurel.js';
-import { flowerWreath } from './flowerWreath.js';
+import { peacockFrame } from './peacockFrame.js';
 import { rangoliFrame } from './rangoliFrame.js';
 import { tricolourFrame } from './tricolourFrame.js';
 import { umbrellaFrame } from './umbrellaFrame.js';
@@ -11,6 +11,6 @@ export const profileImageDesigns: Design[] = [
   rangoliFrame,
   umbrellaFrame,
   blueArcs,
-  flowerWreath,
+  peacockFrame,
   tricolourFrame,
 ];

@@ -1,6 +1,5 @@
 import { createProfileFormat, drawPhotoSilhouette } from './format.js';
-import { drawDiya } from '../../motifs/lamps.js';
-import { drawBackground } from '../../motifs/light.js';
+import { drawBackground, drawSparkle } from '../../motifs/light.js';
 import {
   drawDotRing,
   drawMandala,
@@ -37,6 +36,6 @@ export const rangoliFrame = defineDesign({
     )}
     ${drawPhotoSilhouette(470, 280, '#B8124A')}
     <path d="M0 830Q540 720 1080 830V1080H0Z" fill="#450724"/><path d="M0 830Q540 720 1080 830" fill="none" stroke="#FFC533" stroke-width="8"/>
-    ${mirrorShape(drawAt(186, 880, drawDiya('#F2600C'), 0.44), 540)}
-    ${drawText(copy.tagline, { box: [410, 956, 260, 62], font: 'festive', size: 54, fill: '#FFC533' })}`,
+    ${mirrorShape(drawAt(376, 986, drawSparkle(18, '#FFC533')), 540)}
+    ${drawText(copy.tagline, { box: [410, 956, 260, 62], font: 'rounded', size: 54, fill: '#FFC533' })}`,
 });

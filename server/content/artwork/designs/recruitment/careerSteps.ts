@@ -54,8 +54,8 @@ export const careerSteps = defineDesign({
   draw: context => svg`
     ${drawBackground(createLinearGradient(['#FFF8E3', '#FFD98A']), 1320)}${drawAt(880, 600, drawRays(1700, 20, '#FFFFFF', 0.35))}<circle cx="880" cy="600" r="230" fill="#FFC24A"/>
     ${drawAt(0, 1120, drawCityRow(600, '#F7C877', '#FFE2A8'), 1.3)}${drawConfetti([800, 120, 280, 460], 22, ['#E23464', '#4338CA', '#FFFFFF'])}
-    ${drawAt(180, 1090, [drawBook('#E23464', 220), drawAt(-6, -50, drawBook('#0F8B80', 190)), drawAt(0, -100, drawPerson({ ...YOUNG_WOMAN, topColor: '#4338CA', accentColor: '#FFFFFF', stance: 'crossLegged', gaze: 1, leftArm: 'lap', rightArm: 'wave' }), 0.7)])}
-    ${drawAt(530, 980, drawPerson({ ...YOUNG_MAN, outfit: 'shirt', stance: 'striding', gaze: 1, leftArm: 'chest', leftItem: drawAt(-20, 0, drawClipboard('#0B7A75'), 0.4), rightArm: 'point' }), 0.7)}
+    ${drawAt(180, 1090, [drawAt(112, 0, [drawBook('#E23464', 200), drawAt(-6, -50, drawBook('#0F8B80', 180)), drawAt(4, -100, drawBook('#F2600C', 160))], 0.54), drawAt(-54, 0, drawPerson({ ...YOUNG_WOMAN, topColor: '#4338CA', accentColor: '#FFFFFF', stance: 'crossLegged', gaze: 1, leftArm: 'lap', rightArm: 'wave' }), 0.8)])}
+    ${drawAt(530, 980, drawPerson({ ...YOUNG_MAN, outfit: 'shirt', stance: 'striding', gaze: 1, leftArm: 'chest', leftItem: drawAt(-8, -30, drawClipboard('#0B7A75'), 0.4), rightArm: 'point' }), 0.7)}
     ${drawAt(890, 870, drawPerson({ ...YOUNG_WOMAN, outfit: 'blazer', topColor: '#1F2A52', bottomColor: '#1F2A52', accentColor: '#FFFFFF', expression: 'laugh', leftItem: drawBriefcase('#9A4A2E'), rightArm: 'cheer' }), 0.8)}
     ${STEP_COLORS.map((color, index) => {
       const x = index * 360;
@@ -66,6 +66,6 @@ export const careerSteps = defineDesign({
         ${context.drawText(getCyclicItem(context.copy.steps, index), { box: [x + 122, y + 46, 222, 128], font: 'sansBold', size: 46, fill: '#FFFFFF', align: 'left' })}`;
     })}
     <rect y="1280" width="1080" height="640" fill="#1B1533"/><rect y="1340" width="1080" height="580" fill="${createPattern(80, 60, '<path d="M0 50L40 14L80 50" fill="none" stroke="#292147" stroke-width="8"/>')}"/>
-    ${drawHeadline(context, { box: [72, 110, 700, 400], font: 'sansHeavy', colors: ['#B8124A', '#1B1533'] })}
+    ${drawHeadline(context, { box: [72, 100, 620, 360], font: 'sansHeavy', colors: ['#B8124A', '#1B1533'] })}
     ${drawAgencyTerms(context, [72, 1288, 936, 38], '#FFFFFF', 'center')}`,
 });

@@ -48,13 +48,13 @@ export const joinTeam = defineDesign({
   },
   draw: context => svg`
     ${drawBackground('#3B1A78')}<rect width="1080" height="620" fill="${createPattern(90, 90, '<path d="M45 0V90" stroke="#44218A" stroke-width="44"/>')}"/>
-    <rect y="610" width="1080" height="470" fill="#221049"/>
-    <path d="M500 270H580L740 664H340Z" fill="${createLinearGradient(['#FFE9A8CC', '#FFE9A833'])}"/><ellipse cx="540" cy="664" rx="200" ry="34" fill="#FFE9A8"/>
-    <path d="M486 272a54 40 0 0 1 108 0Z" fill="#FFC533"/>${drawAt(540, 670, VACANT_CHAIR, 0.8)}
-    ${drawAt(116, 660, drawPerson({ ...SIKH_MAN, topColor: '#FFFFFF', bottomColor: '#5B6B9C', gaze: 1, leftArm: 'wave' }), 0.64)}
-    ${drawAt(964, 660, drawPerson({ ...YOUNG_WOMAN, topColor: '#12B5A5', gaze: -1, expression: 'laugh', rightArm: 'wave' }), 0.64)}
-    ${drawAt(258, 676, drawPerson({ ...MOTHER, gaze: 1, leftArm: 'chest', rightArm: 'present' }), 0.7)}
-    ${drawAt(822, 676, drawPerson({ ...AGENT, topColor: '#4F8FE8', bottomColor: '#3A6FC0', gaze: -1, leftArm: 'present', rightArm: 'hip' }), 0.7)}
+    <rect y="590" width="1080" height="490" fill="#221049"/>
+    <path d="M500 270H580L740 640H340Z" fill="${createLinearGradient(['#FFE9A8CC', '#FFE9A833'])}"/><ellipse cx="540" cy="640" rx="200" ry="28" fill="#FFE9A8"/>
+    <path d="M486 272a54 40 0 0 1 108 0Z" fill="#FFC533"/>${drawAt(540, 646, VACANT_CHAIR, 0.8)}
+    ${drawAt(126, 640, drawPerson({ ...SIKH_MAN, topColor: '#FFFFFF', bottomColor: '#5B6B9C', gaze: 1, leftArm: 'wave' }), 0.64)}
+    ${drawAt(954, 640, drawPerson({ ...YOUNG_WOMAN, topColor: '#12B5A5', gaze: -1, expression: 'laugh', rightArm: 'wave' }), 0.64)}
+    ${drawAt(262, 656, drawPerson({ ...MOTHER, gaze: 1, leftArm: 'chest', rightArm: 'present' }), 0.7)}
+    ${drawAt(812, 656, drawPerson({ ...AGENT, topColor: '#4F8FE8', bottomColor: '#3A6FC0', gaze: -1, leftArm: 'present', rightArm: 'hip' }), 0.7)}
     ${drawHeadline(context, { box: [70, 36, 940, 180], font: 'rounded', colors: ['#FFFFFF', '#FFD45C'], align: 'center' })}
-    ${drawAgencyTerms(context, [36, 1047, 1008, 30], '#E3D9FF', 'center')}`,
+    ${drawAgencyTerms(context, [36, 680, 1008, 34], '#E3D9FF', 'center')}`,
 });

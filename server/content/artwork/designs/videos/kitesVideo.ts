@@ -69,7 +69,7 @@ export const kitesVideo = defineGreeting({
     en: {
       prefix: 'Kai po che!',
       name: 'Happy Uttarayan',
-      wish: 'Clear skies and high spirits to you',
+      wish: 'Wishing you clear skies and high spirits',
     },
     hi: {
       prefix: 'काई पो छे!',
@@ -115,7 +115,7 @@ export const kitesVideo = defineGreeting({
     ],
     drawForeground: () => [
       drawRooftops(620, ['#8C2A6B', '#A3386F', '#7A2266'], '#FFD66B', 4),
-      drawAt(96, 820, drawPerson({ ...MOTHER, leftArm: 'wave' }), 0.74),
+      drawAt(96, 820, drawPerson({ ...MOTHER, leftArm: 'chest' }), 0.74),
       drawAt(232, 820, drawPerson({ ...FATHER, rightArm: 'cheer' }), 0.76),
       drawAt(
         372,

@@ -80,7 +80,7 @@ export const lampsVideo = defineGreeting({
       title: 'A sparkling Diwali',
       prefix: 'A sparkling',
       name: 'Diwali',
-      wish: 'Light, luck and laughter to your family',
+      wish: 'Wishing your family light, luck and laughter',
     },
     hi: {
       name: 'दीपावली',

@@ -34,7 +34,7 @@ function drawScrollingRow(
 }
 
 function drawSpinningHubs(phase: number): Markup {
-  const hub = svg`<circle r="32" fill="#E3E7F0"/>${repeatAround(3, '<path d="M0 0V-26" stroke="#5B6580" stroke-width="7"/>')}`;
+  const hub = svg`<circle r="32" fill="#E3E7F0"/>${repeatAround(4, '<circle cy="-18" r="6" fill="#5B6580"/>')}<circle r="5" fill="#5B6580"/>`;
   return [-150, 180].map(x => drawAt(x, -54, hub, 1, 360 * 5 * phase));
 }
 
@@ -110,7 +110,7 @@ export const scooterVideo = defineGreeting({
   },
   draw: ({ drawGreeting }) =>
     drawGreeting({
-      box: [50, 30, 450, 400],
+      box: [50, 40, 450, 370],
       font: 'rounded',
       align: 'left',
       fill: '#C7281E',

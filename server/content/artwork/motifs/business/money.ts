@@ -61,7 +61,7 @@ export function drawUmbrella(
   shaftLength: number,
 ): string {
   return `<path d="M0-204V${shaftLength}a20 20 0 0 1-40 0" fill="none" stroke="#F6E7C8" stroke-width="9"/>
-    <path d="M-260 0Q0-60 260 0Q0 44-260 0Z" fill="${darkenColor(color, 0.42)}"/><path d="M0-30V30" stroke="#F6E7C8" stroke-linecap="butt" stroke-width="9"/>
+    <path d="M-260 0L-220-44H220L260 0Q0 44-260 0Z" fill="${darkenColor(color, 0.42)}"/><path d="M0-30V30" stroke="#F6E7C8" stroke-linecap="butt" stroke-width="9"/>
     <path d="M-260 0C-240-120-120-184 0-184C120-184 240-120 260 0Q214-34 166-4Q112-46 58-8Q0-50-58-8Q-112-46-166-4Q-214-34-260 0Z" fill="${color}"/>
     <path d="M0-184C-90-166-156-100-166-4Q-112-46-58-8C-56-90-34-150 0-184C34-150 56-90 58-8Q112-46 166-4C156-100 90-166 0-184Z" fill="${stripeColor}"/>
     <path d="M-226-48Q0-100 226-48" fill="none" stroke="${lightenColor(stripeColor, 0.8)}" stroke-width="8" stroke-dasharray="0 22"/>`;

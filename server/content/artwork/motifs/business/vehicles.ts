@@ -23,7 +23,7 @@ export function drawCar(
 ): string {
   return `<path d="M-276-150L-226-240Q-216-256-190-258H40Q72-258 96-238L180-160L262-142Q298-132 300-96V-58Q300-42 282-42H-280Q-298-42-298-62V-110Q-296-136-276-150Z" fill="${color}"/>
     <path d="M-232-156L-196-228Q-190-240-172-240H38Q62-240 80-224L150-156Z" fill="#CDEEFA"/>${drawOccupant(passenger, -122)}${drawOccupant(driver, 22)}
-    <path d="M-250-157H170V-130H-250ZM-62-244H-46V-150H-62Z" fill="${color}"/><path d="M-298-82H300V-58Q300-42 282-42H-280Q-298-42-298-62Z" fill="${darkenColor(color, 0.2)}"/>
+    <path d="M-250-157H170V-110H-250ZM-62-244H-46V-150H-62Z" fill="${color}"/><path d="M-298-82H300V-58Q300-42 282-42H-280Q-298-42-298-62Z" fill="${darkenColor(color, 0.2)}"/>
     <path d="M-54-156V-56M150-152Q160-120 120-56" fill="none" stroke="${darkenColor(color, 0.28)}" stroke-width="3"/><path d="M-34-132h30M-190-132h30" stroke="${lightenColor(color, 0.7)}" stroke-width="8"/>
     <path d="M246-132Q290-128 294-102H262Q248-108 246-132Z" fill="#FFF1B8"/><path d="M-284-140H-262L-270-104H-298Z" fill="#FFB03A"/><rect x="116" y="-174" width="34" height="22" rx="9" fill="${darkenColor(color, 0.3)}"/>
     <path d="M-246-42a68 74 0 0 1 136 0ZM112-42a68 74 0 0 1 136 0Z" fill="${darkenColor(color, 0.55)}"/>${drawWheel(-178, 54)}${drawWheel(180, 54)}`;

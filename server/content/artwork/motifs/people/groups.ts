@@ -33,8 +33,8 @@ export function drawFamily(
 ): string {
   return [
     drawCouple(
-      { ...father, leftArm: 'reach' },
-      { ...mother, rightArm: 'reach' },
+      { ...father, leftArm: 'relaxed' },
+      { ...mother, rightArm: 'relaxed' },
     ),
     drawAt(
       -150,

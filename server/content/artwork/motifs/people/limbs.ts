@@ -18,7 +18,7 @@ interface ArmOptions {
   sleeveColor: string;
   hasLongSleeve: boolean;
   hasBangles: boolean;
-  /** SVG drawn upright, with its origin in the palm. */
+  /** SVG drawn upright, with its origin in the palm, behind the forearm. */
   heldItem: string;
 }
 
@@ -82,17 +82,11 @@ export function drawArm(options: ArmOptions): string {
   const wristRadius = thickness * 0.56;
   const cuff = interpolatePoint(elbow, wrist, 0.86);
   const palm = interpolatePoint(elbow, wrist, 1.2);
-  const sleeve = options.hasLongSleeve
+  const upperSleeve = options.hasLongSleeve
     ? drawSegment(
         [origin, elbow],
         [thickness + 2, elbowRadius + 2],
         sleeveColor,
-      ) +
-      drawSegment(
-        [elbow, cuff],
-        [elbowRadius + 2, wristRadius + 3],
-        sleeveColor,
-        false,
       )
     : drawSegment(
         [origin, interpolatePoint(origin, elbow, 0.62)],
@@ -100,13 +94,21 @@ export function drawArm(options: ArmOptions): string {
         sleeveColor,
         false,
       );
+  const lowerSleeve = options.hasLongSleeve
+    ? drawSegment(
+        [elbow, cuff],
+        [elbowRadius + 2, wristRadius + 3],
+        sleeveColor,
+        false,
+      )
+    : '';
   const bangles = options.hasBangles
     ? '<path d="M-6-10V10M-17-11V11" stroke="#F6BE3A" stroke-width="4"/><path d="M-11.5-10V10" stroke="#C81E3C" stroke-width="4"/>'
     : '';
   return `<g transform="translate(${side * shoulder[0]} ${shoulder[1]}) scale(${side} 1)">
-    ${drawSegment([origin, elbow], [thickness, elbowRadius], skinColor)}
-    ${drawSegment([elbow, wrist], [elbowRadius, wristRadius], skinColor)}${sleeve}
+    ${drawSegment([origin, elbow], [thickness, elbowRadius], skinColor)}${upperSleeve}
     <g transform="translate(${palm.join(' ')}) scale(${side} 1)">${options.heldItem}</g>
+    ${drawSegment([elbow, wrist], [elbowRadius, wristRadius], skinColor)}${lowerSleeve}
     <g transform="translate(${wrist.join(' ')}) rotate(${getAngle(elbow, wrist)}) scale(1 ${wrist[1] < elbow[1] ? -1 : 1})"
       fill="${skinColor}" stroke="${skinColor}" stroke-linecap="round">${HANDS[joints.hand]}${bangles}</g></g>`;
 }

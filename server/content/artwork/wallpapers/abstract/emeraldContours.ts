@@ -32,7 +32,7 @@ function drawContours([x, y]: Point, ringCount: number, phase: number): string {
 export const emeraldContours: Wallpaper = {
   id: 'emerald-contours',
   category: 'abstract',
-  titles: { en: 'Emerald contours', hi: 'पन्ने की परतें', gu: 'નીલમણિના સ્તરો' },
+  titles: { en: 'Emerald contours', hi: 'पन्ने की परतें', gu: 'પન્નાના સ્તરો' },
   draw: () => svg`
     ${drawBand(['#021514', '#04211F'])}${drawContours([900, 820], 15, 1)}${drawContours([240, 1560], 19, 3.4)}`,
 };

@@ -32,7 +32,7 @@ function drawLayer(color: string, index: number): string {
 export const paperWaves: Wallpaper = {
   id: 'paper-waves',
   category: 'abstract',
-  titles: { en: 'Paper waves', hi: 'काग़ज़ी लहरें', gu: 'કાગળની લહેરો' },
+  titles: { en: 'Paper waves', hi: 'कागज़ी लहरें', gu: 'કાગળની લહેરો' },
   draw: () => svg`
     ${drawBand(['#FFD9B8', '#FFF6E8'], 0, 1000)}<circle cx="300" cy="600" r="150" fill="${createLinearGradient(['#FF8A5A', '#FFC46B'])}"/>${LAYER_COLORS.map(drawLayer)}`,
 };
