@@ -75,7 +75,7 @@ export const FESTIVAL_MESSAGES: MessageDefinition[] = [
     titles: { en: 'Ganesh Chaturthi', hi: 'गणेश चतुर्थी', gu: 'ગણેશ ચતુર્થી' },
     en: 'Ganpati Bappa Morya! May every obstacle be cleared from your path, {name}.',
     hi: 'गणपति बप्पा मोरया! विघ्नहर्ता आपकी राह की हर बाधा दूर करें, {name}।',
-    gu: 'ગણપતિ બાપ્પા મોરયા! વિઘ્નહર્તા આપના માર્ગનાં સઘળાં વિઘ્નો દૂર કરે, {name}.',
+    gu: 'ગણપતિ બાપ્પા મોરિયા! વિઘ્નહર્તા આપના માર્ગનાં સઘળાં વિઘ્નો દૂર કરે, {name}.',
   },
   {
     id: 'festival-janmashtami',
@@ -90,7 +90,7 @@ export const FESTIVAL_MESSAGES: MessageDefinition[] = [
     category: 'festival',
     titles: { en: 'Eid', hi: 'ईद', gu: 'ઈદ' },
     en: 'Eid Mubarak, {name}! May your prayers be answered and your home be full of peace.',
-    hi: 'ईद मुबारक, {name}! आपकी हर दुआ क़बूल हो और घर में अमन और बरकत रहे।',
+    hi: 'ईद मुबारक, {name}! आपकी हर दुआ कबूल हो और घर में अमन और बरकत रहे।',
     gu: 'ઈદ મુબારક, {name}! આપની દરેક દુઆ કબૂલ થાય અને ઘરમાં અમન અને બરકત રહે.',
   },
   {

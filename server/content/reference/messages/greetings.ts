@@ -23,7 +23,7 @@ export const GREETING_MESSAGES: MessageDefinition[] = [
     titles: { en: 'For a friend', hi: 'दोस्त के लिए', gu: 'મિત્ર માટે' },
     en: 'Happy birthday, {name}! Leave the work for tomorrow. Today is for cake, family and old friends.',
     hi: 'जन्मदिन मुबारक, {name}! काम कल पर छोड़िए, आज का दिन केक, परिवार और पुराने दोस्तों के नाम।',
-    gu: 'હેપ્પી બર્થડે, {name}! કામ કાલ પર છોડો, આજનો દિવસ કેક, પરિવાર અને જૂના મિત્રોને નામ.',
+    gu: 'હેપ્પી બર્થડે, {name}! કામ કાલ પર છોડો, આજનો દિવસ કેક, પરિવાર અને જૂના મિત્રોના નામે.',
   },
   {
     id: 'birthday-business',

@@ -38,7 +38,7 @@ export const MARKETING_MESSAGES: MessageDefinition[] = [
       gu: 'નોકરીના વીમાથી આગળ',
     },
     en: 'Hello {name}, cover from an employer usually ends with the job. A policy of your own stays with you. Would you like to compare the two?',
-    hi: 'नमस्ते {name}, नौकरी से मिला बीमा अक्सर नौकरी के साथ खत्म हो जाता है। अपनी पॉलिसी आपके साथ रहती है। दोनों की तुलना देखना चाहेंगे?',
+    hi: 'नमस्ते {name}, नौकरी से मिला बीमा अक्सर नौकरी के साथ खत्म हो जाता है। अपनी पॉलिसी आपके साथ रहती है। दोनों की तुलना करके देखें?',
     gu: 'નમસ્તે {name}, નોકરીનો વીમો મોટે ભાગે નોકરી સાથે જ પૂરો થાય છે. પોતાની પોલિસી આપની સાથે રહે છે. બંનેની સરખામણી જોવી છે?',
   },
   {
@@ -58,8 +58,8 @@ export const MARKETING_MESSAGES: MessageDefinition[] = [
       gu: 'પ્રીમિયમ પર GST નહીં',
     },
     en: 'Hello {name}, individual life and health premiums no longer carry GST. If cost held you back earlier, it is worth another look.',
-    hi: 'नमस्ते {name}, व्यक्तिगत जीवन और स्वास्थ्य बीमा के प्रीमियम पर अब GST नहीं लगता। पहले खर्च की वजह से रुके थे तो एक बार फिर देख लीजिए।',
-    gu: 'નમસ્તે {name}, વ્યક્તિગત જીવન અને આરોગ્ય વીમાના પ્રીમિયમ પર હવે GST લાગતો નથી. પહેલાં ખર્ચને લીધે અટક્યા હો તો ફરી એક વાર જોઈ લેજો.',
+    hi: 'नमस्ते {name}, व्यक्तिगत जीवन और स्वास्थ्य बीमा के प्रीमियम पर अब GST नहीं लगता। पहले खर्च की वजह से फ़ैसला टला हो तो एक बार फिर देख लीजिए।',
+    gu: 'નમસ્તે {name}, વ્યક્તિગત જીવન અને આરોગ્ય વીમાના પ્રીમિયમ પર હવે GST લાગતો નથી. પહેલાં ખર્ચને લીધે નિર્ણય ટળ્યો હોય તો ફરી એક વાર જોઈ લેજો.',
   },
   {
     id: 'protection-new-baby',
@@ -75,7 +75,7 @@ export const MARKETING_MESSAGES: MessageDefinition[] = [
     titles: { en: 'A child’s education', hi: 'बच्चे की पढ़ाई', gu: 'બાળકનું ભણતર' },
     en: 'Hello {name}, you already know the year your child will start college. Shall we work out what to set aside each month for it?',
     hi: 'नमस्ते {name}, बच्चा किस साल कॉलेज जाएगा, यह आज ही पता है। हिसाब लगाएँ कि उसके लिए हर महीने कितना बचाना होगा?',
-    gu: 'નમસ્તે {name}, બાળક કયા વર્ષે કોલેજમાં જશે તે આજે જ ખબર છે. એના માટે દર મહિને કેટલું બચાવવું તેનો હિસાબ કરીએ?',
+    gu: 'નમસ્તે {name}, બાળક કયા વર્ષે કૉલેજમાં જશે તે આજે જ ખબર છે. એના માટે દર મહિને કેટલું બચાવવું તેનો હિસાબ કરીએ?',
   },
   {
     id: 'savings-retirement',
@@ -146,7 +146,7 @@ export const MARKETING_MESSAGES: MessageDefinition[] = [
       gu: 'પોતાના સમયે કામ',
     },
     en: 'Hello {name}, as an insurance agent you choose your own hours, and your income depends on your work. Would you like to know how to start?',
-    hi: 'नमस्ते {name}, बीमा एजेंट अपने काम का समय खुद तय करते हैं और आय मेहनत पर निर्भर होती है। शुरुआत कैसे करें, जानना चाहेंगे?',
+    hi: 'नमस्ते {name}, बीमा एजेंट अपने काम का समय खुद तय करते हैं और आय मेहनत पर निर्भर होती है। शुरुआत कैसे होती है, इस पर बात करें?',
     gu: 'નમસ્તે {name}, વીમા એજન્ટ કામનો સમય જાતે નક્કી કરે છે અને આવક મહેનત પર આધાર રાખે છે. શરૂઆત કેવી રીતે કરવી તે જાણવું છે?',
   },
   {

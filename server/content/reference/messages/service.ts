@@ -22,7 +22,7 @@ export const SERVICE_MESSAGES: MessageDefinition[] = [
       gu: 'પ્રીમિયમ આજે ભરવાનું',
     },
     en: 'Hello {name}, a reminder that your premium is due today. If you have already paid, thank you, and please ignore this.',
-    hi: 'नमस्ते {name}, आपका प्रीमियम आज देय है। भर चुके हों तो धन्यवाद, इस संदेश को अनदेखा करें।',
+    hi: 'नमस्ते {name}, आपका प्रीमियम आज देय है। भुगतान हो चुका हो तो धन्यवाद, इस संदेश को अनदेखा करें।',
     gu: 'નમસ્તે {name}, આપનું પ્રીમિયમ આજે ભરવાનું છે. ભરાઈ ગયું હોય તો આભાર, આ સંદેશ ધ્યાને ન લેશો.',
   },
   {
@@ -30,12 +30,12 @@ export const SERVICE_MESSAGES: MessageDefinition[] = [
     category: 'renewal',
     titles: {
       en: 'In the grace period',
-      hi: 'रियायती अवधि',
-      gu: 'છૂટનો સમયગાળો',
+      hi: 'ग्रेस पीरियड',
+      gu: 'ગ્રેસ પિરિયડ',
     },
     en: 'Hello {name}, your premium date has passed. If it is still unpaid, please pay within the grace period so that the policy does not lapse.',
-    hi: 'नमस्ते {name}, आपके प्रीमियम की तारीख निकल चुकी है। अभी न भरा हो तो रियायती अवधि में भर दें, ताकि पॉलिसी बंद न हो।',
-    gu: 'નમસ્તે {name}, આપના પ્રીમિયમની તારીખ વીતી ગઈ છે. હજી બાકી હોય તો છૂટના દિવસોમાં ભરી દેશો, જેથી પોલિસી બંધ ન થાય.',
+    hi: 'नमस्ते {name}, आपके प्रीमियम की तारीख निकल चुकी है। अभी न भरा हो तो ग्रेस पीरियड में भर दें, ताकि पॉलिसी बंद न हो।',
+    gu: 'નમસ્તે {name}, આપના પ્રીમિયમની તારીખ વીતી ગઈ છે. હજી બાકી હોય તો ગ્રેસ પિરિયડમાં ભરી દેશો, જેથી પોલિસી બંધ ન થાય.',
   },
   {
     id: 'renewal-revival',
@@ -54,11 +54,11 @@ export const SERVICE_MESSAGES: MessageDefinition[] = [
     category: 'renewal',
     titles: {
       en: 'Health policy renewal',
-      hi: 'स्वास्थ्य बीमा नवीनीकरण',
+      hi: 'स्वास्थ्य बीमा रिन्यूअल',
       gu: 'હેલ્થ પોલિસી રિન્યુઅલ',
     },
     en: 'Hello {name}, your health policy is due for renewal. Renewing without a break keeps the waiting periods you have already completed.',
-    hi: 'नमस्ते {name}, आपके स्वास्थ्य बीमा के नवीनीकरण का समय आ गया है। समय पर कराने से पूरी हो चुकी प्रतीक्षा अवधि का लाभ बना रहता है।',
+    hi: 'नमस्ते {name}, आपके स्वास्थ्य बीमा के रिन्यूअल का समय आ गया है। समय पर कराने से पूरी हो चुकी प्रतीक्षा अवधि का लाभ बना रहता है।',
     gu: 'નમસ્તે {name}, આપની હેલ્થ પોલિસી રિન્યુ કરવાનો સમય થયો છે. સમયસર કરાવવાથી પૂરા થયેલા વેઇટિંગ પિરિયડનો લાભ જળવાઈ રહે છે.',
   },
   {
@@ -67,7 +67,7 @@ export const SERVICE_MESSAGES: MessageDefinition[] = [
     titles: {
       en: 'Before an auto-debit',
       hi: 'ऑटो-डेबिट से पहले',
-      gu: 'ઓટો-ડેબિટ પહેલાં',
+      gu: 'ઑટો-ડેબિટ પહેલાં',
     },
     en: 'Hello {name}, your premium will be debited in a few days. Please keep enough balance in the account.',
     hi: 'नमस्ते {name}, कुछ दिनों में आपके खाते से प्रीमियम कटेगा। कृपया खाते में पर्याप्त बैलेंस रखें।',
@@ -76,7 +76,7 @@ export const SERVICE_MESSAGES: MessageDefinition[] = [
   {
     id: 'thanks-meeting',
     category: 'thank-you',
-    titles: { en: 'After a meeting', hi: 'मुलाक़ात के बाद', gu: 'મુલાકાત પછી' },
+    titles: { en: 'After a meeting', hi: 'मुलाकात के बाद', gu: 'મુલાકાત પછી' },
     en: 'Thank you for your time today, {name}. Talk it over with your family, and ask me anything that is unclear.',
     hi: 'आज समय देने के लिए धन्यवाद, {name}। परिवार से चर्चा कर लीजिए और कोई भी सवाल हो तो बेझिझक पूछिए।',
     gu: 'આજે સમય આપવા બદલ આભાર, {name}. પરિવાર સાથે ચર્ચા કરી લેજો અને કોઈ પણ પ્રશ્ન હોય તો નિઃસંકોચ પૂછજો.',
@@ -118,7 +118,7 @@ export const SERVICE_MESSAGES: MessageDefinition[] = [
     category: 'welcome',
     titles: { en: 'New client', hi: 'नए ग्राहक', gu: 'નવા ગ્રાહક' },
     en: 'Welcome, {name}! Please save this number. For any question, change or claim, I am one call away.',
-    hi: 'आपका स्वागत है, {name}! यह नंबर सेव कर लीजिए। कोई सवाल, बदलाव या दावा हो, बस एक फ़ोन कीजिए।',
+    hi: 'आपका स्वागत है, {name}! यह नंबर सेव कर लीजिए। कोई सवाल, बदलाव या क्लेम हो, बस एक फ़ोन कीजिए।',
     gu: 'આપનું સ્વાગત છે, {name}! આ નંબર સેવ કરી લેજો. કોઈ પ્રશ્ન, ફેરફાર કે ક્લેમ હોય તો બસ એક ફોન કરજો.',
   },
   {
@@ -174,11 +174,11 @@ export const SERVICE_MESSAGES: MessageDefinition[] = [
     category: 'service',
     titles: {
       en: 'Maturity is near',
-      hi: 'परिपक्वता नज़दीक',
+      hi: 'मैच्योरिटी नज़दीक',
       gu: 'પોલિસી પાકવાની છે',
     },
     en: 'Good news, {name}: your policy matures soon. Please keep the policy document, identity proof and a cancelled cheque ready.',
-    hi: 'खुशखबरी, {name}! आपकी पॉलिसी जल्द पूरी हो रही है। पॉलिसी बॉन्ड, पहचान पत्र और रद्द चेक तैयार रखिए।',
+    hi: 'खुशखबरी, {name}! आपकी पॉलिसी जल्द मैच्योर हो रही है। पॉलिसी बॉन्ड, पहचान पत्र और कैंसल चेक तैयार रखिए।',
     gu: 'ખુશખબર, {name}! આપની પોલિસી ટૂંક સમયમાં પાકે છે. પોલિસી બોન્ડ, ઓળખપત્ર અને કેન્સલ ચેક તૈયાર રાખજો.',
   },
   {
@@ -190,7 +190,7 @@ export const SERVICE_MESSAGES: MessageDefinition[] = [
       gu: 'બોગસ કૉલથી સાવધાન',
     },
     en: 'Hello {name}, never share an OTP or pay a caller who promises a bonus or refund on your policy. Check with me or the insurer first.',
-    hi: 'नमस्ते {name}, पॉलिसी पर बोनस या रिफ़ंड का लालच देने वाले को न OTP बताएँ, न पैसे दें। पहले मुझसे या कंपनी से पूछ लें।',
+    hi: 'नमस्ते {name}, पॉलिसी पर बोनस या रिफंड का लालच देने वाले को न OTP बताएँ, न पैसे दें। पहले मुझसे या कंपनी से पूछ लें।',
     gu: 'નમસ્તે {name}, પોલિસી પર બોનસ કે રિફંડની લાલચ આપનારને OTP કે પૈસા ક્યારેય ન આપશો. પહેલાં મને કે કંપનીને પૂછી લેજો.',
   },
   {
