@@ -5,7 +5,7 @@ import type { Language } from '../../schemas/common.js';
 import { parseMutation, type IncomingChange } from './changes.js';
 import type { Entity } from './recordSchemas.js';
 import { lockRevision, selectClientsByPhone } from './repository.js';
-import { writeChanges } from './service.js';
+import { writeChanges } from './push.js';
 
 export interface Enquiry {
   /** At most 100 graphemes. */

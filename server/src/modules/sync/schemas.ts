@@ -28,12 +28,9 @@ export const syncRequestSchema = z
       description:
         'The epoch that cursor belongs to. With a stale one, the pull starts at 0',
     }),
-    skipEcho: z
-      .boolean()
-      .default(false)
-      .meta({
-        description: 'Omits each change that equals a record of this request',
-      }),
+    skipEcho: z.boolean().default(false).meta({
+      description: 'Omits each change that equals a record of this request',
+    }),
     mutations: z.array(mutationSchema).max(MAX_MUTATION_COUNT),
   })
   .meta({ id: 'SyncRequest' });

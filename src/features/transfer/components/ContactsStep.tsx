@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -13,6 +13,7 @@ import {
   Touchable,
 } from '../../../components/common';
 import { GroupedList } from '../../../components/records';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { PhoneContact } from '../../../platform/types';
 import { SCREEN_GUTTER, spacing, useTheme } from '../../../theme';
 import { normalizeName } from '../../../utils/clientMatching';
@@ -22,6 +23,8 @@ import { formatPhoneNumber } from '../../../utils/phoneNumber';
 import { joinDetails } from '../../../utils/text';
 import type { ContactSelection, ImportFlow } from '../hooks/useImportFlow';
 import { findPhoneNumber } from '../parsing/cellText';
+
+const SEARCH_DELAY_MS = 50;
 
 interface ContactEntry {
   id: string;
@@ -91,14 +94,14 @@ export function ContactsStep({
   const { t } = useTranslation(['transfer', 'common']);
   const { contacts, selectedIds } = selection;
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
   const allEntries = useMemo(() => listEntries(contacts), [contacts]);
   const entries = useMemo(() => {
-    const words = normalizeName(deferredQuery).split(' ');
+    const words = normalizeName(debouncedQuery).split(' ');
     return allEntries.filter(entry =>
       words.every(word => entry.searchText.includes(word)),
     );
-  }, [allEntries, deferredQuery]);
+  }, [allEntries, debouncedQuery]);
   const groups = useMemo(() => [{ items: entries }], [entries]);
   const isAllSelected = entries.every(entry => selectedIds.has(entry.id));
 
