@@ -1,6 +1,7 @@
 import reactNativeConfig from '@react-native/eslint-config/flat';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { readFileSync } from 'node:fs';
+import typescriptEslint from 'typescript-eslint';
 
 const { dependencies } = JSON.parse(
   readFileSync(new URL('package.json', import.meta.url), 'utf8'),
@@ -73,8 +74,12 @@ export default defineConfig(
   // The project has no Flow code, and the preset's Flow plugin does not run on ESLint 9.
   reactNativeConfig.filter(config => !config.plugins?.['ft-flow']),
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
+    languageOptions: { parser: typescriptEslint.parser },
+    plugins: { '@typescript-eslint': typescriptEslint.plugin },
     rules: {
+      // The type checker reports undefined names.
+      'no-undef': 'off',
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-unused-vars': [
