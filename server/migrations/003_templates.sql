@@ -69,7 +69,7 @@ create index templates_language_index on templates (language, sort_order, publis
 create index templates_category_index on templates (category, sort_order, published_at desc, id);
 create index templates_media_type_index on templates (media_type, sort_order, published_at desc, id);
 create index templates_published_at_index on templates (published_at desc, sort_order, id);
-create index templates_occasion_id_index on templates (occasion_id);
+create index templates_occasion_id_index on templates (occasion_id, language, category);
 create index templates_design_id_index on templates (design_id);
 create index templates_tags_index on templates using gin (tags);
 create index templates_search_text_index on templates using gin (search_text gin_trgm_ops);

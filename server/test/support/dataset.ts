@@ -6,6 +6,7 @@ import { seedOccasions } from '../../src/modules/occasions/seed.js';
 import { seedQuestions } from '../../src/modules/questions/seed.js';
 import { seedRates } from '../../src/modules/rates/seed.js';
 import type { SeedContext } from '../../src/seed/types.js';
+import { publishVideoTemplate } from './videos.js';
 
 export interface DatasetSize {
   templateCount: number;
@@ -20,6 +21,8 @@ export const SMALL_DATASET: DatasetSize = {
   fundCount: 3,
   accountCount: 3,
 };
+
+export const VIDEO_TEMPLATE = { id: 'video-en', width: 320, height: 320 };
 
 /** Three languages for each design. One design in ten has an occasion, and one in a hundred a rare word. */
 async function insertTemplates(
@@ -92,7 +95,7 @@ async function insertAccounts(
   `.execute(database);
 }
 
-/** Fills a migrated database with the starter tables and generated rows. It writes no media file. */
+/** Fills a migrated database with the starter tables and generated rows. Only the video template has a media file. */
 export async function insertDataset(
   context: SeedContext,
   size: DatasetSize,
@@ -102,6 +105,7 @@ export async function insertDataset(
     await seed(context);
   }
   await insertTemplates(database, size.templateCount);
+  await publishVideoTemplate(context, VIDEO_TEMPLATE);
   await insertArticles(database, size.articleCount);
   await insertFunds(database, size.fundCount);
   await insertAccounts(database, size.accountCount);

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import type supertest from 'supertest';
 
 import { readConfig } from '../../src/config.js';
 import type { Database } from '../../src/database/connection.js';
 import { createDependencies } from '../../src/dependencies.js';
 import type { Route } from '../../src/http/route.js';
+import { getVideoPaths } from '../../src/modules/videos/paths.js';
 import { createRoutes } from '../../src/routes.js';
+import { writeFileAtomically } from '../../src/utils/files.js';
 import { createSignedInAccount, type TestAccount } from './accounts.js';
+import { VIDEO_TEMPLATE } from './dataset.js';
 import { createTestEnvironment } from './environment.js';
 import {
   buildProfile,
@@ -16,11 +20,13 @@ import {
   uploadImage,
 } from './fixtures.js';
 import { buildClientMutation } from './syncClient.js';
+import { createVideoUploads } from './videos.js';
 
 /** A server that holds the rows of `insertDataset`. */
 export interface SampleServer {
   request: ReturnType<typeof supertest>;
   database: Database;
+  mediaDirectory: string;
   getLatestCode: (recipient: string) => string;
 }
 
@@ -49,6 +55,28 @@ const buildSlugSample: SampleBuilder = (_server, { slug }) => ({
   params: { slug },
 });
 const buildFundSample: SampleBuilder = () => ({ params: { code: '100001' } });
+
+/** Stores a ready video directly, because a render for each sample would be slow. */
+const buildVideoSample: SampleBuilder = async (
+  { database, mediaDirectory },
+  { accountId },
+) => {
+  const key = { accountId, id: randomUUID() };
+  await database
+    .insertInto('videos')
+    .values({
+      ...key,
+      templateId: VIDEO_TEMPLATE.id,
+      state: 'ready',
+      progress: 1,
+    })
+    .execute();
+  await writeFileAtomically(
+    join(mediaDirectory, getVideoPaths(key).output),
+    Buffer.alloc(100_000),
+  );
+  return { params: { id: key.id } };
+};
 
 /** A valid request for each route that needs input, by operationId. */
 const SAMPLE_BUILDERS: Record<string, SampleBuilder> = {
@@ -93,6 +121,13 @@ const SAMPLE_BUILDERS: Record<string, SampleBuilder> = {
       design: 'modern',
     },
   }),
+  createVideo: async () => ({
+    body: { templateId: VIDEO_TEMPLATE.id },
+    files: { ...(await createVideoUploads(VIDEO_TEMPLATE)) },
+  }),
+  getVideo: buildVideoSample,
+  downloadVideo: buildVideoSample,
+  deleteVideo: buildVideoSample,
   publishWebsite: buildSlugSample,
   getSitePage: buildSlugSample,
   getSiteContact: buildSlugSample,

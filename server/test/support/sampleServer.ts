@@ -8,5 +8,9 @@ export async function startSampleServer(): Promise<TestServer & SampleServer> {
   const { environment, getLatestCode } = await startTestMessages();
   const server = await startTestServer(environment);
   await insertDataset(server.seedContext, SMALL_DATASET);
-  return { ...server, getLatestCode };
+  return {
+    ...server,
+    mediaDirectory: server.seedContext.mediaDirectory,
+    getLatestCode,
+  };
 }

@@ -7,6 +7,7 @@ import {
   PUBLIC_DIRECTORY_NAME,
   getAccountPath,
 } from '../../storage/mediaStorage.js';
+import { enqueueImageOperation } from '../../utils/imageQueue.js';
 import { lockAccount } from '../account/repository.js';
 import { normalizeImage } from './image.js';
 import {
@@ -44,7 +45,9 @@ export async function storeImage(
   upload: Buffer,
 ): Promise<string> {
   const { database, mediaStorage } = dependencies;
-  const { bytes, extension } = await normalizeImage(upload);
+  const { bytes, extension } = await enqueueImageOperation(() =>
+    normalizeImage(upload),
+  );
   const path = getAccountPath(
     accountId,
     PUBLIC_DIRECTORY_NAME,

@@ -14,6 +14,7 @@ import {
 } from '../../storage/mediaStorage.js';
 import { hasFile } from '../../utils/files.js';
 import { computeSha256 } from '../../utils/hashing.js';
+import { enqueueImageOperation } from '../../utils/imageQueue.js';
 import { createPalette, type Palette } from './palette.js';
 import type { Site } from './site.js';
 import { formatFundIdentity, formatPhoneNumber, formatRole } from './text.js';
@@ -182,11 +183,17 @@ export async function getShareImage(
     `${getShareImageVersion(site)}.jpg`,
   );
   const absolutePath = mediaStorage.getAbsolutePath(relativePath);
-  if (await hasFile(absolutePath)) {
-    return readFile(absolutePath);
+  if (!(await hasFile(absolutePath))) {
+    await enqueueImageOperation(async () => {
+      // A link that was just shared is fetched many times at once; only the first request renders.
+      if (!(await hasFile(absolutePath))) {
+        await mediaStorage.writeFile(
+          relativePath,
+          await renderShareImage(site, mediaStorage),
+        );
+        await removeEarlierVersions(absolutePath);
+      }
+    });
   }
-  const image = await renderShareImage(site, mediaStorage);
-  await mediaStorage.writeFile(relativePath, image);
-  await removeEarlierVersions(absolutePath);
-  return image;
+  return readFile(absolutePath);
 }

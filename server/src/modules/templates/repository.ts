@@ -72,7 +72,7 @@ async function listInDefaultOrder(
   { limit, offset }: RowRange,
 ): Promise<TemplateRow[]> {
   const matchingRows = selectMatching(database, filter);
-  const { rows } = await sql<TemplateRow & { upcomingDate: string | null }>`
+  const { rows } = await sql<TemplateRow>`
     with upcoming as (
       select occasion_id, min(date) as upcoming_date from occasion_dates
       where date between current_date and current_date + ${sql.lit(UPCOMING_DAY_COUNT)}
@@ -87,7 +87,7 @@ async function listInDefaultOrder(
     )
     order by upcoming_date, sort_order, published_at desc, id limit ${limit} offset ${offset}
   `.execute(database);
-  return rows.map(({ upcomingDate, ...row }) => row);
+  return rows;
 }
 
 /** Each order ends with the id, so that pages neither repeat nor skip a row. */

@@ -12,20 +12,26 @@ import type { Template, TemplateFilter } from './schemas.js';
 export const TEMPLATE_PAGE_SIZE = 24;
 
 function toTemplate(row: TemplateRow, mediaStorage: MediaStorage): Template {
-  const {
-    mediaPath,
-    thumbPath,
-    publishedAt,
-    sortOrder,
-    isHidden,
-    searchText,
-    ...fields
-  } = row;
   return {
-    ...fields,
-    mediaUrl: mediaStorage.getUrl(mediaPath),
-    thumbUrl: mediaStorage.getUrl(thumbPath),
-    publishedAt: publishedAt.toISOString(),
+    id: row.id,
+    designId: row.designId,
+    title: row.title,
+    category: row.category,
+    language: row.language,
+    mediaType: row.mediaType,
+    mediaUrl: mediaStorage.getUrl(row.mediaPath),
+    thumbUrl: mediaStorage.getUrl(row.thumbPath),
+    width: row.width,
+    height: row.height,
+    safeZone: row.safeZone,
+    safeZoneTone: row.safeZoneTone,
+    photoZone: row.photoZone,
+    durationSeconds: row.durationSeconds,
+    tags: row.tags,
+    occasionId: row.occasionId,
+    regulatoryCategory: row.regulatoryCategory,
+    planUin: row.planUin,
+    publishedAt: row.publishedAt.toISOString(),
   };
 }
 
