@@ -1,11 +1,7 @@
-import type { Page } from '@playwright/test';
 import { expect, test } from '../support/e2e';
 import type { Phone } from '../support/e2e/phone';
+import { pressButton } from '../support/e2e/pressButton';
 import { corruptPushedPhoneNumbers } from '../support/e2e/rejectMutations';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function addClient(phone: Phone): Promise<void> {
   const { page } = phone;

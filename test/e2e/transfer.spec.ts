@@ -1,12 +1,8 @@
-import type { Page } from '@playwright/test';
 import { buildAgentSheet, encodeCsv } from '../support/agentSheet';
 import { expect, test } from '../support/e2e';
 import type { Phone } from '../support/e2e/phone';
+import { pressButton } from '../support/e2e/pressButton';
 import { buildWorkbook } from '../support/workbook';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function chooseFile(
   phone: Phone,

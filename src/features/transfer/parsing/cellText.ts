@@ -5,8 +5,8 @@ import {
 import { listGraphemes, replaceLoneSurrogates } from '../../../utils/text';
 
 /** Control characters other than tab and newline, direction marks and the byte order mark. */
-// eslint-disable-next-line no-control-regex
 const UNSTORABLE_CHARACTERS =
+  // eslint-disable-next-line no-control-regex -- Control characters are what it removes.
   /[\0-\x08\x0B-\x1F\x7F\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g;
 const FORMULA_OR_APOSTROPHE = /^[=+\-@']/;
 /** Excel would drop the zeros of these, round them, or read them as a date. */

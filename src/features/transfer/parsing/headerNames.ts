@@ -47,9 +47,9 @@ export const HEADER_NAMES: Record<ImportField, string> = {
   startDate: `Start date, doc, date of commencement, commencement date, policy start date, risk date, policy date, issue date,
     प्रारंभ तिथि, आरंभ तिथि, शुरू तारीख, શરૂઆતની તારીખ, શરૂ તારીખ`,
   nextDue: `Next due, next due date, due date, fup, fup date, premium due date, next premium date, renewal date, due,
-    देय तिथि, अगली देय तिथि, ભરવાની તારીખ, ડ્યુ તારીખ`,
+    देय तिथि, अगली देय तिथि, अगली किस्त, આગામી હપ્તો, ભરવાની તારીખ, ડ્યુ તારીખ`,
   maturityDate:
-    'Maturity date, date of maturity, maturity, mat date, परिपक्वता तिथि, પાકતી તારીખ',
+    'Maturity date, date of maturity, maturity, mat date, परिपक्वता तिथि, मैच्योरिटी, પાકતી તારીખ, પાકતી મુદત',
   status: 'Policy status, status, स्थिति, સ્થિતિ',
   nomineeName:
     'Nominee, nominee name, name of nominee, नॉमिनी, नामांकित, નોમિની, વારસદાર',

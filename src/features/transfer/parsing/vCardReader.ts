@@ -15,7 +15,7 @@ export function isVCardText(text: string): boolean {
 /** Android writes Hindi and Gujarati names this way in version 2.1. The library leaves them encoded. */
 function decodeQuotedPrintable(value: string): string {
   return value
-    .replace(/=[ \t]*\n/g, '')
+    .replace(/[=][ \t]*\n/g, '')
     .replace(/(?:=[0-9A-F]{2})+/gi, escapes =>
       decodeText(
         Uint8Array.from(escapes.split('=').slice(1), hex => parseInt(hex, 16)),
