@@ -7,5 +7,4 @@ export const cardColors = {
   champagne: '#F6DFA4',
   /** Maximum contrast for scanners. */
   qrCode: '#000000',
-  translucentPaper: '#FFFFFF24',
 } as const;

@@ -53,7 +53,7 @@ export function ArchCard(content: CardContent): ReactElement {
       </Backdrop>
       <Photo brand={brand} x={500} y={305} size={300} ringColor={brass} />
       <LogoTile uri={brand.logoUri} x={645} y={400} size={120} />
-      <Box bounds={[110, 470, 780, 700]} gap={18} style={styles.centered}>
+      <Box bounds={[110, 470, 780, 700]} gap={12} style={styles.column}>
         <NameBlock
           name={brand.name}
           designation={brand.designation}
@@ -84,5 +84,5 @@ export function ArchCard(content: CardContent): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  centered: { alignItems: 'center' },
+  column: { alignItems: 'center', justifyContent: 'space-evenly' },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { posterColors } from '../../../../theme';
 import { cardColors } from '../../../../theme/cardColors';
@@ -70,7 +71,7 @@ export function ModernCard(content: CardContent): ReactElement {
         <Path d="M800 1600H1000A200 150 0 0 1 800 1750Z" fill={gold} />
       </Backdrop>
       <Photo brand={brand} x={255} y={255} size={370} ringColor={paper} />
-      <Box bounds={[80, 450, 840, 730]} gap={22}>
+      <Box bounds={[80, 450, 840, 730]} gap={12} style={styles.column}>
         <NameBlock
           name={brand.name}
           designation={brand.designation}
@@ -94,3 +95,7 @@ export function ModernCard(content: CardContent): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { justifyContent: 'space-evenly' },
+});

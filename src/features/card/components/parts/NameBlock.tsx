@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { fitText } from '../../../../components/capture';
+import { fitNameFontSize, NAME_HEIGHT_RATIO } from '../../nameLayout';
 import { CanvasText } from './canvas';
-
-/** A name wraps only when one line would shrink it below this fraction of `fontSize`. */
-const MIN_SINGLE_LINE_FRACTION = 0.7;
 
 interface NameBlockProps {
   name: string;
@@ -26,20 +23,14 @@ export function NameBlock({
   designationColor,
   align,
 }: NameBlockProps): ReactElement {
-  const nameBounds = {
-    width,
-    maxHeight: fontSize * 1.85,
-    maxFontSize: fontSize,
-  };
-  const singleLine = fitText(name, { ...nameBounds, maxLineCount: 1 });
-  const isSingleLine =
-    singleLine.fontSize >= fontSize * MIN_SINGLE_LINE_FRACTION;
+  const nameFontSize = fitNameFontSize(name, width, fontSize);
   return (
     <View>
       <CanvasText
-        {...nameBounds}
         text={name}
-        maxLineCount={isSingleLine ? 1 : undefined}
+        width={width}
+        maxHeight={fontSize * NAME_HEIGHT_RATIO}
+        maxFontSize={nameFontSize}
         weight={800}
         color={nameColor}
         align={align}
@@ -48,7 +39,7 @@ export function NameBlock({
         text={designation}
         width={width}
         maxHeight={fontSize * 0.95}
-        maxFontSize={fontSize * 0.48}
+        maxFontSize={Math.min(fontSize * 0.48, nameFontSize * 0.8)}
         weight={600}
         color={designationColor}
         align={align}
