@@ -65,6 +65,26 @@ test('imports 800 clients, and shares the birthday poster of one from Home in tw
   await expect(page.getByText('Birthday wish')).toBeVisible();
 });
 
+test('sends a reminder as the agent edited it', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await seedClientBook(account);
+  await phone.open({ account, route: 'Today' });
+  await getButton(page, 'Remind: Rohit Desai').click();
+
+  const messageBox = page.getByRole('textbox', { name: 'Message' });
+  await messageBox.press('Control+Home');
+  await messageBox.pressSequentially('Hello! ');
+  await getButton(page, 'Message').click();
+
+  await expect
+    .poll(() => phone.readDevice('openedLinks'))
+    .toEqual([expect.stringContaining('?text=Hello!%20Dear%20Rohit%20Desai')]);
+});
+
 test('resumes the queue of Send to many after a restart', async ({
   page,
   phone,
@@ -141,7 +161,7 @@ test('makes the family report offline, with policy numbers masked', async ({
     'Family floater',
     '2019',
     'Extra cover needed',
-    'Diya’s college',
+    'Monthly SIP needed ₹12,282',
   ]) {
     expect(text).toContain(expectedText);
   }

@@ -44,7 +44,7 @@ it('wishes in advance before the day', () => {
 
 it('names the amount, the masked policy and the date in a reminder', () => {
   expect(createMessage({}, { nextDue: '2027-01-15' })).toContain(
-    'the premium of ₹18,400 for your Jeevan Anand policy (••••5678) is due on 15 Jan 2027',
+    'the premium of ₹18,400 for your Jeevan Anand policy (••••5678) is due on 15 January 2027',
   );
 });
 
@@ -54,14 +54,14 @@ it('leaves out what an imported policy lacks', () => {
       {},
       { nextDue: '2027-01-05', premium: 0, planName: '', policyNo: '' },
     ),
-  ).toContain('the premium for your policy was due on 5 Jan 2027');
+  ).toContain('the premium for your policy was due on 5 January 2027');
 });
 
 it.each(['$t(texts.policy)', '{{date}}', '$& <b>'])(
   'keeps the name %s as text',
   name => {
     expect(createMessage({ name }, { nextDue: '2027-01-15' })).toContain(
-      `Dear ${name}, a gentle reminder: the premium of ₹18,400 for your Jeevan Anand policy (••••5678) is due on 15 Jan 2027.`,
+      `Dear ${name}, a gentle reminder: the premium of ₹18,400 for your Jeevan Anand policy (••••5678) is due on 15 January 2027.`,
     );
   },
 );

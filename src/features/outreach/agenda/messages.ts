@@ -47,7 +47,8 @@ function createBody(
   { language, today }: MessageContext,
 ): string {
   const t = i18n.getFixedT(language, 'outreach');
-  const date = formatDate(item.date, language);
+  // A client reads the month in full: its Hindi and Gujarati abbreviations are unfamiliar.
+  const date = `${formatDate(item.date, language, 'day')} ${formatDate(item.date, language, 'monthYear')}`;
   switch (item.kind) {
     case 'birthday':
     case 'anniversary':

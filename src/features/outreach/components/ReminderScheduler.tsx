@@ -1,13 +1,11 @@
 import { StackActions } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/common';
 import { useRecords } from '../../../hooks/api/useRecords';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { usePlatform } from '../../../platform/context';
-import type { ScheduledNotification } from '../../../platform/types';
 import {
   parseTaskLink,
   TODAY_LINK,
@@ -49,13 +47,7 @@ export function ReminderScheduler(): null {
   const { status, checkTime } = useNotificationPermission();
   const { data: items, today } = useAgenda(SUMMARY_DAY_COUNT);
   const tasks = useRecords('task').data;
-  const { mutate: replaceSchedule } = useMutation({
-    // A shared scope runs the replacements one after another.
-    scope: { id: 'reminders' },
-    mutationFn: (schedule: ScheduledNotification[]) =>
-      notifications.replaceSchedule(schedule, t('reminders.title')),
-    onError: () => showToast(t('reminders.scheduleFailed'), { tone: 'error' }),
-  });
+  const lastReplacementRef = useRef(Promise.resolve());
 
   useEffect(
     () => notifications.subscribeToPresses(openReminderLink),
@@ -74,19 +66,25 @@ export function ReminderScheduler(): null {
         title: t('reminders.taskTitle'),
         body: t('reminders.taskBody'),
       };
-      replaceSchedule(
-        buildReminderSchedule(
-          { settings, summaries, tasks, taskAlertText },
-          new Date(),
-        ),
+      const schedule = buildReminderSchedule(
+        { settings, summaries, tasks, taskAlertText },
+        new Date(),
       );
+      // Replacements run one after another, so that an older one never finishes last.
+      lastReplacementRef.current = lastReplacementRef.current
+        .then(() =>
+          notifications.replaceSchedule(schedule, t('reminders.title')),
+        )
+        .catch(() =>
+          showToast(t('reminders.scheduleFailed'), { tone: 'error' }),
+        );
     }, RESCHEDULE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [
     checkTime,
     items,
     language,
-    replaceSchedule,
+    notifications,
     settings,
     status,
     t,
