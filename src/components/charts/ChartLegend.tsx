@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme';
 import type { SeriesColorName } from '../../theme/chartColors';
-import { useChartColors, useChartScale } from './chartAppearance';
+import {
+  useChartColors,
+  useChartScale,
+  useIsPosterChart,
+} from './chartAppearance';
 import { ChartText } from './ChartText';
 
 export interface LegendItem {
@@ -23,12 +27,15 @@ export function ChartLegend({
 }: ChartLegendProps): ReactElement {
   const colors = useChartColors();
   const scale = useChartScale();
+  // An exported image has room for one line, which sub-pixel rounding must not wrap.
+  const flexWrap = useIsPosterChart() || isVertical ? 'nowrap' : 'wrap';
   const dotSize = { width: 9 * scale, height: 9 * scale };
   return (
     <View
       style={[
         !isVertical && styles.row,
         {
+          flexWrap,
           columnGap: spacing.md * scale,
           rowGap: (isVertical ? spacing.sm : 0) * scale,
         },
@@ -47,7 +54,12 @@ export function ChartLegend({
             {label}
           </ChartText>
           {valueText !== undefined && (
-            <ChartText fontSize={13} weight={700} isEmphasized>
+            <ChartText
+              fontSize={13}
+              weight={700}
+              isEmphasized
+              style={styles.value}
+            >
               {valueText}
             </ChartText>
           )}
@@ -60,11 +72,12 @@ export function ChartLegend({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     flexShrink: 1,
   },
   item: { flexDirection: 'row', alignItems: 'center' },
   dot: { borderRadius: radii.pill },
   label: { flexShrink: 1 },
   wideLabel: { flex: 1 },
+  value: { textAlign: 'right' },
 });

@@ -1,6 +1,8 @@
 import { type ReactElement } from 'react';
 import { Text, type StyleProp, type TextStyle } from 'react-native';
 import { getFontStyle, type FontWeight } from '../../theme';
+import { detectScript } from '../../utils/text';
+import { measureText } from '../capture/measureText';
 import {
   useChartColors,
   useChartScale,
@@ -16,6 +18,11 @@ interface ChartTextProps {
   weight?: FontWeight;
   isEmphasized?: boolean;
   style?: StyleProp<TextStyle>;
+}
+
+/** A capture may draw text slightly wider than it was laid out, which would wrap a box that fits exactly. */
+function getSingleLineWidth(text: string, fontSize: number): number {
+  return measureText(text, detectScript(text)) * fontSize;
 }
 
 export function ChartText({
@@ -35,6 +42,9 @@ export function ChartText({
       style={[
         getFontStyle(children, fontSize * scale, weight),
         { color: isEmphasized ? colors.text : colors.textSecondary },
+        isPosterChart && {
+          minWidth: getSingleLineWidth(children, fontSize) * scale,
+        },
         style,
       ]}
     >

@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     flexDirection: 'column-reverse',
     overflow: 'hidden',
   },
-  centered: { textAlign: 'center' },
+  centered: { alignSelf: 'stretch', textAlign: 'center' },
   axis: { flexDirection: 'row' },
   axisLabel: { flex: 1, textAlign: 'center' },
   firstLabel: { textAlign: 'left' },

@@ -18,7 +18,7 @@ import {
 import { useRecentCalculators } from '../hooks/useRecentItems';
 import { CalculatorGrid } from './CalculatorGrid';
 
-const SHOWN_RECENT_COUNT = 3;
+const SHOWN_RECENT_COUNT = 4;
 
 /** A search field above either its matches or the recent calculators and every group. */
 export function CalculatorSearch({

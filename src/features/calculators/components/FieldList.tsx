@@ -164,12 +164,12 @@ export function FieldList({ form }: { form: CalculatorForm }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { marginBottom: -spacing.md },
-  spacedField: { marginBottom: spacing.md },
+  list: { marginBottom: -spacing.sm },
+  spacedField: { marginTop: spacing.xs, marginBottom: spacing.md },
   addButton: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    marginTop: -spacing.sm,
+    marginVertical: -spacing.xxs,
   },
-  groupTitle: { marginBottom: spacing.sm },
+  groupTitle: { marginVertical: spacing.sm },
 });

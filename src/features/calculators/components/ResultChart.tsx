@@ -11,7 +11,7 @@ import {
   type ChartSeries,
 } from '../../../components/charts';
 import { spacing } from '../../../theme';
-import { toCalendarDate } from '../../../utils/dates';
+import { parseCalendarDate, toCalendarDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { useTextFormatter } from '../hooks/useTextFormatter';
 import { toDate, toQuantity } from '../model/displayText';
@@ -22,6 +22,7 @@ import type {
   GaugeModel,
   LineChartModel,
   RingChartModel,
+  Series,
 } from '../model/result';
 
 const POSTER_LINE_CHART_HEIGHT = 168;
@@ -42,9 +43,19 @@ function useSeries(chart: BarChartModel | LineChartModel): ChartSeries[] {
   }));
 }
 
-/** Summarises a chart for screen readers by the last value of each series. */
+/** Summarises a chart for screen readers by its labelled bars, or by the last value of each series. */
 function useSeriesSummary(chart: BarChartModel | LineChartModel): string {
   const formatText = useTextFormatter();
+  if (chart.kind === 'bars' && chart.valueLabels) {
+    const { labels, valueLabels } = chart;
+    return joinDetails([
+      formatText(chart.title),
+      ...valueLabels.map(
+        (value, index) =>
+          `${formatText(labels[index] ?? value)} ${formatText(value)}`,
+      ),
+    ]);
+  }
   const unit = chart.kind === 'line' ? chart.yUnit : 'rupeesInWords';
   return joinDetails([
     formatText(chart.title),
@@ -73,7 +84,8 @@ function LinePlot({
   posterWidth,
 }: PlotProps<LineChartModel>): ReactElement {
   const formatText = useTextFormatter();
-  const { timestamps, yUnit } = chart;
+  const { dates, yUnit } = chart;
+  const timestamps = dates.map(date => parseCalendarDate(date).getTime());
   const spanMs =
     (timestamps[timestamps.length - 1] ?? 0) - (timestamps[0] ?? 0);
   const dateStyle = spanMs > MAX_DAILY_AXIS_MS ? 'shortMonthYear' : 'dayMonth';
@@ -103,7 +115,12 @@ function CenterFigure({
   const formatText = useTextFormatter();
   return (
     <>
-      <ChartText fontSize={fontSize} weight={800} isEmphasized>
+      <ChartText
+        fontSize={fontSize}
+        weight={800}
+        isEmphasized
+        style={styles.centered}
+      >
         {formatText(figure.value)}
       </ChartText>
       <ChartText style={styles.centered}>{formatText(figure.label)}</ChartText>
@@ -174,6 +191,15 @@ function GaugePlot({ chart }: PlotProps<GaugeModel>): ReactElement {
   );
 }
 
+/** A single series, or bars that carry their own values, need no legend. */
+function listLegendSeries(chart: ChartModel): Series[] {
+  return 'series' in chart &&
+    chart.series.length > 1 &&
+    !('valueLabels' in chart)
+    ? chart.series
+    : [];
+}
+
 /** The title, legend and plot of a chart, on a screen or on a poster. */
 export function ResultChart({
   chart,
@@ -181,12 +207,11 @@ export function ResultChart({
 }: PlotProps<ChartModel>): ReactElement {
   const formatText = useTextFormatter();
   const gap = spacing.md * useChartScale();
-  const legendSeries =
-    'series' in chart && chart.series.length > 1 ? chart.series : [];
+  const legendSeries = listLegendSeries(chart);
   return (
     <View style={{ gap }}>
       <View style={[styles.header, { columnGap: gap }]}>
-        <ChartText fontSize={14} weight={700} isEmphasized>
+        <ChartText fontSize={14} weight={700} isEmphasized style={styles.title}>
           {formatText(chart.title)}
         </ChartText>
         <ChartLegend
@@ -211,9 +236,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
   },
-  centered: { textAlign: 'center' },
+  title: { flexGrow: 1, flexShrink: 1 },
+  centered: { alignSelf: 'stretch', textAlign: 'center' },
   ringRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

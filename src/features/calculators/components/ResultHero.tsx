@@ -2,11 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import {
+  AppText,
   HeroCard,
   HeroStatistics,
   HeroValue,
+  Icon,
 } from '../../../components/common';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { spacing, useTheme } from '../../../theme';
 import { formatFigure, formatWordsNote } from '../model/formatText';
 import type { CalculatorResult } from '../model/result';
 
@@ -19,13 +22,20 @@ interface ResultHeroProps {
 export function ResultHero({ result, hint }: ResultHeroProps): ReactElement {
   const { t } = useTranslation('calculators');
   const language = useLanguage();
+  const { hero } = useTheme().colors;
   // The card keeps its height without a result, so that the fields do not move during typing.
   const [resultHeight, setResultHeight] = useState(0);
 
   if (!result) {
     return (
       <HeroCard style={[styles.emptyCard, { minHeight: resultHeight }]}>
-        <HeroValue caption={t('screen.noResult')} value="—" note={hint} />
+        <Icon name="calculator-outline" size={28} color={hero.caption} />
+        <AppText variant="subtitle" color={hero.text} align="center">
+          {t('screen.noResult')}
+        </AppText>
+        <AppText variant="small" color={hero.caption} align="center">
+          {hint}
+        </AppText>
       </HeroCard>
     );
   }
@@ -53,5 +63,9 @@ export function ResultHero({ result, hint }: ResultHeroProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  emptyCard: { justifyContent: 'center' },
+  emptyCard: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
 });

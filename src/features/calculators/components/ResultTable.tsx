@@ -22,6 +22,8 @@ const COLLAPSED_ROW_COUNT = 5;
 /** The mean width of a digit or separator of an amount, at 13 dp. */
 const CHARACTER_WIDTH = 7.4;
 const MIN_COLUMN_LENGTH = 7;
+/** Holds a year number, or its heading. */
+const MIN_FIRST_COLUMN_LENGTH = 5;
 /** Longer text in the first column wraps. */
 const MAX_FIRST_COLUMN_LENGTH = 12;
 const CHEVRON_SIZE = 14;
@@ -83,7 +85,7 @@ function Row({ cells, widths, kind, isExpanded }: RowProps): ReactElement {
 function getColumnWidths(rows: string[][], fontScale: number): number[] {
   return (rows[0] ?? []).map((_, index) => {
     const length = Math.max(
-      MIN_COLUMN_LENGTH,
+      index === 0 ? MIN_FIRST_COLUMN_LENGTH : MIN_COLUMN_LENGTH,
       ...rows.map(cells => cells[index]?.length ?? 0),
     );
     const shownLength =
@@ -123,7 +125,7 @@ export function ResultTable({
       : table.rows;
   const formatCells = (row: TableRow): string[] => row.cells.map(formatText);
   const rowCells = rows.map(formatCells);
-  const childCells = (rows[expandedIndex ?? -1]?.childRows ?? []).map(
+  const childCells = (rows[expandedIndex ?? -1]?.listChildRows?.() ?? []).map(
     formatCells,
   );
   const widths = getColumnWidths(
@@ -133,7 +135,7 @@ export function ResultTable({
 
   function renderRow(row: TableRow, index: number): ReactElement {
     const cells = rowCells[index] ?? [];
-    if (!row.childRows) {
+    if (!row.listChildRows) {
       return (
         <Row
           key={index}

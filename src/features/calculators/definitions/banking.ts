@@ -123,16 +123,17 @@ export const emi = defineCalculator({
           ],
           rows: years.map((year, index) => ({
             ...buildLoanRow(toNumber(year.period), year),
-            childRows: months
-              .slice(index * MONTHS_PER_YEAR, (index + 1) * MONTHS_PER_YEAR)
-              .map(month =>
-                buildLoanRow(
-                  toPhrase('labels.emiNumber', {
-                    number: toNumber(month.period),
-                  }),
-                  month,
+            listChildRows: () =>
+              months
+                .slice(index * MONTHS_PER_YEAR, (index + 1) * MONTHS_PER_YEAR)
+                .map(month =>
+                  buildLoanRow(
+                    toPhrase('labels.emiNumber', {
+                      number: toNumber(month.period),
+                    }),
+                    month,
+                  ),
                 ),
-              ),
           })),
         },
       ],

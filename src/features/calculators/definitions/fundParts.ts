@@ -1,11 +1,6 @@
-import { parseCalendarDate, type CalendarDate } from '../../../utils/dates';
 import type { FundHistory } from '../formulas/navSeries';
 import type { DateRange } from '../formulas/pastPerformance';
 import { toDate, toPhrase, type DisplayText } from '../model/displayText';
-
-export function toTimestamp(date: CalendarDate): number {
-  return parseCalendarDate(date).getTime();
-}
 
 export function listFaceValueNotes(
   { faceValueChanges }: FundHistory,

@@ -43,10 +43,12 @@ function buildFundingHeadline(plan: FundingPlan, years: number): Figure {
 }
 
 function listFundingDetails(plan: FundingPlan): Figure[] {
-  return [
-    toRupeeFigure('labels.savingsGrowTo', plan.savingsFutureValue),
-    toRupeeFigure('labels.stillNeeded', plan.shortfall),
-  ];
+  return plan.savingsFutureValue > 0
+    ? [
+        toRupeeFigure('labels.savingsGrowTo', plan.savingsFutureValue),
+        toRupeeFigure('labels.stillNeeded', plan.shortfall),
+      ]
+    : [];
 }
 
 function buildGoalResult(plan: FundingPlan, years: number): CalculatorResult {

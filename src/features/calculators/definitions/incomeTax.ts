@@ -170,14 +170,14 @@ export const incomeTax = defineCalculator({
           valueLabels: taxes.map(toRupees),
           series: [
             {
-              label: 'tax.tax',
+              label: 'tax.newRegime',
               color: 'emerald',
-              values: taxes.map(() => Math.min(...taxes)),
+              values: [newReturn.totalTax, 0],
             },
             {
-              label: 'labels.extra',
+              label: 'tax.oldRegime',
               color: 'amber',
-              values: taxes.map(tax => tax - Math.min(...taxes)),
+              values: [0, oldReturn.totalTax],
             },
           ],
         },

@@ -1,4 +1,3 @@
-import { groupItems } from '../../../utils/collections';
 import { addCalendarMonths } from '../formulas/calendar';
 import {
   adjustNavs,
@@ -21,8 +20,8 @@ import {
   createDateField,
   createFundField,
 } from '../model/fields';
-import type { TableModel } from '../model/result';
-import { listFaceValueNotes, toTimestamp } from './fundParts';
+import type { TableModel, TableRow } from '../model/result';
+import { listFaceValueNotes } from './fundParts';
 
 const RANGE_MONTH_COUNTS = [1, 6, 12, 36, 60];
 const MAX_CHART_POINT_COUNT = 240;
@@ -39,22 +38,26 @@ function samplePoints(navs: readonly NavPoint[]): NavPoint[] {
   );
 }
 
+/** One row per month, newest first, that opens to the NAVs of its days. */
 function buildNavTable(navs: readonly NavPoint[]): TableModel {
-  const months = groupItems([...navs].reverse(), ({ date }) =>
-    date.slice(0, 7),
-  );
+  const rows: TableRow[] = [];
+  let endIndex = navs.length;
+  for (let last = navs[endIndex - 1]; last; last = navs[endIndex - 1]) {
+    const startIndex = findNavIndex(navs, `${last.date.slice(0, 7)}-01`);
+    const monthNavs = navs.slice(startIndex, endIndex);
+    rows.push({
+      cells: [toDate(last.date, 'shortMonthYear'), toUnitPrice(last.nav)],
+      listChildRows: () =>
+        monthNavs
+          .map(({ date, nav }) => ({ cells: [toDate(date), toUnitPrice(nav)] }))
+          .reverse(),
+    });
+    endIndex = startIndex;
+  }
   return {
     title: 'titles.navHistory',
     columns: ['labels.month', 'labels.closingNav'],
-    rows: [...months].map(([month, points]) => ({
-      cells: [
-        toDate(`${month}-01`, 'shortMonthYear'),
-        toUnitPrice(points[0]?.nav ?? 0),
-      ],
-      childRows: points.map(({ date, nav }) => ({
-        cells: [toDate(date), toUnitPrice(nav)],
-      })),
-    })),
+    rows,
   };
 }
 
@@ -62,11 +65,9 @@ function buildDividendTable(dividends: readonly Dividend[]): TableModel {
   return {
     title: 'titles.dividends',
     columns: ['labels.recordDate', 'labels.perUnit'],
-    rows: [...dividends]
-      .reverse()
-      .map(({ date, amount }) => ({
-        cells: [toDate(date), toUnitPrice(amount)],
-      })),
+    rows: [...dividends].reverse().map(({ date, amount }) => ({
+      cells: [toDate(date), toUnitPrice(amount)],
+    })),
     emptyMessage: 'funds.noDividends',
   };
 }
@@ -119,7 +120,7 @@ export const navViewer = defineCalculator({
         {
           kind: 'line',
           title: toPhrase('titles.navSince', { date: toDate(first.date) }),
-          timestamps: chartPoints.map(point => toTimestamp(point.date)),
+          dates: chartPoints.map(point => point.date),
           yUnit: 'rupeesPerUnit',
           series: [
             {

@@ -25,7 +25,7 @@ import {
   type DateField,
 } from '../model/fields';
 import type { CalculatorResult, InputError } from '../model/result';
-import { listFaceValueNotes, toTimestamp } from './fundParts';
+import { listFaceValueNotes } from './fundParts';
 import { toRupeeFigure } from './resultParts';
 import { CRORE, LAKH } from './sharedFields';
 
@@ -107,7 +107,7 @@ function buildPastResult(
       {
         kind: 'line',
         title: 'titles.valueOverTime',
-        timestamps: points.map(point => toTimestamp(point.date)),
+        dates: points.map(point => point.date),
         yUnit: 'rupeesInWords',
         series: [
           {

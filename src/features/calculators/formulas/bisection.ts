@@ -1,4 +1,4 @@
-const ITERATION_COUNT = 60;
+const ITERATION_COUNT = 48;
 
 /** Finds a zero of `evaluate`, whose values at `low` and `high` must differ in sign. */
 export function findRoot(

@@ -1,17 +1,33 @@
-import { addMonths, formatISO } from 'date-fns';
-import { parseCalendarDate, type CalendarDate } from '../../../utils/dates';
+import type { CalendarDate } from '../../../utils/dates';
+import { MONTHS_PER_YEAR } from '../../../utils/finance';
 
-function formatCalendarDate(date: Date): CalendarDate {
-  // Ten times faster than a format pattern, which matters for 480 instalments.
-  return formatISO(date, { representation: 'date' });
+const SHORTEST_MONTH_DAY_COUNT = 28;
+
+function padNumber(value: number, length: number): string {
+  return String(value).padStart(length, '0');
 }
 
-/** The 31st becomes the last day of a shorter month. */
+/**
+ * The 31st becomes the last day of a shorter month. This works on the text because
+ * parsing and formatting 480 dates with date-fns takes longer than a whole simulation.
+ */
 export function addCalendarMonths(
   date: CalendarDate,
   monthCount: number,
 ): CalendarDate {
-  return formatCalendarDate(addMonths(parseCalendarDate(date), monthCount));
+  const monthIndex =
+    Number(date.slice(0, 4)) * MONTHS_PER_YEAR +
+    Number(date.slice(5, 7)) -
+    1 +
+    monthCount;
+  const year = Math.floor(monthIndex / MONTHS_PER_YEAR);
+  const month = (monthIndex % MONTHS_PER_YEAR) + 1;
+  let day = Number(date.slice(8));
+  if (day > SHORTEST_MONTH_DAY_COUNT) {
+    // Day 0 of the following month is the last day of this one.
+    day = Math.min(day, new Date(Date.UTC(year, month, 0)).getUTCDate());
+  }
+  return `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(day, 2)}`;
 }
 
 /** Lists `startDate` and the same day of each later month, up to and including `endDate`. */
@@ -19,12 +35,13 @@ export function listMonthlyDates(
   startDate: CalendarDate,
   endDate: CalendarDate,
 ): CalendarDate[] {
-  const start = parseCalendarDate(startDate);
   const dates: CalendarDate[] = [];
-  let date = startDate;
-  while (date <= endDate) {
+  for (
+    let date = startDate;
+    date <= endDate;
+    date = addCalendarMonths(startDate, dates.length)
+  ) {
     dates.push(date);
-    date = formatCalendarDate(addMonths(start, dates.length));
   }
   return dates;
 }

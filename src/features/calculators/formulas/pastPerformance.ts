@@ -42,11 +42,19 @@ export type PastPerformanceOutcome =
 /** One fund's units, bought and sold at its NAV on or after a given date. */
 class Holding {
   private units = 0;
+  /** A monthly step asks for the price of one date several times. */
+  private lastLookup?: { date: CalendarDate; price?: NavPoint };
 
   constructor(readonly navs: readonly NavPoint[]) {}
 
   getPrice(date: CalendarDate): NavPoint {
-    const price = this.navs[findNavIndex(this.navs, date)];
+    if (this.lastLookup?.date !== date) {
+      this.lastLookup = {
+        date,
+        price: this.navs[findNavIndex(this.navs, date)],
+      };
+    }
+    const { price } = this.lastLookup;
     if (!price) {
       throw new RangeError(`No NAV on or after ${date}`);
     }

@@ -1,4 +1,5 @@
 import type { SeriesColorName } from '../../../theme/chartColors';
+import type { CalendarDate } from '../../../utils/dates';
 import type { DisplayText } from './displayText';
 
 export interface Figure {
@@ -24,7 +25,7 @@ export interface LineChartModel {
   kind: 'line';
   title: DisplayText;
 
-  timestamps: number[];
+  dates: CalendarDate[];
   yUnit: 'rupeesInWords' | 'rupeesPerUnit';
   series: Series[];
 }
@@ -50,8 +51,8 @@ export type ChartModel =
 export interface TableRow {
   cells: DisplayText[];
   isTotal?: boolean;
-  /** Shown when the row is pressed, such as the months of a year. */
-  childRows?: TableRow[];
+  /** Called when the row is pressed, such as for the months of a year. */
+  listChildRows?: () => TableRow[];
 }
 
 export interface TableModel {

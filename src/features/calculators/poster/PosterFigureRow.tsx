@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FittedText } from '../../../components/capture';
 import type { FormattedFigure } from '../model/formatText';
-import { CONTENT_WIDTH } from './posterContent';
 
 const CELL_PADDING = 14;
 
 interface PosterFigureRowProps {
   figures: FormattedFigure[];
+  width: number;
   height: number;
   valueFontSize: number;
   labelColor: string;
@@ -18,6 +18,7 @@ interface PosterFigureRowProps {
 /** Equal columns, each with a label above its value. */
 export function PosterFigureRow({
   figures,
+  width,
   height,
   valueFontSize,
   labelColor,
@@ -25,7 +26,7 @@ export function PosterFigureRow({
   scale,
 }: PosterFigureRowProps): ReactElement {
   const textProps = {
-    width: CONTENT_WIDTH / figures.length - 2 * CELL_PADDING,
+    width: width / figures.length - 2 * CELL_PADDING,
     align: 'center',
     maxLineCount: 1,
     scale,

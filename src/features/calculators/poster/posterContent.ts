@@ -1,8 +1,9 @@
 import { fitText, type TextLayout } from '../../../components/capture';
+import type { IconName } from '../../../components/common';
 import { i18n } from '../../../i18n';
 import type { Language } from '../../../i18n/languages';
 import { FUND_BAND_HEIGHT } from '../../brand';
-import type { CalculatorId } from '../catalog';
+import { CATALOG, type CalculatorId } from '../catalog';
 import { DEFINITIONS } from '../definitions';
 import type { DisplayText } from '../model/displayText';
 import type { Calculation } from '../model/evaluate';
@@ -19,14 +20,15 @@ import type { ChartModel } from '../model/result';
 export const POSTER_WIDTH = 1080;
 export const POSTER_MARGIN = 48;
 export const CONTENT_WIDTH = POSTER_WIDTH - 2 * POSTER_MARGIN;
-export const BLOCK_GAP = 28;
+export const BLOCK_GAP = 32;
+export const CARD_CONTENT_WIDTH = CONTENT_WIDTH - 2 * BLOCK_GAP;
 export const BLOCK_HEIGHTS = {
-  hero: 452,
+  hero: 610,
   chart: 430,
-  inputRow: 92,
+  inputRow: 100,
   brand: 168,
 } as const;
-export const INPUT_PADDING = 14;
+export const INPUT_PADDING = 10;
 
 const PARAGRAPH_FONT_SIZE = 25;
 const MAX_PARAGRAPH_HEIGHT = 400;
@@ -36,7 +38,9 @@ const MAX_NARROW_TEXT_LENGTH = 24;
 export interface PosterContent {
   height: number;
   hasFundIdentity: boolean;
+  icon: IconName;
   title: string;
+  subtitle: string;
   headline: FormattedFigure & { note?: string };
   statistics: FormattedFigure[];
   inputRows: FormattedFigure[][];
@@ -50,7 +54,7 @@ export interface PosterContent {
 
 function layOutParagraph(sentences: string[]): TextLayout {
   return fitText(sentences.join(' '), {
-    width: CONTENT_WIDTH,
+    width: CARD_CONTENT_WIDTH,
     maxHeight: MAX_PARAGRAPH_HEIGHT,
     maxFontSize: PARAGRAPH_FONT_SIZE,
   });
@@ -115,10 +119,11 @@ export function buildPosterContent({
       layout => layout?.height ?? [],
     ),
   ];
-  const bodyHeight = bodyHeights.reduce(
-    (sum, height) => sum + height + BLOCK_GAP,
-    BLOCK_GAP,
-  );
+  // One gap above the card, and its padding at both ends.
+  const spacingHeight = 3 * BLOCK_GAP;
+  const bodyHeight =
+    spacingHeight +
+    bodyHeights.reduce((sum, height) => sum + height + BLOCK_GAP, 0);
 
   return {
     height: Math.ceil(
@@ -127,7 +132,9 @@ export function buildPosterContent({
         bodyHeight,
     ),
     hasFundIdentity,
+    icon: CATALOG[calculatorId].icon,
     title: formatText(`names.${calculatorId}`, language),
+    subtitle: formatText(`descriptions.${calculatorId}`, language),
     headline: {
       ...formatFigure(result.headline, language),
       note: formatWordsNote(result.headline.value, language),

@@ -36,7 +36,8 @@ function simplifyName(text: string): string {
 /** Appends the plan and option, unless the name already states them. */
 function buildFundName(name: string, qualifiers: string[]): string {
   const missingQualifiers = qualifiers.filter(
-    qualifier => !simplifyName(name).includes(simplifyName(qualifier)),
+    qualifier =>
+      qualifier !== '' && !simplifyName(name).includes(simplifyName(qualifier)),
   );
   return [name, ...missingQualifiers].join(' - ').slice(0, MAX_NAME_LENGTH);
 }
