@@ -15,15 +15,19 @@ export function listQuestions(
         .on('translation.language', '=', language)
         .on('translation.isOutdated', '=', false),
     )
-    .select(({ fn, val }) => [
+    .select(builder => [
       'question.id',
       'question.exam',
       'question.chapter',
-      fn.coalesce('translation.language', val('en' as const)).as('language'),
-      fn.coalesce('translation.text', 'question.text').as('text'),
-      fn.coalesce('translation.options', 'question.options').as('options'),
+      builder.fn
+        .coalesce('translation.language', builder.val('en' as const))
+        .as('language'),
+      builder.fn.coalesce('translation.text', 'question.text').as('text'),
+      builder.fn
+        .coalesce('translation.options', 'question.options')
+        .as('options'),
       'question.answer',
-      fn
+      builder.fn
         .coalesce('translation.explanation', 'question.explanation')
         .as('explanation'),
     ])
