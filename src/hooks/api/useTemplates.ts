@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
@@ -37,6 +38,7 @@ export function useTemplatePages(
     initialPageParam: 1,
     getNextPageParam: page => page.nextPage,
     select: flattenPages,
+    placeholderData: filter.search ? keepPreviousData : undefined,
   });
 }
 

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SkeletonBlock, SkeletonGroup } from '../../../components/common';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { radii, SCREEN_GUTTER, spacing } from '../../../theme';
 
 const CELL_PADDING = 6;
@@ -15,6 +16,8 @@ export interface PosterGridProps<Item> extends Pick<
   renderCell: (item: Item, width: number) => ReactElement;
   /** For wide formats. */
   isSingleColumn?: boolean;
+  /** A change of this value scrolls the grid back to its start. */
+  filterKey?: string;
   header?: ReactElement;
   footer?: ReactElement;
 }
@@ -24,6 +27,7 @@ export function PosterGrid<Item extends { id: string }>({
   items,
   renderCell,
   isSingleColumn,
+  filterKey,
   header,
   footer,
   ...listProps
@@ -33,11 +37,13 @@ export function PosterGrid<Item extends { id: string }>({
   const columnCount = isSingleColumn
     ? 1
     : Math.max(2, Math.floor(gridWidth / MIN_CELL_WIDTH));
+  const listRef = useScrollReset<Item>(filterKey);
   const cellWidth = gridWidth / columnCount - 2 * CELL_PADDING;
   return (
     <FlashList
       {...listProps}
       key={columnCount}
+      ref={listRef}
       masonry
       data={items}
       numColumns={columnCount}

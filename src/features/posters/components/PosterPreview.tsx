@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Template } from '../../../api/endpoints/templates';
 import { radii } from '../../../theme';
@@ -18,7 +18,7 @@ interface PosterPreviewProps extends Partial<PosterSettings> {
 }
 
 /** A template with the user's brand, in the remembered style unless one is given. Decorative. */
-export function PosterPreview({
+export const PosterPreview = memo(function PosterPreviewView({
   template,
   width,
   ...settings
@@ -46,7 +46,7 @@ export function PosterPreview({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.md, overflow: 'hidden' },

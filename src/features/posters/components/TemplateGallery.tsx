@@ -12,6 +12,7 @@ import {
 import { useTemplatePages } from '../../../hooks/api/useTemplates';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { useRefresh } from '../../../hooks/useRefresh';
 import { spacing } from '../../../theme';
 import { GalleryFilters, type GalleryFilter } from './GalleryFilters';
 import { PosterGridSkeleton } from './PosterGrid';
@@ -48,23 +49,18 @@ export function TemplateGallery({
     filter.searchText.trim().slice(0, MAX_SEARCH_LENGTH),
     SEARCH_DELAY_MS,
   );
-  const query = useTemplatePages({
+  const templateFilter = {
     category: filter.category === 'all' ? undefined : filter.category,
     language: filter.language === 'all' ? undefined : filter.language,
     search: search || undefined,
     type,
-  });
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  };
+  const query = useTemplatePages(templateFilter);
+  const { isRefreshing, onRefresh } = useRefresh(query.refetch);
 
   function clearFilters(): void {
     setChosenFilter(undefined);
     setType(mediaType);
-  }
-
-  async function refreshTemplates(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
   }
 
   function renderFooter(): ReactElement | undefined {
@@ -94,7 +90,7 @@ export function TemplateGallery({
     <>
       <GalleryFilters filter={filter} onChange={setChosenFilter} />
       <TemplateGrid
-        key={`${filter.category} ${search}`}
+        filterKey={JSON.stringify(templateFilter)}
         items={query.data ?? []}
         onSelect={onSelect}
         isSingleColumn={filter.category === 'cover'}
@@ -104,7 +100,7 @@ export function TemplateGallery({
           query.fetchNextPage({ cancelRefetch: false })
         }
         refreshing={isRefreshing}
-        onRefresh={refreshTemplates}
+        onRefresh={onRefresh}
         header={
           <>
             {filter.category === 'all' && !search && introduction}

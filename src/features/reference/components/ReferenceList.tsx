@@ -7,6 +7,7 @@ import {
   QueryState,
 } from '../../../components/common';
 import { useRefresh } from '../../../hooks/useRefresh';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 import type { ReferenceItem } from '../kinds';
 import { ReferenceRow } from './ReferenceRow';
@@ -35,6 +36,7 @@ export function ReferenceList({
   emptyState,
 }: ReferenceListProps): ReactElement {
   const { isRefreshing, onRefresh } = useRefresh(query.refetch);
+  const listRef = useScrollReset<ReferenceItem>(filterKey);
   return (
     <QueryState
       query={query}
@@ -42,7 +44,7 @@ export function ReferenceList({
     >
       {() => (
         <FlashList
-          key={filterKey}
+          ref={listRef}
           data={items}
           keyExtractor={item => item.id}
           renderItem={({ item }) => (

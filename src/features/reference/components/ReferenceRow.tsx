@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, ListRow, Tag } from '../../../components/common';
 import { useLanguage } from '../../../hooks/useLanguage';
@@ -15,7 +15,7 @@ interface ReferenceRowProps {
   showsKind: boolean;
 }
 
-export function ReferenceRow({
+export const ReferenceRow = memo(function ReferenceRowView({
   item,
   showsKind,
 }: ReferenceRowProps): ReactElement {
@@ -56,4 +56,4 @@ export function ReferenceRow({
       </ListRow>
     </Card>
   );
-}
+});

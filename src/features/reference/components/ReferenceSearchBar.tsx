@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Dropdown, SearchField } from '../../../components/common';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n/languages';
+import { LANGUAGE_OPTIONS } from '../../../i18n/languages';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { useContentLanguage } from '../hooks/useReferencePreferences';
 
@@ -10,11 +10,6 @@ interface ReferenceSearchBarProps extends PropsWithChildren {
   searchText: string;
   onChangeSearchText: (searchText: string) => void;
 }
-
-export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-}));
 
 /** The search field and the language filter, with `children` below them. */
 export function ReferenceSearchBar({

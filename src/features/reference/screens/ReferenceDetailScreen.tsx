@@ -12,6 +12,7 @@ import {
 } from '../../../components/common';
 import { useContent } from '../../../hooks/api/useContent';
 import { useRefresh } from '../../../hooks/useRefresh';
+import { LANGUAGE_OPTIONS } from '../../../i18n/languages';
 import type { ScreenProps } from '../../../navigation/types';
 import { useTheme } from '../../../theme';
 import { fillMessage } from '../../../utils/messageTemplate';
@@ -20,7 +21,7 @@ import { FileActions } from '../components/FileActions';
 import { ItemContent } from '../components/ItemContent';
 import { ItemHeading } from '../components/ItemHeading';
 import { MessageActions, MessageComposer } from '../components/MessageComposer';
-import { LANGUAGE_OPTIONS } from '../components/ReferenceSearchBar';
+
 import {
   useBookmarks,
   useContentLanguage,
