@@ -1,5 +1,5 @@
 import { Fragment, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 const styles = StyleSheet.create({ container: { flex: 1 } });
 
@@ -11,4 +11,5 @@ function KeyboardAvoidingView({ children }: PropsWithChildren): ReactElement {
 export const keyboardViews = {
   KeyboardProvider: Fragment,
   KeyboardAvoidingView,
+  InputScrollView: ScrollView,
 };

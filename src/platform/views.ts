@@ -1,5 +1,10 @@
-import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ComponentType, PropsWithChildren, ReactNode, Ref } from 'react';
+import type {
+  ScrollView,
+  ScrollViewProps,
+  StyleProp,
+  ViewStyle,
+} from 'react-native';
 
 /** Mounted to open the system picker, and unmounted after either callback. */
 export interface DatePickerProps {
@@ -37,6 +42,13 @@ export interface VideoViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export interface InputScrollViewProps extends Omit<
+  ScrollViewProps,
+  'onLayout'
+> {
+  ref?: Ref<ScrollView>;
+}
+
 export interface PlatformViews {
   DatePicker: ComponentType<DatePickerProps>;
   Slider: ComponentType<SliderProps>;
@@ -46,4 +58,6 @@ export interface PlatformViews {
   KeyboardProvider: ComponentType<{ children: ReactNode }>;
   /** Fills its parent and shrinks to end above the keyboard. */
   KeyboardAvoidingView: ComponentType<PropsWithChildren>;
+  /** A vertical scroll view that keeps its focused input in view when the keyboard shrinks it. */
+  InputScrollView: ComponentType<InputScrollViewProps>;
 }

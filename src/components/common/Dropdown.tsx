@@ -24,7 +24,10 @@ function ChevronIcon(): ReactElement {
   return <Icon name="chevron-down" size={16} />;
 }
 
-/** A compact picker whose list opens over the content below. Give its row a `zIndex`. */
+/**
+ * A compact picker whose list opens over the content below. Give its row a `zIndex`.
+ * It holds up to six options: Android cannot scroll a list that lies outside its parent.
+ */
 export function Dropdown<Value extends string>({
   label,
   options,
@@ -48,9 +51,12 @@ export function Dropdown<Value extends string>({
       setOpen={setIsOpen}
       listMode="SCROLLVIEW"
       maxHeight={MIN_TOUCH_SIZE * 6}
+      // Otherwise the first press on an option only closes the keyboard.
+      scrollViewProps={{ keyboardShouldPersistTaps: 'handled' }}
       closeOnBackPressed
       props={{
-        role: 'button',
+        // The library's TouchableOpacity does not forward `role`.
+        accessibilityRole: 'button',
         'aria-label': `${label}: ${selectedLabel}`,
         'aria-expanded': isOpen,
       }}

@@ -1,6 +1,7 @@
 import {
   Fragment,
   useEffect,
+  useEffectEvent,
   useId,
   useLayoutEffect,
   type PropsWithChildren,
@@ -72,6 +73,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): null {
         role="dialog"
         aria-label={label}
         aria-modal
+        collapsable={false}
         onAccessibilityEscape={onClose}
       >
         <Pressable
@@ -90,16 +92,18 @@ export function Overlay({ label, onClose, children }: OverlayProps): null {
     return () => setOverlayNode(id, null);
   }, [id]);
 
+  // Back goes to the newest listener, so subscribing again would let a covered overlay take it.
+  const closeOverlay = useEffectEvent(onClose);
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        onClose();
+        closeOverlay();
         return true;
       },
     );
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return null;
 }

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../../platform/context';
 import { createStyles, SCREEN_GUTTER, spacing, useTheme } from '../../theme';
@@ -37,7 +37,7 @@ export function Screen({
 }: ScreenLayoutProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { KeyboardAvoidingView } = usePlatform().views;
+  const { KeyboardAvoidingView, InputScrollView } = usePlatform().views;
   const insets = useSafeAreaInsets();
   // The tab bar covers the bottom inset of a tab.
   const paddingBottom = kind === 'tab' ? 0 : insets.bottom;
@@ -50,7 +50,7 @@ export function Screen({
         <OfflineBanner />
         <View style={styles.body}>
           {isScrollable ? (
-            <ScrollView
+            <InputScrollView
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
@@ -69,7 +69,7 @@ export function Screen({
               }
             >
               {children}
-            </ScrollView>
+            </InputScrollView>
           ) : (
             children
           )}

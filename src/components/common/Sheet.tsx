@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../../platform/context';
 import { createStyles, radii, SCREEN_GUTTER, spacing } from '../../theme';
@@ -28,7 +28,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { KeyboardAvoidingView } = usePlatform().views;
+  const { KeyboardAvoidingView, InputScrollView } = usePlatform().views;
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView>
@@ -49,12 +49,12 @@ export function Sheet({
               onPress={onClose}
             />
           </View>
-          <ScrollView
+          <InputScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </InputScrollView>
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </Entrance>
       </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import {
@@ -21,6 +21,11 @@ interface ToastContent {
   action?: Action;
 }
 
+interface ToastOptions extends Partial<Omit<ToastContent, 'message'>> {
+  /** `top` keeps the toast clear of a share sheet that is about to open. */
+  position?: 'top' | 'bottom';
+}
+
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 /** Clears the tab bar and a screen's footer. */
@@ -28,13 +33,15 @@ const BOTTOM_OFFSET = 84;
 
 export function showToast(
   message: string,
-  { tone = 'success', action }: Partial<Omit<ToastContent, 'message'>> = {},
+  { tone = 'success', action, position = 'bottom' }: ToastOptions = {},
 ): void {
   const content: ToastContent = { message, tone, action };
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'message',
     props: content,
+    // The library lifts a toast above the keyboard only on iOS.
+    position: Keyboard.isVisible() ? 'top' : position,
     visibilityTime:
       action || tone !== 'success' ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
@@ -77,6 +84,7 @@ export function ToastHost(): ReactElement {
       config={toastConfig}
       type="message"
       position="bottom"
+      topOffset={insets.top + spacing.sm}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );

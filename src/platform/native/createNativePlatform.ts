@@ -18,6 +18,7 @@ import { createStoreReview } from './storeReview';
 import { tokenStorage } from './tokenStorage';
 import { viewCapture } from './viewCapture';
 import { DatePicker } from './views/DatePicker';
+import { InputScrollView } from './views/InputScrollView';
 import { KeyboardAvoidingView } from './views/KeyboardAvoidingView';
 import { PdfView } from './views/PdfView';
 import { Slider } from './views/Slider';
@@ -52,6 +53,7 @@ export function createNativePlatform({
       VideoView,
       KeyboardProvider,
       KeyboardAvoidingView,
+      InputScrollView,
     },
     hideSplashScreen,
   };

@@ -50,7 +50,8 @@ export function CodeInput({
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
+        // `caretHidden` would disable Android's paste menu.
+        selectionColor="transparent"
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>

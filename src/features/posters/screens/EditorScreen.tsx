@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Template } from '../../../api/endpoints/templates';
 import { FilterChips, IconButton, Screen } from '../../../components/common';
 import { useLeaveGuard } from '../../../components/form';
 import { createId } from '../../../database/records';
 import { useProfile } from '../../../hooks/api/useProfile';
 import type { ScreenProps } from '../../../navigation/types';
+import { usePlatform } from '../../../platform/context';
 import { SCREEN_GUTTER, spacing, useTheme } from '../../../theme';
 import { BrandPrompt, useBrand } from '../../brand';
 import { EditorActions } from '../components/editor/EditorActions';
@@ -48,6 +49,7 @@ export default function EditorScreen({
 }: ScreenProps<'Editor'>): ReactElement {
   const { t } = useTranslation(['posters', 'common']);
   const { creation, heading = null, ...initialBase } = route.params;
+  const { InputScrollView } = usePlatform().views;
   const brand = useBrand();
   const isBrandLoading = useProfile().isPending;
   const [rememberedStyle, rememberStyle] = usePosterStyle();
@@ -106,7 +108,7 @@ export default function EditorScreen({
       }
     >
       <EditorPreview base={base} settings={pickSettings(settings)} />
-      <ScrollView
+      <InputScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.controls}
         contentContainerStyle={styles.controlsContent}
@@ -148,7 +150,7 @@ export default function EditorScreen({
             )}
           </>
         )}
-      </ScrollView>
+      </InputScrollView>
     </Screen>
   );
 }

@@ -71,7 +71,7 @@ export function useShareActions(): ShareActions {
     ): Promise<ShareChannel> {
       if (caption && !shareSheet.supportsCaption) {
         clipboard.copyText(caption);
-        showToast(t('captionCopied'), { tone: 'info' });
+        showToast(t('captionCopied'), { tone: 'info', position: 'top' });
       }
       await shareSheet.shareFile(
         file,
@@ -95,7 +95,7 @@ export function useShareActions(): ShareActions {
             await linking.openUrl(chatUrl);
             return 'whatsapp';
           }
-          showToast(t('messengerMissing'), { tone: 'info' });
+          showToast(t('messengerMissing'), { tone: 'info', position: 'top' });
           await shareSheet.shareText(text || chatUrl);
           return 'sheet';
         }),
@@ -105,7 +105,7 @@ export function useShareActions(): ShareActions {
             showToast(t('savedToGallery'));
             return 'gallery';
           }
-          showToast(t('galleryDenied'), { tone: 'warning' });
+          showToast(t('galleryDenied'), { tone: 'warning', position: 'top' });
           return openFileSheet({ path, mimeType }, caption);
         }),
       copyText(text) {
