@@ -2,25 +2,28 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { lazy, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Guide } from '../features/onboarding';
+import { createLazyScreen } from './createLazyScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const HomeScreen = lazy(() => import('../features/home/screens/HomeScreen'));
-const PostersScreen = lazy(
+const HomeScreen = createLazyScreen(
+  () => import('../features/home/screens/HomeScreen'),
+);
+const PostersScreen = createLazyScreen(
   () => import('../features/posters/screens/PostersScreen'),
 );
-const CalculatorsScreen = lazy(
+const CalculatorsScreen = createLazyScreen(
   () => import('../features/calculators/screens/CalculatorsScreen'),
 );
-const ClientsScreen = lazy(
+const ClientsScreen = createLazyScreen(
   () => import('../features/clients/screens/ClientsScreen'),
 );
-const ProfileScreen = lazy(
+const ProfileScreen = createLazyScreen(
   () => import('../features/profile/screens/ProfileScreen'),
 );
 

@@ -1,4 +1,5 @@
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
+import { createLazyScreen, type ScreenLoader } from './createLazyScreen';
 
 export interface RouteDefinition {
   component: ComponentType;
@@ -7,15 +8,9 @@ export interface RouteDefinition {
 
 export type RouteTable<ParamList> = Record<keyof ParamList, RouteDefinition>;
 
-/** Each screen declares its own `ScreenProps`, which the navigator supplies. */
-type ScreenLoader = () => Promise<{ default: ComponentType<never> }>;
-
 /** The screen's module loads when the route first opens. */
 export function defineScreen(loadScreen: ScreenLoader): RouteDefinition {
-  return {
-    component: lazy(loadScreen as () => Promise<{ default: ComponentType }>),
-    isModal: false,
-  };
+  return { component: createLazyScreen(loadScreen), isModal: false };
 }
 
 /** A screen that slides up from the bottom, for forms. */
