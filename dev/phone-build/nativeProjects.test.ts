@@ -23,6 +23,13 @@ describe('Android', () => {
     );
   });
 
+  it.each(['com.whatsapp', 'com.whatsapp.w4b'])(
+    'can see the package %s',
+    name => {
+      expect(manifest).toContain(`<package android:name="${name}" />`);
+    },
+  );
+
   it('gets no READ_MEDIA permission from its own manifest or a library', () => {
     const { dependencies } = JSON.parse(readProjectFile('package.json'));
     const libraryManifests = Object.keys(dependencies)

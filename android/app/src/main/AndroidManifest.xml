@@ -23,11 +23,13 @@
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
-    <!-- canOpenURL sees only the apps that match these. WhatsApp and WhatsApp Business share a scheme. -->
+    <!-- canOpenURL sees only the apps that match these. A scheme alone misses a filter that names a host. -->
     <queries>
+        <package android:name="com.whatsapp" />
+        <package android:name="com.whatsapp.w4b" />
         <intent>
             <action android:name="android.intent.action.VIEW" />
-            <data android:scheme="whatsapp" />
+            <data android:scheme="whatsapp" android:host="send" />
         </intent>
         <intent>
             <action android:name="android.intent.action.VIEW" />
