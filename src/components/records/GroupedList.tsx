@@ -16,8 +16,10 @@ interface GroupedListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   header?: ReactElement;
   emptyState: ReactElement;
-  refresh?: { isRefreshing: boolean; onRefresh: () => void };
 }
+
+/** Half of the default: a search replaces every mounted row, so each extra one slows a keystroke. */
+const DRAW_DISTANCE = 125;
 
 interface Cell<Item> {
   item: Item;
@@ -33,7 +35,6 @@ export function GroupedList<Item>({
   renderRow,
   header,
   emptyState,
-  refresh,
 }: GroupedListProps<Item>): ReactElement {
   const styles = useStyles();
   const cells = useMemo(
@@ -81,12 +82,11 @@ export function GroupedList<Item>({
       }
       ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
+      drawDistance={DRAW_DISTANCE}
       // The default keeps the first visible row in view, which hides rows that a search adds above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      refreshing={refresh?.isRefreshing}
-      onRefresh={refresh?.onRefresh}
     />
   );
 }

@@ -10,6 +10,7 @@ import {
   QueryState,
   Screen,
 } from '../../../components/common';
+import { useIsRestoring } from '../../../hooks/api/useSyncStatus';
 import { useAccountGate } from '../../auth';
 import { ClientList } from '../components/ClientList';
 import { useSearchIndex } from '../useSearchIndex';
@@ -34,6 +35,7 @@ export default function ClientsScreen(): ReactElement {
   const navigation = useNavigation();
   const { requireAccount } = useAccountGate();
   const indexQuery = useSearchIndex();
+  const isRestoring = useIsRestoring();
   const [isToolSheetOpen, setIsToolSheetOpen] = useState(false);
   const hasClients = Boolean(indexQuery.data?.length);
 
@@ -58,7 +60,13 @@ export default function ClientsScreen(): ReactElement {
       }
       floatingAction={hasClients && <Fab {...addAction} />}
     >
-      <QueryState query={indexQuery}>
+      <QueryState
+        query={
+          isRestoring && !hasClients
+            ? { ...indexQuery, data: undefined }
+            : indexQuery
+        }
+      >
         {index =>
           hasClients ? (
             <ClientList index={index} />

@@ -22,6 +22,7 @@ export function useNotificationPermission(): NotificationPermission {
   } = useQuery({
     queryKey: ['notificationPermission'],
     queryFn: () => notifications.getPermission(),
+    staleTime: Infinity,
   });
 
   useEffect(() => {
