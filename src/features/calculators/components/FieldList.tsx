@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { memo, useState, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -16,24 +16,32 @@ import type { CalculatorForm } from '../hooks/useCalculatorForm';
 import { useTextFormatter } from '../hooks/useTextFormatter';
 import type { TextKey } from '../model/displayText';
 import type { Field } from '../model/fields';
-import { formatInputNumber } from '../model/inputTexts';
+import { formatInputNumber, type InputTexts } from '../model/inputTexts';
 import { FundInput } from './FundInput';
 import { NumberInput } from './NumberInput';
 
 interface FieldInputProps {
-  form: CalculatorForm;
+  control: Control<InputTexts>;
   name: string;
   field: Field;
+  error?: string;
+  fundName?: string;
 }
 
-function FieldInput({ form, name, field }: FieldInputProps): ReactElement {
+/** Memoised, so that a keystroke renders only the field that it changes. */
+const FieldInput = memo(function FieldInputView({
+  control,
+  name,
+  field,
+  error,
+  fundName,
+}: FieldInputProps): ReactElement {
   const formatText = useTextFormatter();
   const { value: text, onChange } = useController({
-    control: form.control,
+    control,
     name,
   }).field;
   const label = formatText(field.label);
-  const error = form.errors[name];
 
   switch (field.kind) {
     case 'number':
@@ -77,12 +85,12 @@ function FieldInput({ form, name, field }: FieldInputProps): ReactElement {
           label={label}
           error={error}
           code={text}
-          name={form.fundQueries[text]?.data?.fund.name}
+          name={fundName}
           onChange={onChange}
         />
       );
   }
-}
+});
 
 interface FieldGroupProps {
   form: CalculatorForm;
@@ -95,7 +103,13 @@ function FieldGroup({ form, fields }: FieldGroupProps): ReactElement {
       {fields.map(([name, field]) => (
         // A slider's touch area already separates it from the next field.
         <View key={name} style={field.kind !== 'number' && styles.spacedField}>
-          <FieldInput form={form} name={name} field={field} />
+          <FieldInput
+            control={form.control}
+            name={name}
+            field={field}
+            error={form.errors[name]}
+            fundName={form.fundQueries[form.texts[name] ?? '']?.data?.fund.name}
+          />
         </View>
       ))}
     </>

@@ -1,22 +1,12 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import {
-  AppText,
-  Button,
-  Card,
-  Icon,
-  Touchable,
-} from '../../../components/common';
-import {
-  createStyles,
-  MIN_TOUCH_SIZE,
-  spacing,
-  useTheme,
-} from '../../../theme';
+import { AppText, Button, Card, Touchable } from '../../../components/common';
+import { createStyles, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { useTextFormatter } from '../hooks/useTextFormatter';
 import type { TableModel, TableRow } from '../model/result';
+import { ResultTableRow } from './ResultTableRow';
 
 const COLLAPSED_ROW_COUNT = 5;
 /** The mean width of a digit or separator of an amount, at 13 dp. */
@@ -26,60 +16,6 @@ const MIN_COLUMN_LENGTH = 7;
 const MIN_FIRST_COLUMN_LENGTH = 5;
 /** Longer text in the first column wraps. */
 const MAX_FIRST_COLUMN_LENGTH = 12;
-const CHEVRON_SIZE = 14;
-
-type RowKind = 'header' | 'body' | 'total' | 'child';
-
-interface RowProps {
-  cells: string[];
-  widths: number[];
-  kind: RowKind;
-  /** Undefined for a row without child rows. */
-  isExpanded?: boolean;
-}
-
-function Row({ cells, widths, kind, isExpanded }: RowProps): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const isMuted = kind === 'header' || kind === 'child';
-  return (
-    <View
-      style={[
-        styles.row,
-        kind !== 'body' && styles.tintedRow,
-        isExpanded !== undefined && styles.pressableRow,
-      ]}
-    >
-      {cells.map((cell, index) => (
-        <View
-          key={index}
-          style={[
-            styles.cell,
-            index > 0 && styles.valueCell,
-            { flexBasis: widths[index], width: widths[index] },
-          ]}
-        >
-          {index === 0 && isExpanded !== undefined && (
-            <Icon
-              name={isExpanded ? 'chevron-down' : 'chevron-forward'}
-              size={CHEVRON_SIZE}
-              color={colors.primary}
-            />
-          )}
-          <AppText
-            variant={isMuted ? 'caption' : 'small'}
-            weight={kind === 'header' || kind === 'total' ? 600 : 400}
-            tone={isMuted ? 'textOnTint' : 'text'}
-            align={index === 0 ? 'left' : 'right'}
-            style={styles.text}
-          >
-            {cell}
-          </AppText>
-        </View>
-      ))}
-    </View>
-  );
-}
 
 /** Columns fit their longest value, and the table scrolls sideways when they exceed the screen. */
 function getColumnWidths(rows: string[][], fontScale: number): number[] {
@@ -137,7 +73,7 @@ export function ResultTable({
     const cells = rowCells[index] ?? [];
     if (!row.listChildRows) {
       return (
-        <Row
+        <ResultTableRow
           key={index}
           cells={cells}
           widths={widths}
@@ -153,7 +89,7 @@ export function ResultTable({
           aria-expanded={isExpanded}
           onPress={() => setExpandedIndex(isExpanded ? null : index)}
         >
-          <Row
+          <ResultTableRow
             cells={cells}
             widths={widths}
             kind="body"
@@ -162,7 +98,12 @@ export function ResultTable({
         </Touchable>
         {isExpanded &&
           childCells.map((child, childIndex) => (
-            <Row key={childIndex} cells={child} widths={widths} kind="child" />
+            <ResultTableRow
+              key={childIndex}
+              cells={child}
+              widths={widths}
+              kind="child"
+            />
           ))}
       </Fragment>
     );
@@ -185,7 +126,7 @@ export function ResultTable({
         contentContainerStyle={styles.grow}
       >
         <View style={styles.grow}>
-          <Row
+          <ResultTableRow
             cells={table.columns.map(formatText)}
             widths={widths}
             kind="header"
@@ -214,24 +155,5 @@ export function ResultTable({
 const useStyles = createStyles(colors => ({
   title: { paddingHorizontal: 14, paddingVertical: spacing.md },
   grow: { flexGrow: 1 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.cardBorder,
-  },
-  tintedRow: { backgroundColor: colors.mutedFill },
-  pressableRow: { minHeight: MIN_TOUCH_SIZE },
-  cell: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  valueCell: { justifyContent: 'flex-end' },
-  text: { flexShrink: 1 },
   footer: { borderTopWidth: 1, borderTopColor: colors.cardBorder },
 }));

@@ -3,18 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Card,
-  EmptyState,
   IconButton,
   ListRow,
   ListSkeleton,
   QueryState,
-  RowGroup,
-  Section,
   Sheet,
   showToast,
   useConfirm,
 } from '../../../components/common';
+import { RecordSection } from '../../../components/records';
 import type { CalcRun } from '../../../database/records';
 import { useDeleteRecord } from '../../../hooks/api/useRecords';
 import { useClientRecords } from '../../../hooks/api/useRecordViews';
@@ -94,29 +91,22 @@ export function SavedCalculations({
   const query = useClientRecords('calcRun', clientId);
   const [isChoosing, setIsChoosing] = useState(false);
   return (
-    <Section
-      title={t('saved.title')}
-      action={{ label: t('saved.add'), onPress: () => setIsChoosing(true) }}
-    >
+    <>
       <QueryState query={query} skeleton={<ListSkeleton rowCount={1} />}>
-        {calcRuns =>
-          calcRuns.length === 0 ? (
-            <Card>
-              <EmptyState
-                isCompact
-                icon="calculator-outline"
-                title={t('saved.empty')}
-                message={t('saved.emptyMessage')}
-              />
-            </Card>
-          ) : (
-            <RowGroup>
-              {sortNewestFirst(calcRuns).map(calcRun => (
-                <CalcRunRow key={calcRun.id} calcRun={calcRun} />
-              ))}
-            </RowGroup>
-          )
-        }
+        {calcRuns => (
+          <RecordSection
+            title={t('saved.title')}
+            addAction={{
+              label: t('saved.add'),
+              onPress: () => setIsChoosing(true),
+            }}
+            emptyHint={t('saved.emptyMessage')}
+          >
+            {sortNewestFirst(calcRuns).map(calcRun => (
+              <CalcRunRow key={calcRun.id} calcRun={calcRun} />
+            ))}
+          </RecordSection>
+        )}
       </QueryState>
       {isChoosing && (
         <Sheet title={t('saved.choose')} onClose={() => setIsChoosing(false)}>
@@ -128,6 +118,6 @@ export function SavedCalculations({
           />
         </Sheet>
       )}
-    </Section>
+    </>
   );
 }

@@ -146,5 +146,5 @@ it("deletes a saved calculation from the client's screen after confirmation", as
     await screen.findByRole('button', { name: 'Delete EMI' }),
   );
   await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
-  expect(await screen.findByText('No calculations yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Add a calculation')).toBeOnTheScreen();
 });
