@@ -115,7 +115,7 @@ h2::after {
   border-block: 1px solid var(--line);
   background: var(--surface);
 }
-.about + .steps {
+.about + div > .steps:first-child {
   border-top: 0;
 }
 .bio {

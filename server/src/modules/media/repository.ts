@@ -31,10 +31,11 @@ export async function deleteUnreferencedMediaRows(
   let query = database
     .deleteFrom('mediaFiles')
     .where('createdAt', '<', createdBefore)
-    .where(({ exists, not, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('profiles')
+    .where(outer =>
+      outer.not(
+        outer.exists(
+          outer
+            .selectFrom('profiles')
             .select('profiles.id')
             .whereRef('profiles.accountId', '=', 'mediaFiles.accountId')
             .where(builder =>

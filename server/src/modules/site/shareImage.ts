@@ -25,6 +25,7 @@ const PHOTO = { left: 80, top: 145, size: 340 };
 const TEXT_LEFT = 490;
 const TEXT_WIDTH = 640;
 const LINE_GAP = 26;
+const LONG_NAME_LENGTH = 30;
 
 interface TextLine {
   text: string;
@@ -83,7 +84,7 @@ async function renderTextLayers(
   const lines: TextLine[] = [
     {
       text: profile.name,
-      font: 'Inter Bold 76',
+      font: `Inter Bold ${profile.name.length > LONG_NAME_LENGTH ? 48 : 76}`,
       color: '#FFFFFF',
       maxHeight: 180,
     },

@@ -55,12 +55,11 @@ export function WebsiteHero({
             variant="title"
             color={hero.text}
             maxFontSizeMultiplier={1.4}
-            selectable
           >
-            {publicUrl ? formatWebsiteAddress(publicUrl) : website.slug}
+            {publicUrl?.split('/').pop() ?? website.slug}
           </AppText>
-          <AppText variant="small" color={hero.caption}>
-            {t(`stateHints.${website.state}`)}
+          <AppText variant="small" color={hero.caption} selectable>
+            {publicUrl ? formatWebsiteAddress(publicUrl) : t('draftHint')}
           </AppText>
         </View>
         <View style={styles.thumbnail}>
