@@ -76,8 +76,10 @@ export async function pushMutations(
       return { id: mutation.id, status: 'rejected', reason: parsed.rejection };
     }
     const result: MutationResult = { id: mutation.id, status: 'applied' };
+    const { entity, record } = parsed.change;
     changes.push({
-      ...parsed.change,
+      entity,
+      record,
       mutationId: mutation.id,
       sentRecord: mutation.record,
     });
