@@ -18,6 +18,8 @@ export const ImageTrackerContext = createContext<ImageTracker | null>(null);
 interface CaptureImageProps {
   uri: string;
   resizeMode?: ImageResizeMode;
+  /** Stops Android from decoding at a lower resolution, which it does for any side above 2048 pixels. */
+  isFullResolution?: boolean;
   style: StyleProp<ImageStyle>;
 }
 
@@ -25,6 +27,7 @@ interface CaptureImageProps {
 export function CaptureImage({
   uri,
   resizeMode = 'cover',
+  isFullResolution = false,
   style,
 }: CaptureImageProps): ReactElement {
   const imageId = useId();
@@ -34,6 +37,7 @@ export function CaptureImage({
     <Image
       source={{ uri }}
       resizeMode={resizeMode}
+      resizeMethod={isFullResolution ? 'none' : 'auto'}
       fadeDuration={0}
       style={style}
       onLoad={() => tracker?.markLoaded(imageId)}

@@ -26,6 +26,25 @@ it('renders a white A4 PDF and moves it to the requested path', async () => {
   expect([...files.keys()]).toEqual(['/app/Caches/cache/report.pdf']);
 });
 
+it('converts simultaneous requests one after another', async () => {
+  let activeCount = 0;
+  let maxActiveCount = 0;
+  jest.mocked(generatePDF).mockImplementation(async () => {
+    maxActiveCount = Math.max(maxActiveCount, ++activeCount);
+    await Promise.resolve();
+    activeCount -= 1;
+    files.set('/tmp/output.pdf', Buffer.from('%PDF'));
+    return { filePath: '/tmp/output.pdf' };
+  });
+
+  await Promise.all([
+    printer.createPdf('<p>English</p>', 'cache/en.pdf'),
+    printer.createPdf('<p>Hindi</p>', 'cache/hi.pdf'),
+  ]);
+
+  expect(maxActiveCount).toBe(1);
+});
+
 it('prints from a plain path', async () => {
   await printer.printPdf('documents/form.pdf');
 

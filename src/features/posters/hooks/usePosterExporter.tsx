@@ -57,6 +57,7 @@ export function usePosterExporter(): (
           <View style={styles.poster} collapsable={false}>
             <CaptureImage
               uri={fileSystem.getUri(artworkPath)}
+              isFullResolution
               style={StyleSheet.absoluteFill}
             />
             <PosterOverlay
