@@ -127,10 +127,9 @@ test('an enquiry sent without JavaScript reaches the app as a prospect with a ta
   ).toBeInViewport();
   await visitorContext.close();
   await phone.open({ account, route: 'Clients' });
-  await pressButton(page, /^Kiran Desai/);
-  await expect(page.getByText('98250 12345 · Prospect')).toBeVisible();
+  await pressButton(page, /^Kiran Desai · 98250 12345 · Prospect/);
   await expect(
-    page.getByText('Website enquiry: Term insurance').last(),
+    page.getByRole('checkbox', { name: 'Website enquiry: Term insurance' }),
   ).toBeVisible();
 });
 
