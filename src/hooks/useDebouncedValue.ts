@@ -9,3 +9,14 @@ export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
   }, [value, delayMs]);
   return debouncedValue;
 }
+
+const LIST_FILTER_DELAY_MS = 50;
+
+/**
+ * Delays a virtualised list's filter, so that a typed letter appears before the rows change.
+ * useDeferredValue cannot do this: FlashList mutates its state while rendering, and crashes
+ * when React interrupts a render that shrinks the list.
+ */
+export function useListFilter<Filter>(filter: Filter): Filter {
+  return useDebouncedValue(filter, LIST_FILTER_DELAY_MS);
+}

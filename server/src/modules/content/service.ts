@@ -9,7 +9,7 @@ import {
 } from './rowParser.js';
 import type { Content, ContentPage, ContentQuery } from './schemas.js';
 
-export const CONTENT_PAGE_SIZE = 200;
+export const CONTENT_PAGE_SIZE = 50;
 
 function resolveUrls(content: Content, mediaStorage: MediaStorage): Content {
   const fileUrl = content.fileUrl && mediaStorage.getUrl(content.fileUrl);

@@ -10,7 +10,7 @@ import {
 } from '../../../components/common';
 import { GroupedList } from '../../../components/records';
 import type { Client } from '../../../database/records';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useListFilter } from '../../../hooks/useDebouncedValue';
 import { SCREEN_GUTTER, spacing, useTheme } from '../../../theme';
 import { SyncMarker } from '../../sync';
 import {
@@ -22,7 +22,6 @@ import { useCallClient } from '../useCallClient';
 import { ClientFilterChips } from './ClientFilterChips';
 import { ClientRow } from './ClientRow';
 
-const FILTER_DELAY_MS = 50;
 const NO_FILTER: Required<ClientFilter> = { query: '', stage: null, tag: null };
 
 const ClientListRow = memo(function ClientListRowContent({
@@ -102,9 +101,7 @@ export function ClientList({ index }: { index: SearchIndex }): ReactElement {
       setFilter(current => ({ ...current, ...change })),
     [],
   );
-  // The typed letter appears before the rows. useDeferredValue cannot do this: FlashList mutates its
-  // state while rendering, and crashes when React interrupts a render that shrinks the list.
-  const appliedFilter = useDebouncedValue(filter, FILTER_DELAY_MS);
+  const appliedFilter = useListFilter(filter);
 
   return (
     <>

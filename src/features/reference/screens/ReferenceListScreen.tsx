@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
@@ -6,6 +6,7 @@ import {
   Notice,
   Screen,
 } from '../../../components/common';
+import { useListFilter } from '../../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../../navigation/types';
 import { NoMatchState } from '../components/NoMatchState';
 import { ReferenceList } from '../components/ReferenceList';
@@ -24,7 +25,7 @@ export default function ReferenceListScreen({
   const [language] = useContentLanguage();
   const [searchText, setSearchText] = useState('');
   const [filterLabel, setFilterLabel] = useState<string | null>(null);
-  const appliedSearchText = useDeferredValue(searchText.trim());
+  const appliedSearchText = useListFilter(searchText.trim());
   const { query, items } = useReferenceItems([kind], appliedSearchText);
   const isDownloaded = useIsDownloaded();
 

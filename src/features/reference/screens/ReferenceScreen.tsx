@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -7,6 +7,7 @@ import {
   Screen,
   Section,
 } from '../../../components/common';
+import { useListFilter } from '../../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { KindTiles } from '../components/KindTiles';
@@ -24,7 +25,7 @@ export default function ReferenceScreen({
 }: ScreenProps<'Reference'>): ReactElement {
   const { t } = useTranslation(['reference', 'common']);
   const [searchText, setSearchText] = useState('');
-  const appliedSearchText = useDeferredValue(searchText.trim());
+  const appliedSearchText = useListFilter(searchText.trim());
   const { query, items } = useReferenceItems(
     REFERENCE_KINDS,
     appliedSearchText,
