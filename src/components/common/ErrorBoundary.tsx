@@ -1,17 +1,24 @@
 import {
   Component,
+  useEffect,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { usePlatform } from '../../platform/context';
 import { createStyles } from '../../theme';
 import { EmptyState } from './EmptyState';
 
 function CrashState({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const platform = usePlatform();
+  // After a crash during launch, the splash screen would cover this state for good.
+  useEffect(() => {
+    platform.hideSplashScreen();
+  }, [platform]);
   return (
     <View style={styles.screen}>
       <EmptyState

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../../platform/context';
-import { createStyles, radii, SCREEN_GUTTER, spacing } from '../../theme';
+import {
+  createStyles,
+  MIN_TOUCH_SIZE,
+  radii,
+  SCREEN_GUTTER,
+  spacing,
+} from '../../theme';
 import { AppText } from './AppText';
 import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
@@ -33,7 +39,7 @@ export function Sheet({
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView>
         <Pressable
-          style={styles.spacer}
+          style={[styles.spacer, { minHeight: insets.top + MIN_TOUCH_SIZE }]}
           onPress={onClose}
           accessible={false}
           tabIndex={-1}
@@ -97,7 +103,7 @@ export function ActionSheet({
 }
 
 const useStyles = createStyles(colors => ({
-  spacer: { flex: 1, minHeight: '10%' },
+  spacer: { flex: 1 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.xxl,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Video, { ViewType } from 'react-native-video';
+import Video from 'react-native-video';
 import type { VideoViewProps } from '../../types';
 
 export function VideoView({
@@ -18,8 +18,6 @@ export function VideoView({
       // A muted preview must not stop the user's music.
       disableFocus
       mixWithOthers="mix"
-      // A SurfaceView ignores rounded corners and screen transitions.
-      viewType={ViewType.TEXTURE}
       style={style}
       onError={() => onError()}
     />

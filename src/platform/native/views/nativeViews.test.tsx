@@ -6,11 +6,7 @@ import { VideoView } from './VideoView';
 
 jest.mock('@react-native-community/slider', () => 'Slider');
 jest.mock('react-native-pdf', () => 'Pdf');
-jest.mock('react-native-video', () => ({
-  __esModule: true,
-  default: 'Video',
-  ViewType: { TEXTURE: 0 },
-}));
+jest.mock('react-native-video', () => 'Video');
 jest.mock('react-native-keyboard-controller', () => ({
   KeyboardAvoidingView: 'KeyboardAvoidingView',
 }));
