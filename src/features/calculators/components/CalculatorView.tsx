@@ -1,8 +1,9 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton, Notice, Screen } from '../../../components/common';
 import type { CalcRun, Client } from '../../../database/records';
+import { usePlatform } from '../../../platform/context';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import type { CalculatorId } from '../catalog';
@@ -34,6 +35,7 @@ export function CalculatorView({
   calcRun,
 }: CalculatorViewProps): ReactElement {
   const { t } = useTranslation('calculators');
+  const { InputScrollView } = usePlatform().views;
   const formatText = useTextFormatter();
   const definition = DEFINITIONS[calculatorId];
   const form = useCalculatorForm(definition, useInitialInputs(client, calcRun));
@@ -66,7 +68,7 @@ export function CalculatorView({
         />
       }
     >
-      <ScrollView
+      <InputScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         scrollEventThrottle={50}
@@ -83,7 +85,7 @@ export function CalculatorView({
         ))}
         {result && <ResultDetails result={deferredResult ?? result} />}
         <FinePrint definition={definition} assumptions={assumptions} />
-      </ScrollView>
+      </InputScrollView>
       {isResultPinned && result && (
         <PinnedResult
           label={formatText(result.headline.label)}

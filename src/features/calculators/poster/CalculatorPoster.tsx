@@ -106,7 +106,6 @@ export function CalculatorPoster({
           height={
             content.height - (content.hasFundIdentity ? FUND_BAND_HEIGHT : 0)
           }
-          scale={scale}
         />
         <PosterHero content={content} brandColor={brand.color} scale={scale} />
         <View

@@ -42,21 +42,21 @@ function buildSparklePath({ x, y, size }: (typeof SPARKLES)[number]): string {
 interface PosterBackgroundProps {
   /** In image pixels. */
   height: number;
-  scale: number;
 }
 
 /** Shading, rays and the medallion, drawn over the brand colour. */
 export function PosterBackground({
   height,
-  scale,
 }: PosterBackgroundProps): ReactElement {
   const { ink, gold, paper } = posterColors;
   const medallion = { cx: MEDALLION.x, cy: MEDALLION.y };
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg
-        width={POSTER_WIDTH * scale}
-        height={height * scale}
+        // On a phone, a numeric size is truncated to whole dp, which leaves an unpainted edge.
+        width="100%"
+        height="100%"
+        preserveAspectRatio="none"
         viewBox={`0 0 ${POSTER_WIDTH} ${height}`}
       >
         <Defs>
