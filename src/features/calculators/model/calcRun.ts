@@ -1,8 +1,10 @@
+import { isValid } from 'date-fns';
 import type { CalcRun } from '../../../database/records';
 import { i18n } from '../../../i18n';
 import type { Language } from '../../../i18n/languages';
+import { parseCalendarDate } from '../../../utils/dates';
 import { isCalculatorId } from '../catalog';
-import type { DisplayText } from './displayText';
+import { DATE_STYLES, UNITS, type DisplayText } from './displayText';
 import type { Calculation } from './evaluate';
 import { formatFigure, formatText, type FormattedFigure } from './formatText';
 import type { Figure } from './result';
@@ -42,12 +44,15 @@ function isDisplayText(text: unknown): text is DisplayText {
     return isKnownKey(text);
   }
   if ('unit' in text) {
-    return Number.isFinite(text.amount);
+    return (
+      UNITS.some(unit => unit === text.unit) && Number.isFinite(text.amount)
+    );
   }
   if ('date' in text) {
     return (
-      !Number.isNaN(Date.parse(String(text.date))) &&
-      typeof text.style === 'string'
+      typeof text.date === 'string' &&
+      isValid(parseCalendarDate(text.date)) &&
+      DATE_STYLES.some(style => style === text.style)
     );
   }
   if ('literal' in text) {

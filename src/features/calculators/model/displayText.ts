@@ -3,23 +3,33 @@ import type { CalendarDate } from '../../../utils/dates';
 
 export type TextKey = ParseKeys<'calculators'>;
 
-export type Unit =
-  | 'rupees'
-  | 'rupeesInWords'
-  | 'rupeesPerUnit'
-  | 'percent'
-  | 'years'
-  | 'months'
-  | 'days'
+export const UNITS = [
+  'rupees',
+  'rupeesInWords',
+  'rupeesPerUnit',
+  'percent',
+  'years',
+  'months',
+  'days',
   /** A number of months, shown as years and months. */
-  | 'duration'
-  | 'kilograms'
-  | 'centimetres'
-  | 'feet'
-  | 'inches'
-  | 'number';
+  'duration',
+  'kilograms',
+  'centimetres',
+  'feet',
+  'inches',
+  'number',
+] as const;
 
-export type DateStyle = 'date' | 'dayMonth' | 'month' | 'shortMonthYear';
+export type Unit = (typeof UNITS)[number];
+
+export const DATE_STYLES = [
+  'date',
+  'dayMonth',
+  'month',
+  'shortMonthYear',
+] as const;
+
+export type DateStyle = (typeof DATE_STYLES)[number];
 
 export interface Quantity {
   unit: Unit;

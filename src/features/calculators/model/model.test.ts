@@ -61,6 +61,9 @@ describe('describeCalcRun', () => {
       null,
       { ...emiFigure, label: 'labels.unknownKey' },
       { ...emiFigure, value: { unit: 'rupees' } },
+      { ...emiFigure, value: { unit: 'dollars', amount: 5 } },
+      { ...emiFigure, value: { date: '2027-01-10', style: 'quarter' } },
+      { ...emiFigure, value: { date: '10 January 2027', style: 'date' } },
     ];
     expect(
       describeCalcRun(
