@@ -19,11 +19,12 @@ const PROGRESS_LINE_PATTERN = /^out_time_us=(\d+)$/;
 
 /**
  * `superfast` by itself disables macroblock-tree rate control, which multiplies the size of an
- * animation with a still background. A short lookahead restores it at little cost.
+ * animation with a still background. A short lookahead restores it at little cost. A fixed frame
+ * pattern without weighted prediction saves analysis that these videos do not benefit from.
  */
 export const FAST_ENCODER_ARGUMENTS = [
   ['-preset', 'superfast'],
-  ['-x264-params', 'mbtree=1:rc-lookahead=10'],
+  ['-x264-params', 'mbtree=1:rc-lookahead=10:b-adapt=0:scenecut=0:weightp=0'],
   ['-crf', '22'],
 ].flat();
 

@@ -4,6 +4,7 @@ import { addHours, isPast, subHours, subMinutes } from 'date-fns';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError, HttpError } from '../../http/problem.js';
 import { addJob } from '../../jobs/task.js';
+import { enqueueImageOperation } from '../../utils/imageQueue.js';
 import { lockAccount } from '../account/repository.js';
 import { findTemplateRow, type TemplateRow } from '../templates/repository.js';
 import { getVideoPaths } from './paths.js';
@@ -101,7 +102,9 @@ export async function createVideo(
 ): Promise<Video> {
   const { mediaStorage, rateLimiter } = dependencies;
   const template = await getVideoTemplate(dependencies, templateId);
-  const images = await normalizeUploads(uploads, template);
+  const images = await enqueueImageOperation(() =>
+    normalizeUploads(uploads, template),
+  );
   const key = { accountId, id: randomUUID() };
   await rateLimiter.consume(DAILY_VIDEO_LIMIT, accountId);
   try {

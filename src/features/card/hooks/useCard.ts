@@ -23,7 +23,7 @@ export function useCard(brand: Brand): CardState {
     'cardDesign',
     null,
   );
-  const [color, selectColor] = usePreference('cardColor', brand.color);
+  const [color, setColor] = usePreference<string | null>('cardColor', null);
   const contact = useMemo(() => {
     const noteLines = [
       brand.arn && `${FUND_DISTRIBUTOR_TAGLINE} ${brand.arn}`,
@@ -36,12 +36,14 @@ export function useCard(brand: Brand): CardState {
   return {
     design: CARD_DESIGNS.find(({ id }) => id === designId) ?? CARD_DESIGNS[0],
     content: {
-      brand: { ...brand, color },
+      brand: { ...brand, color: color ?? brand.color },
       websiteAddress: websiteUrl && formatWebsiteAddress(websiteUrl),
       qrValue,
     },
     contact,
     selectDesign: ({ id }) => setDesignId(id),
-    selectColor,
+    // Choosing the brand's own color lets the card follow the brand kit again.
+    selectColor: newColor =>
+      setColor(newColor === brand.color ? null : newColor),
   };
 }

@@ -134,8 +134,8 @@ export function EndFrame({
           <LogoTile uri={logoUri} x={centerX} y={photoY} size={250} />
         )}
         <Box
-          bounds={[centerX - TEXT_WIDTH / 2, top + 535, TEXT_WIDTH, 520]}
-          gap={14}
+          bounds={[centerX - TEXT_WIDTH / 2, top + 535, TEXT_WIDTH, 500]}
+          gap={8}
           style={styles.column}
         >
           <NameBlock
@@ -183,7 +183,7 @@ export function EndFrame({
 }
 
 const styles = StyleSheet.create({
-  column: { alignItems: 'center' },
+  column: { alignItems: 'center', justifyContent: 'space-evenly' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

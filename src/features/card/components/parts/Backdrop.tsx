@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { PixelSize } from '../../../../platform/types';
 import { cardColors } from '../../../../theme/cardColors';
-import { useCanvasScale } from './canvas';
 
 interface BackdropProps extends PropsWithChildren, PixelSize {
   color: string;
@@ -19,13 +18,13 @@ export function Backdrop({
   shade = [0, 0.5],
   children,
 }: BackdropProps): ReactElement {
-  const scale = useCanvasScale();
   const gradientId = `shade${useId().replace(/\W/g, '')}`;
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: color }]}>
       <Svg
-        width={width * scale}
-        height={height * scale}
+        width="100%"
+        height="100%"
+        preserveAspectRatio="none"
         viewBox={`0 0 ${width} ${height}`}
       >
         <Defs>
