@@ -48,7 +48,8 @@ export function usePosterPrefetch(): void {
           if (isCancelled) {
             return;
           }
-          await mediaCache.getFile(url);
+          // One missing file must not keep the later posters from the phone.
+          await mediaCache.getFile(url).catch(() => undefined);
         }
       }
     }
