@@ -20,3 +20,15 @@ const LIST_FILTER_DELAY_MS = 50;
 export function useListFilter<Filter>(filter: Filter): Filter {
   return useDebouncedValue(filter, LIST_FILTER_DELAY_MS);
 }
+
+const SERVER_SEARCH_DELAY_MS = 250;
+/** The server refuses a longer `search` parameter. */
+const MAX_SEARCH_LENGTH = 100;
+
+/** Turns typed text into the `search` parameter of a request, once typing pauses. */
+export function useServerSearch(searchText: string): string {
+  return useDebouncedValue(
+    searchText.trim().slice(0, MAX_SEARCH_LENGTH),
+    SERVER_SEARCH_DELAY_MS,
+  );
+}

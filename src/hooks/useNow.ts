@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { toCalendarDate, type CalendarDate } from '../utils/dates';
 
 /** Returns the current time, refreshed every `intervalMs` and on return to the foreground. */
 export function useNow(intervalMs = 60_000): Date {
@@ -14,4 +15,9 @@ export function useNow(intervalMs = 60_000): Date {
     };
   }, [intervalMs]);
   return now;
+}
+
+/** Returns the phone's calendar date, and follows the change of day. */
+export function useToday(): CalendarDate {
+  return toCalendarDate(useNow());
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { addCalendarDays } from './dates';
 import {
-  addCalendarDays,
   getDueDateBeforeMaturity,
   getFollowingDueDate,
   getNextDueDate,

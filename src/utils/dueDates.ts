@@ -1,6 +1,11 @@
-import { addDays, addMonths, differenceInCalendarMonths } from 'date-fns';
+import { differenceInCalendarMonths } from 'date-fns';
 import type { Policy } from '../database/records';
-import { parseCalendarDate, toCalendarDate, type CalendarDate } from './dates';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  parseCalendarDate,
+  type CalendarDate,
+} from './dates';
 
 export type PaymentMode = Policy['mode'];
 
@@ -29,14 +34,14 @@ export function getNextDueDate({
   if (mode === 'single') {
     return null;
   }
-  const start = parseCalendarDate(startDate);
+
   const periodMonthCount = MONTHS_PER_INSTALMENT[mode];
   const getDueDate = (periodCount: number): CalendarDate =>
-    toCalendarDate(addMonths(start, periodCount * periodMonthCount));
+    addCalendarMonths(startDate, periodCount * periodMonthCount);
 
   const elapsedMonthCount = differenceInCalendarMonths(
     parseCalendarDate(afterDate),
-    start,
+    parseCalendarDate(startDate),
   );
   const periodCount = Math.max(
     1,
@@ -86,11 +91,4 @@ export function getFollowingDueDate({
     { startDate: isOnSchedule ? startDate : nextDue, mode, maturityDate },
     nextDue,
   );
-}
-
-export function addCalendarDays(
-  date: CalendarDate,
-  dayCount: number,
-): CalendarDate {
-  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
 }

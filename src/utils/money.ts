@@ -67,6 +67,11 @@ export function formatNumber(value: number, maxFractionDigits = 0): string {
   return sign + groupDigits(wholeDigits) + (fraction && `.${fraction}`);
 }
 
+/** The initial text of a form field. A missing value and 0 leave it empty. */
+export function formatFieldNumber(value: number | null | undefined): string {
+  return value ? formatNumber(value, 2) : '';
+}
+
 function addRupeeSign(numberText: string): string {
   return numberText.replace(/^-?/, '$&₹');
 }

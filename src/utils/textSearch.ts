@@ -1,4 +1,5 @@
 import { normalizeName } from './clientMatching';
+import { memoizeByIdentity } from './collections';
 
 export interface SearchFields {
   /** An item that matches here alone ranks first. */
@@ -17,18 +18,11 @@ function createSearchKey(texts: readonly (string | null)[]): string {
 export function createTextSearch<Item extends object>(
   getFields: (item: Item) => SearchFields,
 ): (items: readonly Item[], query: string) => Item[] {
-  const keyCache = new WeakMap<Item, { primaryKey: string; fullKey: string }>();
-
-  function getKeys(item: Item): { primaryKey: string; fullKey: string } {
-    let keys = keyCache.get(item);
-    if (!keys) {
-      const { primary, secondary } = getFields(item);
-      const primaryKey = createSearchKey(primary);
-      keys = { primaryKey, fullKey: primaryKey + createSearchKey(secondary) };
-      keyCache.set(item, keys);
-    }
-    return keys;
-  }
+  const getKeys = memoizeByIdentity((item: Item) => {
+    const { primary, secondary } = getFields(item);
+    const primaryKey = createSearchKey(primary);
+    return { primaryKey, fullKey: primaryKey + createSearchKey(secondary) };
+  });
 
   return (items, query) => {
     const words = createSearchKey([query]).split(' ').filter(Boolean);

@@ -1,13 +1,12 @@
 import { number, string, type NumberSchema, type StringSchema } from 'yup';
 import { i18n } from '../i18n';
+import { INPUT_LIMITS, type NumberRange } from './finance';
 import { formatNumber, formatRupees, parseAmount } from './money';
 import { normalizePhoneNumber } from './phoneNumber';
 import { countGraphemes, normalizeDigits } from './text';
 
 // Rules for form fields. Each takes the typed text and yields the value to store.
 // Messages are functions so that they follow the current language.
-
-export const MAX_AMOUNT = 1e10;
 
 export const getRequiredMessage = (): string => i18n.t('validation.required');
 
@@ -67,15 +66,10 @@ function createRangeRule(
     .max(max, getRangeMessage);
 }
 
-export interface NumberRange {
-  min: number;
-  max: number;
-}
-
 /** Yields rupees. Where `min` is 0, empty text yields 0. */
 export function createAmountRule({
-  min = 1,
-  max = MAX_AMOUNT,
+  min = INPUT_LIMITS.amount.min,
+  max = INPUT_LIMITS.amount.max,
 }: Partial<NumberRange> = {}): NumberSchema<number> {
   const emptyValue = min === 0 ? 0 : undefined;
   return createRangeRule(

@@ -1,5 +1,5 @@
 import type { Client, Policy, Task } from '../../src/database/records';
-import { addCalendarDays } from '../../src/utils/dueDates';
+import { addCalendarDays } from '../../src/utils/dates';
 import { buildClient, buildPolicy, buildTask } from './recordBuilders';
 
 const GIVEN_NAMES =

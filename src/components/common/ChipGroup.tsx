@@ -76,6 +76,36 @@ export function ChoiceChips<Value>(
   );
 }
 
+interface CheckboxChipsProps<Value> extends PropsWithChildren {
+  options: readonly Option<Value>[];
+  values: readonly Value[];
+  onToggle: (value: Value) => void;
+}
+
+/** Wrapping form options of which any number are selected. `children` follow the last chip. */
+export function CheckboxChips<Value extends string>({
+  options,
+  values,
+  onToggle,
+  children,
+}: CheckboxChipsProps<Value>): ReactElement {
+  return (
+    <ChipWrap>
+      {options.map(({ value, label }) => (
+        <Chip
+          key={value}
+          variant="choice"
+          role="checkbox"
+          label={label}
+          isSelected={values.includes(value)}
+          onPress={() => onToggle(value)}
+        />
+      ))}
+      {children}
+    </ChipWrap>
+  );
+}
+
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_GUTTER },
   scrollContent: { paddingHorizontal: SCREEN_GUTTER, gap: spacing.sm },

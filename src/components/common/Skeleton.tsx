@@ -99,6 +99,19 @@ export function ListSkeleton({
   );
 }
 
+const A4_ASPECT_RATIO = 210 / 297;
+
+/** The first page of a PDF. */
+export function PageSkeleton({
+  style,
+}: Pick<SkeletonGroupProps, 'style'>): ReactElement {
+  return (
+    <SkeletonGroup style={style}>
+      <SkeletonBlock aspectRatio={A4_ASPECT_RATIO} />
+    </SkeletonGroup>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },

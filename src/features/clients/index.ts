@@ -1,3 +1,4 @@
+export { PIPELINE_STAGES } from './clientSchema';
 export { ClientAvatar } from './components/ClientAvatar';
 export { ClientField } from './components/ClientField';
 export { ClientPickerSheet } from './components/ClientPickerSheet';

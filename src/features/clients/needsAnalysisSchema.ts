@@ -11,7 +11,7 @@ import { i18n } from '../../i18n';
 import { sumLifeCover } from '../../utils/cover';
 import { parseCalendarDate } from '../../utils/dates';
 import { calculateHumanLifeValue, INPUT_LIMITS } from '../../utils/finance';
-import { formatNumber } from '../../utils/money';
+import { formatFieldNumber } from '../../utils/money';
 import {
   createAmountRule,
   createDecimalRule,
@@ -55,20 +55,20 @@ export function toNeedsAnalysisInput(
   policies: readonly Policy[],
   previousAnalysis?: NeedsAnalysis,
 ): FormInput<NeedsAnalysisValues> {
-  const formatInput = (value: number | null | undefined): string =>
-    value ? formatNumber(value, 2) : '';
   return {
-    income: formatInput(previousAnalysis?.income),
-    expenses: formatInput(previousAnalysis?.expenses),
-    ageYears: formatInput(getAgeYears(client) ?? previousAnalysis?.ageYears),
-    retirementAgeYears: formatInput(
+    income: formatFieldNumber(previousAnalysis?.income),
+    expenses: formatFieldNumber(previousAnalysis?.expenses),
+    ageYears: formatFieldNumber(
+      getAgeYears(client) ?? previousAnalysis?.ageYears,
+    ),
+    retirementAgeYears: formatFieldNumber(
       previousAnalysis?.retirementAgeYears ?? DEFAULT_RETIREMENT_AGE_YEARS,
     ),
-    discountRatePct: formatInput(
+    discountRatePct: formatFieldNumber(
       previousAnalysis?.discountRatePct ?? DEFAULT_DISCOUNT_RATE_PERCENT,
     ),
-    liabilities: formatInput(previousAnalysis?.liabilities),
-    existingCover: formatInput(sumLifeCover(policies)),
+    liabilities: formatFieldNumber(previousAnalysis?.liabilities),
+    existingCover: formatFieldNumber(sumLifeCover(policies)),
   };
 }
 

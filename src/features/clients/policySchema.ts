@@ -3,7 +3,7 @@ import type { FormInput } from '../../components/form';
 import { RECORD_LIMITS } from '../../database/recordLimits';
 import type { Policy } from '../../database/records';
 import { i18n } from '../../i18n';
-import { formatNumber } from '../../utils/money';
+import { formatFieldNumber } from '../../utils/money';
 import {
   createAmountRule,
   createRequiredTextRule,
@@ -91,8 +91,8 @@ export function toPolicyInput(policy?: Policy): FormInput<PolicyValues> {
     insurer: policy?.insurer ?? '',
     planName: policy?.planName ?? '',
     policyNo: policy?.policyNo ?? '',
-    sumAssured: policy?.sumAssured ? formatNumber(policy.sumAssured, 2) : '',
-    premium: policy?.premium ? formatNumber(policy.premium, 2) : '',
+    sumAssured: formatFieldNumber(policy?.sumAssured),
+    premium: formatFieldNumber(policy?.premium),
     mode: policy?.mode ?? 'yearly',
     startDate: policy?.startDate ?? null,
     nextDue: policy?.nextDue ?? null,

@@ -3,7 +3,7 @@ import type { FormInput } from '../../components/form';
 import { RECORD_LIMITS } from '../../database/recordLimits';
 import type { Goal } from '../../database/records';
 import { INPUT_LIMITS } from '../../utils/finance';
-import { formatNumber } from '../../utils/money';
+import { formatFieldNumber } from '../../utils/money';
 import {
   createAmountRule,
   createDecimalRule,
@@ -52,8 +52,8 @@ export function toGoalInput(goal: Partial<Goal>): FormInput<GoalValues> {
     type,
     title: goal.title ?? '',
     clientId: goal.clientId ?? null,
-    targetToday: goal.targetToday ? formatNumber(goal.targetToday, 2) : '',
-    savedNow: goal.savedNow ? formatNumber(goal.savedNow, 2) : '',
+    targetToday: formatFieldNumber(goal.targetToday),
+    savedNow: formatFieldNumber(goal.savedNow),
     years: String(years),
     inflationPct: String(inflationPct),
     returnPct: String(returnPct),

@@ -1,5 +1,6 @@
 import { v5 as createNameUuid } from 'uuid';
 import type { Creation } from '../../database/records';
+import { getFileName } from '../../platform/fileSystem';
 import type { FilePath, FileSystem, SharedFile } from '../../platform/types';
 import { getCreationDirectory, type Account } from '../../services/account';
 import type { OwnPicture, PosterBase } from './posterBase';
@@ -19,10 +20,6 @@ export interface CreationFiles {
     creation: CreationIdentity,
     file: SharedFile,
   ): Promise<SharedFile>;
-}
-
-function getFileName(path: FilePath): string {
-  return path.slice(path.lastIndexOf('/') + 1);
 }
 
 function hashSettings(creation: CreationIdentity): string {

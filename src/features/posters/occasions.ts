@@ -1,5 +1,6 @@
 import type { Occasion, Template } from '../../api/endpoints/templates';
 import type { Language } from '../../i18n/languages';
+import { compareText } from '../../utils/collections';
 import type { CalendarDate } from '../../utils/dates';
 
 /** Occasions from `today` on, soonest first. */
@@ -9,7 +10,7 @@ export function listUpcomingOccasions(
 ): Occasion[] {
   return occasions
     .filter(occasion => occasion.date >= today)
-    .sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+    .sort((first, second) => compareText(first.date, second.date));
 }
 
 /** Prefers a square image in `language`, then any image in it, then an image in any language. */

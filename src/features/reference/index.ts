@@ -1,5 +1,1 @@
-export {
-  useMessages,
-  type Message,
-  type MessageCategory,
-} from './hooks/useMessages';
+export type { Message, MessageCategory } from './kinds';

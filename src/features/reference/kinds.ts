@@ -4,6 +4,8 @@ import type { AccentName } from '../../theme';
 
 export type ReferenceKind = Exclude<ContentKind, 'wallpaper'>;
 export type ReferenceItem = ContentOfKind<ReferenceKind>;
+export type Message = ContentOfKind<'message'>;
+export type MessageCategory = Message['details']['category'];
 
 interface Appearance {
   icon: IconName;
@@ -47,10 +49,7 @@ const PLAN_APPEARANCES: Record<
   other: KIND_APPEARANCES.plan,
 };
 
-const MESSAGE_APPEARANCES: Record<
-  ContentOfKind<'message'>['details']['category'],
-  Appearance
-> = {
+const MESSAGE_APPEARANCES: Record<MessageCategory, Appearance> = {
   birthday: { icon: 'gift-outline', accent: 'rose' },
   anniversary: { icon: 'heart-outline', accent: 'red' },
   renewal: { icon: 'calendar-outline', accent: 'orange' },

@@ -1,4 +1,6 @@
 export const MONTHS_PER_YEAR = 12;
+/** A balance below this is a floating-point remainder. */
+export const HALF_PAISA = 0.005;
 
 /** The cumulative position of an investment at the end of `year`, counted from 1. */
 export interface GrowthPoint {

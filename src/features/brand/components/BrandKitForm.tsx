@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Chip, ChipWrap, Field } from '../../../components/common';
+import { AppText, CheckboxChips, Field } from '../../../components/common';
 import { FormScreen, FormTextField } from '../../../components/form';
 import { useSaveProfile, type Profile } from '../../../hooks/api/useProfile';
 import { useLanguage } from '../../../hooks/useLanguage';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n/languages';
+import { LANGUAGE_OPTIONS } from '../../../i18n/languages';
 import type { PickedImage } from '../../../platform/types';
 import { useSessionStore } from '../../../store/sessionStore';
 import { spacing } from '../../../theme';
@@ -129,20 +129,13 @@ export function BrandKitForm({
         isOptional
       />
       <Field label={t('fields.languages')}>
-        <ChipWrap>
-          {LANGUAGES.map(option => (
-            <Chip
-              key={option}
-              variant="choice"
-              role="checkbox"
-              label={LANGUAGE_NAMES[option]}
-              isSelected={languages.value.includes(option)}
-              onPress={() =>
-                languages.onChange(toggleItem(languages.value, option))
-              }
-            />
-          ))}
-        </ChipWrap>
+        <CheckboxChips
+          options={LANGUAGE_OPTIONS}
+          values={languages.value}
+          onToggle={option =>
+            languages.onChange(toggleItem(languages.value, option))
+          }
+        />
       </Field>
       <AppText variant="subtitle" role="heading">
         {t('sections.registration')}

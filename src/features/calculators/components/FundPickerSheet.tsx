@@ -13,13 +13,10 @@ import {
   Sheet,
 } from '../../../components/common';
 import { useFundSearch } from '../../../hooks/api/useFunds';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useServerSearch } from '../../../hooks/useDebouncedValue';
 import { useRecentFunds, type RecentFund } from '../hooks/useRecentItems';
 import { useTextFormatter } from '../hooks/useTextFormatter';
 import { toDate, toPhrase, toQuantity } from '../model/displayText';
-
-const SEARCH_DELAY_MS = 250;
-const MAX_SEARCH_LENGTH = 100;
 
 interface FundPickerSheetProps {
   title: string;
@@ -34,12 +31,7 @@ function FundPicker({
   const formatText = useTextFormatter();
   const [recentFunds] = useRecentFunds();
   const [search, setSearch] = useState('');
-  const query = useFundSearch(
-    useDebouncedValue(
-      search.trim().slice(0, MAX_SEARCH_LENGTH),
-      SEARCH_DELAY_MS,
-    ),
-  );
+  const query = useFundSearch(useServerSearch(search));
 
   function renderMatches({ items, nextPage }: FundPage): ReactElement {
     if (items.length === 0) {

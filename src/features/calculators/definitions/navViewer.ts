@@ -1,4 +1,4 @@
-import { addCalendarMonths } from '../formulas/calendar';
+import { addCalendarMonths } from '../../../utils/dates';
 import {
   adjustNavs,
   findNavIndex,

@@ -1,6 +1,9 @@
-import { countDaysBetween, type CalendarDate } from '../../../utils/dates';
+import {
+  addCalendarMonths,
+  countDaysBetween,
+  type CalendarDate,
+} from '../../../utils/dates';
 import { MONTHS_PER_YEAR } from '../../../utils/finance';
-import { addCalendarMonths } from '../formulas/calendar';
 import { MAX_NAV_GAP_DAYS, type FundHistory } from '../formulas/navSeries';
 import {
   calculatePastSip,

@@ -1,11 +1,11 @@
 import { differenceInCalendarMonths } from 'date-fns';
 import {
+  addCalendarMonths,
   countDaysBetween,
   parseCalendarDate,
   type CalendarDate,
 } from '../../../utils/dates';
 import { MONTHS_PER_YEAR } from '../../../utils/finance';
-import { addCalendarMonths } from './calendar';
 
 const HALF_YEAR_MONTHS = 6;
 

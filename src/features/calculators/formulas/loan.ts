@@ -1,6 +1,7 @@
 import {
   getMonthlyRate,
   getPresentAnnuityFactor,
+  HALF_PAISA,
   MONTHS_PER_YEAR,
 } from '../../../utils/finance';
 
@@ -42,8 +43,6 @@ export interface LoanSchedule {
   months: LoanPeriod[];
   years: LoanPeriod[];
 }
-
-const HALF_PAISA = 0.005;
 
 function groupByYear(months: LoanPeriod[]): LoanPeriod[] {
   const years: LoanPeriod[] = [];

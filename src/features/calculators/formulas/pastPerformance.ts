@@ -1,5 +1,8 @@
-import { countDaysBetween, type CalendarDate } from '../../../utils/dates';
-import { listMonthlyDates } from './calendar';
+import {
+  countDaysBetween,
+  listMonthlyDates,
+  type CalendarDate,
+} from '../../../utils/dates';
 import {
   findNavIndex,
   findNavOnOrBefore,

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { assertProperty } from '../../../../test/support/financeArbitraries';
-import { addCalendarDays } from '../../../utils/dueDates';
+import { addCalendarDays, addCalendarMonths } from '../../../utils/dates';
 import { calculateAge } from './age';
 import { calculateBmi, convertToCentimetres } from './bmi';
-import { addCalendarMonths } from './calendar';
 import { calculateFinancialFitness } from './financialFitness';
 import { calculateRiskProfile } from './riskProfile';
 

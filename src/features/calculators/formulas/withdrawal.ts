@@ -1,4 +1,8 @@
-import { getMonthlyRate, MONTHS_PER_YEAR } from '../../../utils/finance';
+import {
+  getMonthlyRate,
+  HALF_PAISA,
+  MONTHS_PER_YEAR,
+} from '../../../utils/finance';
 
 export interface SwpInput {
   corpus: number;
@@ -23,8 +27,6 @@ export interface SwpResult {
   withdrawals: number[];
   years: WithdrawalYear[];
 }
-
-const HALF_PAISA = 0.005;
 
 /** Withdraws at the end of each month, and stops when the balance reaches zero. */
 export function calculateSwp({

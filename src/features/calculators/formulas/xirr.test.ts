@@ -3,7 +3,7 @@ import {
   amountArbitrary,
   assertProperty,
 } from '../../../../test/support/financeArbitraries';
-import { addCalendarDays } from '../../../utils/dueDates';
+import { addCalendarDays } from '../../../utils/dates';
 import { calculateXirr } from './xirr';
 
 function calculateFromPairs(pairs: [string, number][]) {

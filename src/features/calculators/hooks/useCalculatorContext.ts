@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { useSchemeRates, useTaxSlabs } from '../../../hooks/api/useRates';
-import { useNow } from '../../../hooks/useNow';
-import { toCalendarDate } from '../../../utils/dates';
+import { useToday } from '../../../hooks/useNow';
 import { buildCalculatorContext } from '../model/context';
 import type { CalculatorContext } from '../model/definition';
 
 /** Never waits for the network: the bundled rates apply until the cached or fetched ones arrive. */
 export function useCalculatorContext(): CalculatorContext {
-  const today = toCalendarDate(useNow());
+  const today = useToday();
   const taxSlabs = useTaxSlabs().data;
   const schemeRates = useSchemeRates().data;
   return useMemo(

@@ -5,11 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common';
 import { FormDateField, type SchemaForm } from '../../../components/form';
 import { useLanguage } from '../../../hooks/useLanguage';
-import { formatDate, getToday } from '../../../utils/dates';
-import {
-  addCalendarDays,
-  getDueDateBeforeMaturity,
-} from '../../../utils/dueDates';
+import { addCalendarDays, formatDate, getToday } from '../../../utils/dates';
+import { getDueDateBeforeMaturity } from '../../../utils/dueDates';
 import type { PolicyValues } from '../policySchema';
 
 /** Follows the start date and the mode until the agent picks a date of her own. */

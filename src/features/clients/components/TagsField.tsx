@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipWrap, Field, IconButton } from '../../../components/common';
+import { CheckboxChips, Field, IconButton } from '../../../components/common';
 import { FormTextField, type SchemaForm } from '../../../components/form';
 import type { Client } from '../../../database/records';
 import { listByFrequency } from '../../../utils/collections';
@@ -46,24 +46,17 @@ export function TagsField({ form, clients }: TagsFieldProps): ReactElement {
     <>
       {options.length > 0 && (
         <Field label={t('form.tags')} isOptional>
-          <ChipWrap>
-            {options.map(tag => (
-              <Chip
-                key={tag}
-                variant="choice"
-                role="checkbox"
-                label={tag}
-                isSelected={tags.includes(tag)}
-                onPress={() =>
-                  setTags(
-                    tags.includes(tag)
-                      ? tags.filter(selectedTag => selectedTag !== tag)
-                      : [...tags, tag],
-                  )
-                }
-              />
-            ))}
-          </ChipWrap>
+          <CheckboxChips
+            options={options.map(tag => ({ value: tag, label: tag }))}
+            values={tags}
+            onToggle={tag =>
+              setTags(
+                tags.includes(tag)
+                  ? tags.filter(selectedTag => selectedTag !== tag)
+                  : [...tags, tag],
+              )
+            }
+          />
         </Field>
       )}
       <FormTextField

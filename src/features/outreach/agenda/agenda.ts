@@ -1,11 +1,11 @@
 import type { Client, Policy, Task } from '../../../database/records';
 import { compareText, indexById } from '../../../utils/collections';
 import {
+  addCalendarDays,
   parseCalendarDate,
   toCalendarDate,
   type CalendarDate,
 } from '../../../utils/dates';
-import { addCalendarDays } from '../../../utils/dueDates';
 
 interface AgendaEntry {
   /** Identifies one occurrence. A ShareEvent with this `reference` marks it as contacted. */

@@ -23,7 +23,8 @@ import {
   type Campaign,
 } from '../campaign/campaign';
 import { useCampaign } from '../hooks/useCampaign';
-import { OutgoingPreview, SendButtons } from './Composer';
+import { OutgoingPreview } from './OutgoingPreview';
+import { SendButtons } from './SendButtons';
 
 function useOutcomeSummary({ outcomes }: Campaign): {
   summary: string;

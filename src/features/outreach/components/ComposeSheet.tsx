@@ -17,7 +17,8 @@ import { getToday } from '../../../utils/dates';
 import { useBrand } from '../../brand';
 import type { AgendaItem } from '../agenda/agenda';
 import { createAgendaMessage } from '../agenda/messages';
-import { OutgoingPreview, SendButtons, type Outgoing } from './Composer';
+import { OutgoingPreview, type Outgoing } from './OutgoingPreview';
+import { SendButtons } from './SendButtons';
 
 export interface ComposeTarget {
   item: AgendaItem;

@@ -2,8 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  Chip,
-  ChipWrap,
+  CheckboxChips,
   Field,
   RowGroup,
   SwitchRow,
@@ -12,6 +11,8 @@ import {
 import type { Client } from '../../../database/records';
 import { LANGUAGE_OPTIONS } from '../../../i18n/languages';
 import { listByFrequency } from '../../../utils/collections';
+import { toggleItem } from '../../../utils/toggleItem';
+import { PIPELINE_STAGES } from '../../clients';
 import { listCities, type RecipientFilter } from '../campaign/recipients';
 
 const COLLAPSED_OPTION_COUNT = 8;
@@ -39,23 +40,11 @@ function MultiChoice<Value extends string>({
   }
   return (
     <Field label={label}>
-      <ChipWrap>
-        {visibleOptions.map(option => (
-          <Chip
-            key={option.value}
-            variant="choice"
-            role="checkbox"
-            label={option.label}
-            isSelected={values.includes(option.value)}
-            onPress={() =>
-              onChange(
-                values.includes(option.value)
-                  ? values.filter(value => value !== option.value)
-                  : [...values, option.value],
-              )
-            }
-          />
-        ))}
+      <CheckboxChips
+        options={visibleOptions}
+        values={values}
+        onToggle={value => onChange(toggleItem(values, value))}
+      >
         {visibleOptions.length < options.length && (
           <Button
             variant="text"
@@ -64,7 +53,7 @@ function MultiChoice<Value extends string>({
             onPress={() => setIsExpanded(true)}
           />
         )}
-      </ChipWrap>
+      </CheckboxChips>
     </Field>
   );
 }
@@ -95,7 +84,7 @@ export function RecipientFilters({
     <>
       <MultiChoice
         label={t('clients:form.stage')}
-        options={(['client', 'prospect'] as const).map(value => ({
+        options={PIPELINE_STAGES.map(value => ({
           value,
           label: t(`clients:stageFilters.${value}`),
         }))}

@@ -6,12 +6,11 @@ import {
   ButtonRow,
   Chip,
   EmptyState,
+  PageSkeleton,
   QueryState,
   Screen,
   ScrollRow,
   showToast,
-  SkeletonBlock,
-  SkeletonGroup,
 } from '../../../components/common';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n/languages';
@@ -22,8 +21,6 @@ import type { Brand } from '../../brand';
 import { useShareActions } from '../../share';
 import { useReportPdf } from '../hooks/useReportPdf';
 import type { MemberRecords } from '../report/reportRecords';
-
-const A4_ASPECT_RATIO = 210 / 297;
 
 interface ReportPreviewProps {
   brand: Brand;
@@ -117,11 +114,7 @@ export function ReportPreview({
       </View>
       <QueryState
         query={pdfQuery}
-        skeleton={
-          <SkeletonGroup style={styles.skeleton}>
-            <SkeletonBlock aspectRatio={A4_ASPECT_RATIO} />
-          </SkeletonGroup>
-        }
+        skeleton={<PageSkeleton style={styles.skeleton} />}
       >
         {pdfPath =>
           pdfPath === unreadablePath ? (

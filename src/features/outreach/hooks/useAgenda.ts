@@ -4,15 +4,15 @@ import {
   combineQueries,
   type QueryResult,
 } from '../../../hooks/api/useRecordViews';
-import { useNow } from '../../../hooks/useNow';
-import { toCalendarDate, type CalendarDate } from '../../../utils/dates';
+import { useToday } from '../../../hooks/useNow';
+import { type CalendarDate } from '../../../utils/dates';
 import { buildAgenda, type AgendaItem } from '../agenda/agenda';
 
 /** Follows the records and the change of day. */
 export function useAgenda(
   dayCount: number,
 ): QueryResult<AgendaItem[]> & { today: CalendarDate } {
-  const today = toCalendarDate(useNow());
+  const today = useToday();
   const query = combineQueries({
     clients: useRecords('client'),
     policies: useRecords('policy'),

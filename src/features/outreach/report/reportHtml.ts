@@ -7,6 +7,7 @@ import { formatRupeesInWords } from '../../../utils/money';
 import { formatPhoneNumber } from '../../../utils/phoneNumber';
 import { joinDetails } from '../../../utils/text';
 import type { Brand } from '../../brand';
+import type { CalcRunDescription } from '../../calculators';
 import { html, type Html } from './html';
 import type { MemberRecords } from './reportRecords';
 import {
@@ -15,7 +16,6 @@ import {
   renderGoal,
   renderPolicyRow,
   renderPolicyTable,
-  type CalculationText,
 } from './reportSections';
 import { createReportStyles } from './reportStyles';
 
@@ -28,7 +28,7 @@ export interface Report {
   date: CalendarDate;
   /** The client first, then her family. */
   members: MemberRecords[];
-  describeCalcRun: (calcRun: CalcRun, language: Language) => CalculationText;
+  describeCalcRun: (calcRun: CalcRun, language: Language) => CalcRunDescription;
 }
 
 function renderHeader({ brand, fundIdentity, language }: Report): Html {

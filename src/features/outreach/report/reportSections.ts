@@ -15,6 +15,7 @@ import {
   formatRupeesInWords,
 } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
+import type { CalcRunDescription } from '../../calculators';
 import { maskPolicyNumber } from '../agenda/messages';
 import { html, type Html } from './html';
 import {
@@ -27,18 +28,6 @@ import {
 export interface ReportStyle {
   language: Language;
   color: string;
-}
-
-export interface LabelledValue {
-  label: string;
-  value: string;
-}
-
-/** A saved calculation with its text already formatted. The first result is the headline. */
-export interface CalculationText {
-  title: string;
-  inputs: LabelledValue[];
-  results: LabelledValue[];
 }
 
 function renderRow(label: string, value: string, isTotal = false): Html {
@@ -166,7 +155,7 @@ export function renderGoal(
 }
 
 export function renderCalculation(
-  { title, inputs, results }: CalculationText,
+  { title, inputs, results }: CalcRunDescription,
   { name }: Client,
 ): Html {
   return html`<div class="card">

@@ -9,8 +9,7 @@ import {
   renderScreen,
   type RenderOptions,
 } from '../../../../test/support/renderScreen';
-import { getToday } from '../../../utils/dates';
-import { addCalendarDays } from '../../../utils/dueDates';
+import { addCalendarDays, getToday } from '../../../utils/dates';
 
 const today = getToday();
 const rohit = buildClient({ name: 'Rohit Desai', language: 'hi' });

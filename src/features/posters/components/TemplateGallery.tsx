@@ -10,7 +10,7 @@ import {
   ErrorState,
 } from '../../../components/common';
 import { useTemplatePages } from '../../../hooks/api/useTemplates';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useServerSearch } from '../../../hooks/useDebouncedValue';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useRefresh } from '../../../hooks/useRefresh';
 import { spacing } from '../../../theme';
@@ -18,8 +18,6 @@ import { GalleryFilters, type GalleryFilter } from './GalleryFilters';
 import { PosterGridSkeleton } from './PosterGrid';
 import { TemplateGrid } from './TemplateGrid';
 
-const SEARCH_DELAY_MS = 250;
-const MAX_SEARCH_LENGTH = 100;
 const MEDIA_TYPES = ['image', 'video'] as const;
 
 interface TemplateGalleryProps {
@@ -45,10 +43,7 @@ export function TemplateGallery({
     category: 'all',
   };
   const [type, setType] = useState(mediaType);
-  const search = useDebouncedValue(
-    filter.searchText.trim().slice(0, MAX_SEARCH_LENGTH),
-    SEARCH_DELAY_MS,
-  );
+  const search = useServerSearch(filter.searchText);
   const templateFilter = {
     category: filter.category === 'all' ? undefined : filter.category,
     language: filter.language === 'all' ? undefined : filter.language,

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import type { Occasion } from '../../../api/endpoints/templates';
 import { useOccasions } from '../../../hooks/api/useTemplates';
-import { useNow } from '../../../hooks/useNow';
-import { toCalendarDate, type CalendarDate } from '../../../utils/dates';
+import { useToday } from '../../../hooks/useNow';
+import { type CalendarDate } from '../../../utils/dates';
 import { listUpcomingOccasions } from '../occasions';
 
 interface UpcomingOccasions {
@@ -14,7 +14,7 @@ interface UpcomingOccasions {
 
 export function useUpcomingOccasions(): UpcomingOccasions {
   const { data: occasions, error, refetch } = useOccasions();
-  const today = toCalendarDate(useNow());
+  const today = useToday();
   const data = useMemo(
     () => occasions && listUpcomingOccasions(occasions, today),
     [occasions, today],

@@ -13,7 +13,7 @@ import { createStyles, radii, spacing } from '../../../theme';
 import { useAccountGate } from '../../auth';
 import { useBrand } from '../../brand';
 import { useShareActions } from '../../share';
-import type { MessageCategory } from '../hooks/useMessages';
+import type { MessageCategory } from '../kinds';
 
 interface MessageComposerProps {
   /** The message with its names filled in. */

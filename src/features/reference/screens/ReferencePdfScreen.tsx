@@ -5,11 +5,10 @@ import {
   ButtonRow,
   EmptyState,
   IconButton,
+  PageSkeleton,
   QueryState,
   Screen,
   showToast,
-  SkeletonBlock,
-  SkeletonGroup,
 } from '../../../components/common';
 import type { ScreenProps } from '../../../navigation/types';
 import { usePlatform } from '../../../platform/context';
@@ -20,8 +19,6 @@ import {
   useReferenceFile,
   useRemoveDownload,
 } from '../hooks/useReferenceFiles';
-
-const A4_ASPECT_RATIO = 210 / 297;
 
 export default function ReferencePdfScreen({
   route,
@@ -88,11 +85,7 @@ export default function ReferencePdfScreen({
     >
       <QueryState
         query={query}
-        skeleton={
-          <SkeletonGroup style={styles.skeleton}>
-            <SkeletonBlock aspectRatio={A4_ASPECT_RATIO} />
-          </SkeletonGroup>
-        }
+        skeleton={<PageSkeleton style={styles.skeleton} />}
       >
         {path =>
           isUnreadable ? (

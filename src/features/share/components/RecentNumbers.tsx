@@ -4,6 +4,7 @@ import { ListRow, RowGroup, Section } from '../../../components/common';
 import type { ShareEvent } from '../../../database/records';
 import { useRecords } from '../../../hooks/api/useRecords';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { compareText } from '../../../utils/collections';
 import { formatDate } from '../../../utils/dates';
 import { formatPhoneNumber } from '../../../utils/phoneNumber';
 
@@ -22,7 +23,7 @@ function listRecentNumbers(events: readonly ShareEvent[]): [string, string][] {
     }
   }
   return [...lastTimes]
-    .sort(([, a], [, b]) => (a < b ? 1 : -1))
+    .sort(([, firstTime], [, secondTime]) => compareText(secondTime, firstTime))
     .slice(0, MAX_ROW_COUNT);
 }
 

@@ -18,9 +18,8 @@ import {
 } from '../../../components/form';
 import { RECORD_LIMITS } from '../../../database/recordLimits';
 import type { Task } from '../../../database/records';
-import { useSaveRecord } from '../../../hooks/api/useRecords';
-import { getToday } from '../../../utils/dates';
-import { addCalendarDays } from '../../../utils/dueDates';
+import { useRecord, useSaveRecord } from '../../../hooks/api/useRecords';
+import { addCalendarDays, getToday } from '../../../utils/dates';
 import { ClientField } from '../../clients';
 import { taskSchema, toTaskDraft, toTaskValues } from '../taskSchema';
 
@@ -46,6 +45,7 @@ export function TaskForm({ task, onDelete }: TaskFormProps): ReactElement {
     control,
     name: ['dueDate', 'clientId'],
   });
+  const client = useRecord('client', clientId).data;
   const isStored = task.id !== undefined;
 
   return (
@@ -103,13 +103,15 @@ export function TaskForm({ task, onDelete }: TaskFormProps): ReactElement {
         clientId={clientId}
         onChange={id => form.setValue('clientId', id, { shouldDirty: true })}
       />
-      {isStored && clientId !== null && (
+      {isStored && client && (
         <Button
           variant="tinted"
           icon="person-outline"
           label={t('form.openClient')}
           onPress={() =>
-            navigation.dispatch(StackActions.push('ClientDetail', { clientId }))
+            navigation.dispatch(
+              StackActions.push('ClientDetail', { clientId: client.id }),
+            )
           }
         />
       )}

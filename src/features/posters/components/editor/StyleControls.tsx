@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Chip,
-  ChipWrap,
+  CheckboxChips,
   ChoiceChips,
   Field,
 } from '../../../../components/common';
@@ -43,20 +42,15 @@ export function StyleControls({
   return (
     <>
       <Field label={t('editor.showOnPoster')}>
-        <ChipWrap>
-          {BRAND_FIELDS.filter(field => isAvailable[field]).map(field => (
-            <Chip
-              key={field}
-              variant="choice"
-              role="checkbox"
-              label={t(`fields.${field}`)}
-              isSelected={!hiddenFields.includes(field)}
-              onPress={() =>
-                onChange({ hiddenFields: toggleItem(hiddenFields, field) })
-              }
-            />
-          ))}
-        </ChipWrap>
+        <CheckboxChips
+          options={BRAND_FIELDS.filter(field => isAvailable[field]).map(
+            value => ({ value, label: t(`fields.${value}`) }),
+          )}
+          values={BRAND_FIELDS.filter(field => !hiddenFields.includes(field))}
+          onToggle={field =>
+            onChange({ hiddenFields: toggleItem(hiddenFields, field) })
+          }
+        />
       </Field>
       {hasStrip && (
         <>
