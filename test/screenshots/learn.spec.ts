@@ -65,7 +65,7 @@ forEachVariant(() => {
     const questionsUrl = `${server.apiUrl}/questions?exam=life&language=${await readQuestionLanguage(phone)}`;
     await pressLearnButton(phone, 'start.action');
     await takeScreenshot(page, 'learn-mock-rules');
-    await phone.pressBack();
+    await getButton(page, phone.translate('actions.cancel')).click();
     await startMockTest(phone);
     for (let index = 0; index < 6; index += 1) {
       await getButton(page, phone.translate('learn:mock.next')).click();
@@ -88,7 +88,7 @@ forEachVariant(() => {
     await pressLearnButton(phone, 'mock.submit');
     await takeScreenshot(page, 'learn-mock-submit');
     await pressLearnButton(phone, 'mock.keepGoing');
-    await page.clock.setFixedTime(Date.now() + 56 * 60_000);
+    await page.clock.setSystemTime(Date.now() + 56 * 60_000);
     await phone.pressBack();
     await expect(
       page.getByRole('timer', { includeHidden: true }),
@@ -101,7 +101,10 @@ forEachVariant(() => {
     ).toBeVisible();
     await takeScreenshot(page, 'learn-resume');
     await pressLearnButton(phone, 'resume.action');
-    await page.clock.setFixedTime(Date.now() + 61 * 60_000);
+    await expect(
+      page.getByText(phone.translate('learn:monitor.running.message')),
+    ).not.toBeInViewport({ timeout: 15_000 });
+    await page.clock.setSystemTime(Date.now() + 61 * 60_000);
     await expect(
       page.getByText(phone.translate('learn:result.timedOut')),
     ).toBeVisible();

@@ -1,8 +1,13 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type ScrollView } from 'react-native';
 import type { Exam } from '../../../api/endpoints/questions';
-import { Button, ProgressBar, Screen, Tag } from '../../../components/common';
+import {
+  Button,
+  Notice,
+  ProgressBar,
+  Screen,
+} from '../../../components/common';
 import { createId } from '../../../database/records';
 import {
   getOutcome,
@@ -12,7 +17,6 @@ import {
   type ScoredAttempt,
 } from '../attempts';
 import { useSaveAttempt } from '../hooks/useAttempts';
-import { OUTCOME_APPEARANCES } from './outcomeAppearance';
 import { QuestionHeading } from './QuestionHeading';
 import { QuestionView } from './QuestionView';
 
@@ -41,12 +45,20 @@ export function PracticeRound({
   const [index, setIndex] = useState(0);
   const answers = attempt?.answers ?? [];
   const question = questions[index];
+  const answer = answers[index] ?? UNANSWERED;
+  const isAnswered = answer !== UNANSWERED;
+
+  // With large text the explanation appears below the visible area.
+  useEffect(() => {
+    if (isAnswered) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [isAnswered]);
+
   if (!question) {
     return null;
   }
-  const answer = answers[index] ?? UNANSWERED;
-  const outcome = getOutcome(question, answer);
-  const isAnswered = answer !== UNANSWERED;
+  const isCorrect = answer === question.answer;
   const isLast = index === questions.length - 1;
 
   const handleAnswer = (newAnswer: number): void => {
@@ -82,25 +94,26 @@ export function PracticeRound({
       title={title}
       scrollRef={scrollRef}
       footer={
-        <Button
-          label={t(isLast ? 'practice.finish' : 'practice.next')}
-          isDisabled={!isAnswered}
-          onPress={isLast ? finishRound : showNextQuestion}
-        />
+        <>
+          {isAnswered && (
+            <Notice
+              tone={isCorrect ? 'success' : 'error'}
+              message={t(isCorrect ? 'practice.correct' : 'practice.wrong')}
+            />
+          )}
+          <Button
+            label={t(isLast ? 'practice.finish' : 'practice.next')}
+            isDisabled={!isAnswered}
+            onPress={isLast ? finishRound : showNextQuestion}
+          />
+        </>
       }
     >
       <ProgressBar
         fraction={answers.length / questions.length}
         label={t('question.progress')}
       />
-      <QuestionHeading index={index} total={questions.length}>
-        {isAnswered && (
-          <Tag
-            label={t(`verdicts.${outcome}`)}
-            {...OUTCOME_APPEARANCES[outcome]}
-          />
-        )}
-      </QuestionHeading>
+      <QuestionHeading index={index} total={questions.length} />
       <QuestionView
         question={question}
         answer={answer}

@@ -54,9 +54,8 @@ export default function LearnScreen({
 
   return (
     <Screen title={t('title')} headerActions={<HistoryButton />}>
-      {session ? (
-        <ResumeTestCard session={session} />
-      ) : (
+      {session && <ResumeTestCard session={session} />}
+      {!session && !summary && (
         <HeroCard>
           <HeroValue caption={t('intro.caption')} value={t('intro.title')} />
           <AppText variant="small" color={hero.caption}>
