@@ -1,6 +1,5 @@
 import pg from 'pg';
 
-const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
 const INVALID_CHARACTER_CODES = new Set(['22021', '22P05']);
 /** Connection exceptions, insufficient resources and operator intervention. */
@@ -16,10 +15,6 @@ const SOCKET_ERROR_CODES = new Set([
 /** `pg` raises these errors without a code. */
 const CONNECTION_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
-
-export function isUniqueViolation(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION;
-}
 
 /** Whether a write failed because its account was deleted after the request was authenticated. */
 export function isMissingAccountViolation(error: unknown): boolean {
