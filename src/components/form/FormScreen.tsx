@@ -1,11 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   useFormState,
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccountRequiredError } from '../../services/account';
 import { Button, ButtonRow, Screen, showToast } from '../common';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -38,14 +44,26 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const disableLeaveGuard = useLeaveGuard(isDirty);
+  // A second press can arrive before the render that disables Save.
+  const isSaveStartedRef = useRef(false);
 
   const submitForm = form.handleSubmit(
     async values => {
+      if (isSaveStartedRef.current) {
+        return;
+      }
+      isSaveStartedRef.current = true;
       let result: Result;
       try {
         result = await onSave(values);
-      } catch {
-        showToast(t('errors.saveFailed'), { tone: 'error' });
+      } catch (error) {
+        isSaveStartedRef.current = false;
+        if (error instanceof AccountRequiredError) {
+          // The session expired while the form was open.
+          navigation.navigate('SignIn');
+        } else {
+          showToast(t('errors.saveFailed'), { tone: 'error' });
+        }
         return;
       }
       disableLeaveGuard();

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Entity, RecordOf } from '../../database/records';
 import { useDeleteRecord, useRecord } from '../../hooks/api/useRecords';
+import { useAccount } from '../../services/account';
 import {
   EmptyState,
   ListSkeleton,
@@ -29,7 +30,7 @@ interface RecordLoaderProps<E extends Entity> {
   children: (record: RecordOf<E>, deleteRecord: DeleteRecord) => ReactElement;
 }
 
-/** Renders the screen of one record, or its loading, error or deleted state. */
+/** Renders the screen of one record, or its loading, error, signed-out or deleted state. */
 export function RecordLoader<E extends Entity>({
   entity,
   id,
@@ -40,6 +41,7 @@ export function RecordLoader<E extends Entity>({
   const { t } = useTranslation(['clients', 'common']);
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const isSignedIn = useAccount() !== null;
   const query = useRecord(entity, id);
   const deletion = useDeleteRecord(entity);
 
@@ -66,6 +68,21 @@ export function RecordLoader<E extends Entity>({
 
   if (query.data && !deletion.isSuccess) {
     return children(query.data, deleteRecord);
+  }
+  if (!isSignedIn) {
+    return (
+      <Screen title={title} kind={kind}>
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('record.signedOutTitle')}
+          message={t('record.signedOutMessage')}
+          action={{
+            label: t('common:actions.signIn'),
+            onPress: () => navigation.navigate('SignIn'),
+          }}
+        />
+      </Screen>
+    );
   }
   return (
     <Screen title={title} kind={kind}>

@@ -6,6 +6,12 @@ import type { Account } from './openAccount';
 
 export const AccountManagerContext = createContext<AccountManager | null>(null);
 
+export class AccountRequiredError extends Error {
+  constructor() {
+    super('This operation needs a signed-in account');
+  }
+}
+
 function useAccountManager(): AccountManager {
   return useRequiredContext(AccountManagerContext, 'AccountManagerContext');
 }
@@ -28,7 +34,7 @@ export function useAccountGetter(): () => Account {
   return useCallback(() => {
     const { account } = stateStore.getState();
     if (!account) {
-      throw new Error('This operation needs a signed-in account');
+      throw new AccountRequiredError();
     }
     return account;
   }, [stateStore]);

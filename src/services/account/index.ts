@@ -1,4 +1,5 @@
 export {
+  AccountRequiredError,
   useAccount,
   useAccountActions,
   useAccountGetter,

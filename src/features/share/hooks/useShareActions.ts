@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { showToast } from '../../../components/common';
 import type { ShareEvent } from '../../../database/records';
 import { useLatest } from '../../../hooks/useLatest';
@@ -25,7 +25,8 @@ export type ChatShare = TextShare & { phoneNumber: string };
 
 /**
  * Each action shows its own failure and resolves to the id of the logged ShareEvent,
- * or to null for a visitor or after a failure. An event means opened, never delivered.
+ * or to null for a visitor, after a failure or while another action is pending.
+ * An event means opened, never delivered.
  */
 export interface ShareActions {
   shareFile(share: FileShare): Promise<string | null>;
@@ -41,6 +42,7 @@ export function useShareActions(): ShareActions {
   const { shareSheet, linking, clipboard, mediaLibrary } = usePlatform();
   const accountRef = useLatest(useAccount());
   const countShare = useShareCounter();
+  const isSharingRef = useRef(false);
 
   return useMemo(() => {
     const t = i18n.getFixedT(null, 'share');
@@ -49,6 +51,10 @@ export function useShareActions(): ShareActions {
       details: ShareDetails,
       openTarget: () => Promise<ShareChannel>,
     ): Promise<string | null> {
+      if (isSharingRef.current) {
+        return null;
+      }
+      isSharingRef.current = true;
       const account = accountRef.current;
       try {
         const channel = await openTarget();
@@ -62,6 +68,8 @@ export function useShareActions(): ShareActions {
       } catch {
         showToast(t('failed'), { tone: 'error' });
         return null;
+      } finally {
+        isSharingRef.current = false;
       }
     }
 
