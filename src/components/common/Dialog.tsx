@@ -32,10 +32,15 @@ export function Dialog({
           <ScrollView contentContainerStyle={styles.content}>
             <View style={styles.summary}>
               <IconBadge icon={icon} accent={accent} size={56} />
-              <AppText variant="title" role="heading" align="center">
+              <AppText
+                variant="title"
+                role="heading"
+                align="center"
+                style={styles.text}
+              >
                 {title}
               </AppText>
-              <AppText tone="textSecondary" align="center">
+              <AppText tone="textSecondary" align="center" style={styles.text}>
                 {message}
               </AppText>
             </View>
@@ -63,4 +68,5 @@ const useStyles = createStyles(colors => ({
   },
   content: { padding: 20, gap: spacing.lg },
   summary: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
+  text: { alignSelf: 'stretch' },
 }));

@@ -90,11 +90,8 @@ export function HeroStatistics({
   const { hero } = useTheme().colors;
   return (
     <View style={styles.strip}>
-      {statistics.map(({ label, value }, index) => (
-        <View
-          key={label}
-          style={[styles.statistic, index > 0 && styles.dividedStatistic]}
-        >
+      {statistics.map(({ label, value }) => (
+        <View key={label} style={styles.statistic}>
           <AppText variant="caption" color={hero.caption} align="center">
             {label}
           </AppText>
@@ -134,8 +131,16 @@ const useStyles = createStyles(({ hero }) => ({
     rowGap: spacing.sm,
     paddingVertical: 10,
     borderRadius: radii.md,
+    overflow: 'hidden',
     backgroundColor: hero.strip,
   },
-  statistic: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
-  dividedStatistic: { borderLeftWidth: 1, borderLeftColor: hero.divider },
+  statistic: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    // The strip clips the divider of the first statistic on each line.
+    marginLeft: -1,
+    borderLeftWidth: 1,
+    borderLeftColor: hero.divider,
+  },
 }));

@@ -11,6 +11,8 @@ export interface ListRowProps {
   title: string;
   subtitle?: string;
   subtitleTone?: TextTone;
+  /** Truncates the title and the subtitle, for text that the user typed. */
+  maxLineCount?: number;
   icon?: IconName;
   accent?: AccentName;
   /** Replaces the icon badge, such as an avatar. */
@@ -31,6 +33,7 @@ export function ListRow({
   title,
   subtitle,
   subtitleTone = 'textSecondary',
+  maxLineCount,
   icon,
   accent,
   leading,
@@ -45,9 +48,15 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconBadge icon={icon} accent={accent} size={38} />)}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={maxLineCount}>
+          {title}
+        </AppText>
         {!!subtitle && (
-          <AppText variant="caption" tone={subtitleTone}>
+          <AppText
+            variant="caption"
+            tone={subtitleTone}
+            numberOfLines={maxLineCount}
+          >
             {subtitle}
           </AppText>
         )}

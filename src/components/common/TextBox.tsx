@@ -87,7 +87,9 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE - 2,
+    minHeight: MIN_TOUCH_SIZE,
+    // The touch area covers the box's border.
+    marginVertical: -1,
     padding: 0,
     fontSize: FONT_SIZE,
     outlineWidth: 0,

@@ -102,35 +102,31 @@ export function NumberInput({
           {error}
         </AppText>
       )}
-      <View style={styles.slider}>
-        <Slider
-          value={findNearestStopIndex(sliderStops, value ?? 0)}
-          minimumValue={0}
-          maximumValue={sliderStops.length - 1}
-          step={1}
-          onValueChange={index =>
-            onChangeText(
-              formatInputNumber(
-                sliderStops[Math.round(index)] ?? field.defaultValue,
-              ),
-            )
-          }
-          accessibilityLabel={t('screen.slider', {
-            label,
-            value: formatText(toQuantity(unit, value ?? 0), language),
-          })}
-          activeColor={colors.primary}
-          trackColor={colors.cardBorder}
-        />
-      </View>
+      <Slider
+        value={findNearestStopIndex(sliderStops, value ?? 0)}
+        minimumValue={0}
+        maximumValue={sliderStops.length - 1}
+        step={1}
+        onValueChange={index =>
+          onChangeText(
+            formatInputNumber(
+              sliderStops[Math.round(index)] ?? field.defaultValue,
+            ),
+          )
+        }
+        accessibilityLabel={t('screen.slider', {
+          label,
+          value: formatText(toQuantity(unit, value ?? 0), language),
+        })}
+        activeColor={colors.primary}
+        trackColor={colors.cardBorder}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    zIndex: 1,
-    pointerEvents: 'box-none',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -138,10 +134,8 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   // The box grows only when large text has wrapped it onto a line of its own.
-  labels: { flex: 1000, pointerEvents: 'none' },
+  labels: { flex: 1000 },
   box: { flexGrow: 1, maxWidth: '100%', gap: spacing.xs },
   unit: { paddingRight: spacing.md },
-  // Only the empty edges of the slider's touch area overlap its neighbours.
-  slider: { marginTop: -10, marginBottom: -spacing.xs },
-  error: { marginVertical: spacing.xs },
+  error: { marginTop: spacing.xs },
 });

@@ -122,6 +122,8 @@ export function ResultTable({
       <ScrollView
         horizontal
         tabIndex={0}
+        role="region"
+        aria-label={title}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grow}
       >

@@ -23,6 +23,7 @@ export function ClientRow({
       {...rowProps}
       leading={<ClientAvatar client={client} />}
       title={client.name}
+      maxLineCount={3}
       subtitle={joinDetails([
         formatPhoneNumber(client.phone),
         client.city,

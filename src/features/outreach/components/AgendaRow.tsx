@@ -154,6 +154,7 @@ export function AgendaRow({
         {...APPEARANCES[item.kind]}
         title={title}
         subtitle={subtitle}
+        maxLineCount={3}
         subtitleTone={
           item.date < today && item.kind !== 'enquiry' ? 'danger' : undefined
         }

@@ -52,12 +52,14 @@ export function GalleryShortcuts(): ReactElement {
       <ButtonRow>
         <Button
           variant="tinted"
+          size="small"
           icon="image-outline"
           label={t('gallery.ownPicture')}
           onPress={pickPicture}
         />
         <Button
           variant="tinted"
+          size="small"
           icon="albums-outline"
           label={t('creations.title')}
           onPress={() => navigation.navigate('Creations')}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Template } from '../../../api/endpoints/templates';
 import {
   AppText,
@@ -27,7 +27,8 @@ import { selectPosterTemplate } from '../occasions';
 import { formatDaysAhead } from './OccasionDate';
 import { PosterPreview } from './PosterPreview';
 
-const POSTER_HEIGHT = 132;
+const MAX_POSTER_HEIGHT = 132;
+const POSTER_HEIGHT_PER_WINDOW_WIDTH = 0.34;
 
 function ShareNowButton({ template }: { template: Template }): ReactElement {
   const { t } = useTranslation('posters');
@@ -68,6 +69,10 @@ export function NextOccasionCard(): ReactElement | null {
   const { hero } = useTheme().colors;
   const navigation = useNavigation();
   const language = useLanguage();
+  const posterHeight = Math.min(
+    MAX_POSTER_HEIGHT,
+    Math.round(useWindowDimensions().width * POSTER_HEIGHT_PER_WINDOW_WIDTH),
+  );
   const hasBrand = useBrand() !== null;
   const { data: occasions, error, today } = useUpcomingOccasions();
   const occasion = occasions?.[0];
@@ -82,7 +87,7 @@ export function NextOccasionCard(): ReactElement | null {
     return isLoading ? (
       <SkeletonGroup>
         <SkeletonBlock
-          height={POSTER_HEIGHT + 2 * spacing.md}
+          height={posterHeight + 2 * spacing.md}
           borderRadius={radii.xl}
         />
       </SkeletonGroup>
@@ -96,7 +101,7 @@ export function NextOccasionCard(): ReactElement | null {
       >
         <PosterPreview
           template={template}
-          width={(POSTER_HEIGHT * template.width) / template.height}
+          width={(posterHeight * template.width) / template.height}
         />
       </Touchable>
       <View style={styles.details}>
