@@ -1,14 +1,18 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 import { rootDirectory } from '../../../dev/processes/childProcess';
-import { test } from './fixtures';
+import { expect, test } from './fixtures';
 import type { PhoneSettings } from './phone';
+import { listContrastProblems, listLayoutProblems } from './screenAudit';
 
 // Longer than the app's transitions, which JavaScript drives and Playwright cannot fast-forward.
 const TRANSITION_DURATION_MS = 450;
 const IMAGE_TIMEOUT_MS = 5000;
 
 const standardViewport = { width: 390, height: 844 };
+
+// The other variants have the colours of `light`.
+const CONTRAST_VARIANT_NAMES = ['light', 'dark'];
 
 const variants = {
   light: { phoneSettings: {} },
@@ -39,13 +43,20 @@ export function forEachVariant(declareTests: () => void): void {
   }
 }
 
-/** Writes screenshots/<variant>/<name>.png once images have loaded and transitions have ended. */
+export function waitForTransition(page: Page): Promise<void> {
+  return page.waitForTimeout(TRANSITION_DURATION_MS);
+}
+
+/**
+ * Writes screenshots/<variant>/<name>.png once images have loaded and transitions have ended.
+ * An accessibility or layout problem on the screen fails the test after its remaining captures.
+ */
 export async function takeScreenshot(page: Page, name: string): Promise<void> {
-  const variant = test
-    .info()
-    .annotations.find(({ type }) => type === 'variant');
+  const variantName =
+    test.info().annotations.find(({ type }) => type === 'variant')
+      ?.description ?? 'light';
   await page.mouse.move(0, 0);
-  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await waitForTransition(page);
   await page
     .waitForFunction(
       () => [...document.images].every(image => image.complete),
@@ -55,12 +66,12 @@ export async function takeScreenshot(page: Page, name: string): Promise<void> {
     // A loading state is captured with its requests still pending.
     .catch(() => undefined);
   await page.screenshot({
-    path: path.join(
-      rootDirectory,
-      'screenshots',
-      variant?.description ?? 'light',
-      `${name}.png`,
-    ),
+    path: path.join(rootDirectory, 'screenshots', variantName, `${name}.png`),
     animations: 'disabled',
   });
+  const problems = await listLayoutProblems(page);
+  if (CONTRAST_VARIANT_NAMES.includes(variantName)) {
+    problems.push(...(await listContrastProblems(page)));
+  }
+  expect.soft(problems, `Problems in ${variantName}/${name}`).toEqual([]);
 }
