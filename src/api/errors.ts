@@ -2,7 +2,11 @@ import { isAxiosError } from 'axios';
 import { i18n } from '../i18n';
 
 /** A file download that did not complete. */
-export class DownloadError extends Error {}
+export class DownloadError extends Error {
+  constructor(url: string, cause: unknown) {
+    super(`Download of ${url} failed: ${String(cause)}`);
+  }
+}
 
 /** The HTTP status of a failed request, or undefined when no response arrived. */
 export function getResponseStatus(error: unknown): number | undefined {

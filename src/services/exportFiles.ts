@@ -18,7 +18,7 @@ export async function createExportPath(
   const directory: FilePath = `${account.fileDirectory}/exports`;
   const files = await fileSystem.listFiles(directory);
   const expiredFiles = files
-    .sort((a, b) => b.modifiedTime - a.modifiedTime)
+    .sort((first, second) => second.modifiedTime - first.modifiedTime)
     .slice(KEPT_FILE_COUNT);
   await Promise.all(expiredFiles.map(file => fileSystem.removePath(file.path)));
   exportCount += 1;

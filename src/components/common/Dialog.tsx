@@ -27,7 +27,7 @@ export function Dialog({
   const styles = useStyles();
   return (
     <Overlay label={title} onClose={onClose}>
-      <View style={styles.centre} pointerEvents="box-none">
+      <View style={styles.centered} pointerEvents="box-none">
         <Entrance style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content}>
             <View style={styles.summary}>
@@ -53,7 +53,7 @@ export function Dialog({
 }
 
 const useStyles = createStyles(colors => ({
-  centre: {
+  centered: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

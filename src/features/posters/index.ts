@@ -1,10 +1,13 @@
 export { NextOccasionCard } from './components/NextOccasionCard';
 export { PosterOverlay } from './components/PosterOverlay';
 export { PosterPreview } from './components/PosterPreview';
-export { showExportError } from './exportErrors';
-export { useCreationWriter, type CreationDraft } from './hooks/useCreations';
+export {
+  assertArnForFundMaterial,
+  MissingArnError,
+  showExportError,
+} from './exportErrors';
+export { useCreationWriter } from './hooks/useCreations';
 export { usePosterExporter } from './hooks/usePosterExporter';
 export { usePosterPrefetch } from './hooks/usePosterPrefetch';
-export { selectPosterTemplate } from './occasions';
 export type { PosterSettings } from './posterSettings';
 export { pickTemplate } from './templatePicker';

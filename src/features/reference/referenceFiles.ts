@@ -35,9 +35,7 @@ export async function loadReferenceFile(
     await fileSystem
       .downloadFile({ url: file.fileUrl, path })
       .catch((cause: unknown) => {
-        throw new DownloadError(
-          `Download of ${file.fileUrl} failed: ${String(cause)}`,
-        );
+        throw new DownloadError(file.fileUrl, cause);
       });
   }
   return path;

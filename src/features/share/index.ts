@@ -1,2 +1,1 @@
-export { useShareActions, type ShareActions } from './hooks/useShareActions';
-export { buildMessengerUrl } from './messengerUrl';
+export { useShareActions } from './hooks/useShareActions';

@@ -6,10 +6,8 @@ import {
 } from '../../api/errors';
 import { ImageLoadError } from '../../components/capture';
 import { i18n } from '../../i18n';
+import { MissingArnError } from '../posters';
 import { RenderFailedError } from './videoExporter';
-
-/** A mutual fund video was about to be exported without the distributor's ARN. */
-export class MissingArnError extends Error {}
 
 export interface ExportFailure {
   message: string;

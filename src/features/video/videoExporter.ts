@@ -114,10 +114,11 @@ export function createVideoExporter({
   ): Promise<void> {
     const reportProgress = (fraction: number): void =>
       onProgress({ stage: 'downloading', fraction });
+    const url = getVideoFileUrl(apiClient, id);
     reportProgress(0);
     await fileSystem
       .downloadFile({
-        url: getVideoFileUrl(apiClient, id),
+        url,
         path: outputPath,
         headers: {
           Authorization: `Bearer ${useSessionStore.getState().session?.token}`,
@@ -126,9 +127,7 @@ export function createVideoExporter({
         signal,
       })
       .catch((cause: unknown) => {
-        throw new DownloadError(
-          `Download of video ${id} failed: ${String(cause)}`,
-        );
+        throw new DownloadError(url, cause);
       });
   }
 

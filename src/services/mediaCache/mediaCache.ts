@@ -38,7 +38,9 @@ export function createMediaCache(
   async function evictFiles(keptPath: FilePath): Promise<void> {
     const files = await fileSystem.listFiles(CACHE_DIRECTORY);
     let byteCount = sumByteCounts(files);
-    files.sort((a, b) => getLastUseTime(a) - getLastUseTime(b));
+    files.sort(
+      (first, second) => getLastUseTime(first) - getLastUseTime(second),
+    );
     for (const file of files) {
       if (byteCount > maxByteCount && file.path !== keptPath) {
         await fileSystem.removePath(file.path);
@@ -52,7 +54,7 @@ export function createMediaCache(
       return;
     }
     await fileSystem.downloadFile({ url, path }).catch((cause: unknown) => {
-      throw new DownloadError(`Download of ${url} failed: ${String(cause)}`);
+      throw new DownloadError(url, cause);
     });
     hasNewFiles = true;
   }

@@ -31,7 +31,7 @@ export function BrandPhoto({
   return (
     <View
       style={[
-        styles.centre,
+        styles.centered,
         getCircleStyle(size),
         { backgroundColor: ringColor },
       ]}
@@ -41,7 +41,7 @@ export function BrandPhoto({
       ) : (
         <View
           style={[
-            styles.centre,
+            styles.centered,
             getCircleStyle(innerSize),
             { backgroundColor: brand.color },
           ]}
@@ -64,5 +64,5 @@ export function BrandPhoto({
 }
 
 const styles = StyleSheet.create({
-  centre: { alignItems: 'center', justifyContent: 'center' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -27,7 +27,7 @@ export function CardPreview({
     (height - 2 * spacing.md) / design.size.height,
   );
   return (
-    <View style={[styles.well, { height }]}>
+    <View style={[styles.previewArea, { height }]}>
       <View
         accessible
         role="img"
@@ -41,7 +41,7 @@ export function CardPreview({
 }
 
 const useStyles = createStyles(colors => ({
-  well: {
+  previewArea: {
     alignItems: 'center',
     justifyContent: 'center',
     marginTop: -SCREEN_GUTTER,

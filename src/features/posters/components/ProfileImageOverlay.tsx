@@ -60,7 +60,7 @@ export function ProfileImageOverlay({
         <View
           style={[
             getZoneStyle(logoZone, scale),
-            styles.centre,
+            styles.centered,
             styles.logoBadge,
           ]}
         >
@@ -74,7 +74,7 @@ export function ProfileImageOverlay({
       <View
         style={[
           getZoneStyle(safeZone, scale),
-          styles.centre,
+          styles.centered,
           getPanelStyle(safeZoneTone, scale),
         ]}
       >
@@ -102,7 +102,7 @@ export function ProfileImageOverlay({
 }
 
 const styles = StyleSheet.create({
-  centre: { alignItems: 'center', justifyContent: 'center' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   logoBadge: { borderRadius: radii.pill, backgroundColor: posterColors.paper },
   logo: { width: '70%', height: '70%' },
 });

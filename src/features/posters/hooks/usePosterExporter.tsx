@@ -10,7 +10,7 @@ import { useMediaCache } from '../../../services/mediaCache';
 import { posterColors } from '../../../theme';
 import { loadBrand } from '../../brand';
 import { PosterOverlay } from '../components/PosterOverlay';
-import { MissingArnError } from '../exportErrors';
+import { assertArnForFundMaterial } from '../exportErrors';
 import { getCanvas, type PosterBase } from '../posterBase';
 import { pickSettings, type PosterSettings } from '../posterSettings';
 import { usePosterStyle } from './usePosterStyle';
@@ -36,9 +36,7 @@ export function usePosterExporter(): (
       const account = getAccount();
       const brand = await loadBrand(account, fileSystem);
       const canvas = getCanvas(request);
-      if (canvas.regulatoryCategory === 'fund' && !brand.arn) {
-        throw new MissingArnError('A fund poster needs brand.arn');
-      }
+      assertArnForFundMaterial(canvas, brand);
       const settings = pickSettings({
         ...posterStyleRef.current,
         heading: null,

@@ -27,9 +27,9 @@ export default function OccasionPostersScreen({
           ) : (
             <TemplateGrid
               items={[...templates].sort(
-                (a, b) =>
-                  Number(b.language === language) -
-                  Number(a.language === language),
+                (first, second) =>
+                  Number(second.language === language) -
+                  Number(first.language === language),
               )}
             />
           )

@@ -18,7 +18,7 @@ export function GuideSteps({
     <View>
       {steps.map((step, index) => (
         <View key={index} accessible style={styles.step}>
-          <View style={styles.rail}>
+          <View style={styles.numberColumn}>
             <View style={styles.badge}>
               <AppText
                 variant="smallStrong"
@@ -50,7 +50,7 @@ export function GuideSteps({
 
 const useStyles = createStyles(colors => ({
   step: { flexDirection: 'row', gap: spacing.md },
-  rail: { alignItems: 'center' },
+  numberColumn: { alignItems: 'center' },
   badge: {
     width: 28,
     height: 28,

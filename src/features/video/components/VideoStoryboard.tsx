@@ -30,7 +30,7 @@ export function VideoStoryboard({
     align: 'center',
   } as const;
   return (
-    <View style={styles.well}>
+    <View style={styles.previewArea}>
       <View style={[styles.part, { width }]}>
         <PosterPreview template={template} width={width} {...settings} />
         <AppText {...captionProps}>{t('storyboard.video')}</AppText>
@@ -56,7 +56,7 @@ export function VideoStoryboard({
 }
 
 const useStyles = createStyles(colors => ({
-  well: {
+  previewArea: {
     flexDirection: 'row',
     justifyContent: 'center',
     gap: spacing.md,

@@ -3,9 +3,8 @@ import { usePlatform } from '../../../platform/context';
 import { useAccountGetter } from '../../../services/account';
 import { createExportPath } from '../../../services/exportFiles';
 import { loadBrand } from '../../brand';
-import { PosterOverlay } from '../../posters';
+import { assertArnForFundMaterial, PosterOverlay } from '../../posters';
 import { EndFrame } from '../components/EndFrame';
-import { MissingArnError } from '../exportErrors';
 import type { VideoDraft } from '../routes';
 import type { VideoFrames } from '../videoExporter';
 
@@ -22,9 +21,7 @@ export function useFrameCapture({
   return async () => {
     const account = getAccount();
     const brand = await loadBrand(account, fileSystem);
-    if (template.regulatoryCategory === 'fund' && !brand.arn) {
-      throw new MissingArnError('A fund video needs brand.arn');
-    }
+    assertArnForFundMaterial(template, brand);
     const frameProps = { canvas: template, brand, settings };
     const overlay = await createExportPath(fileSystem, account, 'png');
     await exportView({

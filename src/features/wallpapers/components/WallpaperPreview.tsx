@@ -34,7 +34,7 @@ export function WallpaperPreview({
       (window.fontScale - 1) * HEIGHT_PER_FONT_SCALE,
   );
   return (
-    <View style={styles.well}>
+    <View style={styles.previewArea}>
       <View
         accessible
         role="img"
@@ -63,7 +63,7 @@ export function WallpaperPreview({
 }
 
 const useStyles = createStyles(colors => ({
-  well: {
+  previewArea: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

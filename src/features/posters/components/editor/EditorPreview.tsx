@@ -38,7 +38,7 @@ export function EditorPreview({
     (window.height * MAX_HEIGHT_FRACTION) / canvas.height,
   );
   return (
-    <View style={styles.well}>
+    <View style={styles.previewArea}>
       <View
         accessible
         role="img"
@@ -69,7 +69,7 @@ export function EditorPreview({
 }
 
 const useStyles = createStyles(colors => ({
-  well: {
+  previewArea: {
     alignItems: 'center',
     // When the keyboard takes the space, the top is cut off and the user's text stays in view.
     flexShrink: 1,
