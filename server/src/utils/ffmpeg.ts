@@ -24,6 +24,9 @@ export const H264_OUTPUT_ARGUMENTS = [
   ['-color_trc', 'bt709'],
 ].flat();
 
+/** Stereo AAC at 44.1 kHz. */
+export const AAC_OUTPUT_ARGUMENTS = ['-c:a', 'aac', '-ac', '2', '-ar', '44100'];
+
 export class MissingFfmpegError extends Error {}
 
 function describeFailure(program: string, error: unknown): unknown {
@@ -100,6 +103,19 @@ export async function probeVideo(filePath: string): Promise<VideoProperties> {
   }
   const [{ width, height }] = probe.streams;
   return { width, height, durationSeconds: probe.format.duration };
+}
+
+export async function hasAudioStream(filePath: string): Promise<boolean> {
+  const output = await runProgram(
+    'ffprobe',
+    [
+      ['-select_streams', 'a:0'],
+      ['-show_entries', 'stream=index', '-of', 'csv'],
+      `file:${filePath}`,
+    ].flat(),
+    [],
+  );
+  return output.toString().trim() !== '';
 }
 
 /** Returns the frame at `timeSeconds` as a PNG. */

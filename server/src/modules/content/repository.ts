@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connection.js';
+import type { RowRange } from '../../http/paging.js';
 import {
   type ContentRow,
   describeRowError,
@@ -27,7 +28,7 @@ export async function loadVisibleRows(
 export function listChanges(
   database: Database,
   { kind, language, since }: ContentQuery,
-  { limit, offset }: { limit: number; offset: number },
+  { limit, offset }: RowRange,
 ): Promise<ContentChange[]> {
   let query = database
     .selectFrom('contentChanges')

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
+import { createSearchPatterns } from '../../database/search.js';
+import type { RowRange } from '../../http/paging.js';
 import type { Fund } from './schemas.js';
 
 export type SeriesTable = 'fundNavs' | 'fundDividends';
@@ -22,19 +24,10 @@ export interface FundDetails {
   date: string;
 }
 
-interface RowRange {
-  limit: number;
-  offset: number;
-}
-
-function buildContainsPattern(word: string): string {
-  return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-}
-
-/** Lists funds that have a NAV, by name. Every one of `words` must occur in the name. */
+/** Lists funds that have a NAV, by name. Every word of `search` must occur in the name. */
 export function listFunds(
   database: Database,
-  filter: { code?: number; words?: string[] },
+  filter: { code?: number; search?: string },
   { limit, offset }: RowRange,
 ): Promise<Fund[]> {
   let query = database
@@ -61,8 +54,8 @@ export function listFunds(
   if (filter.code !== undefined) {
     query = query.where('code', '=', filter.code);
   }
-  for (const word of filter.words ?? []) {
-    query = query.where('name', 'ilike', buildContainsPattern(word));
+  for (const pattern of createSearchPatterns(filter.search ?? '')) {
+    query = query.where('name', 'ilike', pattern);
   }
   return query
     .orderBy('name')

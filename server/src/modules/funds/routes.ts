@@ -64,7 +64,7 @@ export function createFundsRoutes({ database }: Dependencies): Route[] {
       handler: ({ query: { search, page } }) => {
         const filter = /^\d{6,9}$/.test(search)
           ? { code: Number(search) }
-          : { words: search.split(/\s+/).filter(Boolean) };
+          : { search };
         return loadPage(page, FUND_PAGE_SIZE, range =>
           listFunds(database, filter, range),
         );

@@ -7,6 +7,7 @@ import {
   timestampSchema,
 } from '../../schemas/common.js';
 import { createTextSchema } from '../../schemas/text.js';
+import { safeZoneToneSchema } from './media/safeZoneTone.js';
 
 export const templateCategorySchema = z
   .enum([
@@ -42,7 +43,7 @@ export const templateSchema = z
     width: z.int(),
     height: z.int(),
     safeZone: zoneSchema,
-    safeZoneTone: z.enum(['light', 'dark', 'mixed']),
+    safeZoneTone: safeZoneToneSchema,
     photoZone: z.union([zoneSchema, z.null()]),
     durationSeconds: z.number().nullable(),
     tags: z.array(z.string()),

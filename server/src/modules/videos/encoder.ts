@@ -3,8 +3,10 @@ import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
 import {
+  AAC_OUTPUT_ARGUMENTS,
   BT709_FILTER,
   H264_OUTPUT_ARGUMENTS,
+  hasAudioStream,
   probeVideo,
 } from '../../utils/ffmpeg.js';
 import type { FrameSize } from './uploads.js';
@@ -41,18 +43,6 @@ interface EncodeOptions {
   /** Receives a fraction from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
-}
-
-async function hasAudioStream(filePath: string): Promise<boolean> {
-  const { stdout } = await execFileAsync(
-    'ffprobe',
-    [
-      ['-v', 'error', '-select_streams', 'a:0'],
-      ['-show_entries', 'stream=index', '-of', 'csv'],
-      `file:${filePath}`,
-    ].flat(),
-  );
-  return stdout.trim() !== '';
 }
 
 /** Input 0 is the template, 1 the overlay and 2 the end frame. Both outputs are endless; `-t` ends them. */
@@ -106,7 +96,7 @@ export async function encodeVideo(
       ['-t', `${outputSeconds}`],
       H264_OUTPUT_ARGUMENTS,
       encoderArguments,
-      ['-c:a', 'aac', '-ac', '2', '-ar', '44100'],
+      AAC_OUTPUT_ARGUMENTS,
       ['-movflags', '+faststart', `file:${outputPath}`],
     ].flat(),
     { signal, killSignal: 'SIGKILL' },

@@ -3,6 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import {
+  AAC_OUTPUT_ARGUMENTS,
   BT709_FILTER,
   extractFrame,
   H264_OUTPUT_ARGUMENTS,
@@ -113,7 +114,7 @@ async function normalizeVideo(filePath: string): Promise<NormalizedFile> {
         ['-vf', `fps=30,${resizeFilter},${BT709_FILTER}`],
         H264_OUTPUT_ARGUMENTS,
         ['-preset', 'fast', '-crf', '21'],
-        ['-c:a', 'aac', '-ac', '2', '-ar', '44100'],
+        AAC_OUTPUT_ARGUMENTS,
         ['-movflags', '+faststart', outputPath],
       ].flat(),
     ).catch((cause: unknown) => {
