@@ -110,6 +110,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.xs,
     paddingHorizontal: SCREEN_GUTTER,
   },
 }));

@@ -70,6 +70,7 @@ forEachVariant(() => {
       .getByRole('button', {
         name: phone.translate('posters:occasions.inDays', { dayCount: 4 }),
       })
+      .first()
       .click();
     await page.getByRole('button', { name: 'English' }).first().waitFor();
     await takeScreenshot(page, 'occasion-posters');

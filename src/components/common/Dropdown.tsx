@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import {
   createStyles,
@@ -12,11 +13,14 @@ import type { Option } from './ChipGroup';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const MAX_FONT_SCALE = 1.3;
+
 interface DropdownProps<Value extends string> {
   label: string;
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** At the normal font size. */
   width?: number;
 }
 
@@ -37,6 +41,7 @@ export function Dropdown<Value extends string>({
 }: DropdownProps<Value>): ReactElement {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const selectedLabel =
     options.find(option => option.value === value)?.label ?? '';
   return (
@@ -60,7 +65,7 @@ export function Dropdown<Value extends string>({
         'aria-label': `${label}: ${selectedLabel}`,
         'aria-expanded': isOpen,
       }}
-      labelProps={{ numberOfLines: 1, maxFontSizeMultiplier: 1.3 }}
+      labelProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }}
       ArrowDownIconComponent={ChevronIcon}
       ArrowUpIconComponent={ChevronIcon}
       renderListItem={item => (
@@ -77,13 +82,17 @@ export function Dropdown<Value extends string>({
           <AppText
             variant="smallStrong"
             tone={item.isSelected ? 'primary' : 'text'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {item.label}
           </AppText>
         </Touchable>
       )}
-      containerStyle={width === undefined ? undefined : { width }}
+      containerStyle={
+        width === undefined
+          ? undefined
+          : { width: width * Math.max(1, fontScale) }
+      }
       style={styles.box}
       textStyle={[getFontStyle(selectedLabel, 13, 600), styles.text]}
       dropDownContainerStyle={styles.list}

@@ -63,7 +63,7 @@ export function EmptyState({
 const styles = StyleSheet.create({
   state: { alignItems: 'center', justifyContent: 'center' },
   full: { flexGrow: 1, padding: spacing.xl, gap: spacing.lg },
-  compact: { padding: spacing.lg, gap: spacing.sm },
+  compact: { padding: spacing.lg, gap: spacing.md },
   texts: { gap: spacing.xs, maxWidth: '100%' },
   action: { minWidth: 160, maxWidth: '100%' },
 });

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, useTheme, type AccentName } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { AppText, type TextTone } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
+
+/** From this font scale, a button beside the text leaves it about one word per line. */
+const STACKED_BUTTON_FONT_SCALE = 1.4;
 
 export interface ListRowProps {
   title: string;
@@ -21,6 +24,8 @@ export interface ListRowProps {
   value?: string;
   /** A control beside the row's own touch target. Replaces the chevron. */
   trailing?: ReactNode;
+  /** Like `trailing`, but moves under the text at a large font scale. */
+  button?: ReactNode;
   /** Extra content under the subtitle. */
   children?: ReactNode;
   /** What `children` say, for screen readers: the row's label replaces its content. */
@@ -39,11 +44,16 @@ export function ListRow({
   leading,
   value,
   trailing,
+  button,
   children,
   childrenLabel,
   onPress,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const isButtonStacked = !!button && fontScale >= STACKED_BUTTON_FONT_SCALE;
+  const control = button ?? trailing;
+  const mainStyle = [styles.main, !isButtonStacked && styles.fill];
   const content = (
     <>
       {leading ?? (icon && <IconBadge icon={icon} accent={accent} size={38} />)}
@@ -72,33 +82,37 @@ export function ListRow({
           {value}
         </AppText>
       )}
-      {onPress && !trailing && (
+      {onPress && !control && (
         <Icon name="chevron-forward" size={16} color={colors.textSecondary} />
       )}
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={!isButtonStacked && styles.row}>
       {onPress ? (
         <Touchable
           label={joinDetails([title, subtitle, childrenLabel, value])}
           onPress={onPress}
-          style={styles.main}
+          style={mainStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={mainStyle}>{content}</View>
       )}
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      {!!control && (
+        <View style={isButtonStacked ? styles.stackedButton : styles.trailing}>
+          {control}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -113,5 +127,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxWidth: '45%',
     paddingRight: spacing.md,
+  },
+  // Aligned with the row's text.
+  stackedButton: {
+    flexDirection: 'row',
+    marginLeft: 64,
+    marginRight: spacing.md,
+    marginBottom: spacing.md,
   },
 });

@@ -160,7 +160,7 @@ export function AgendaRow({
         }
         childrenLabel={isContacted ? t('row.contacted') : undefined}
         onPress={openItem}
-        trailing={
+        button={
           <Button
             {...mainAction}
             variant={isContacted ? 'text' : 'tinted'}

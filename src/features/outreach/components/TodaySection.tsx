@@ -88,7 +88,7 @@ export function TodaySection(): ReactElement {
               accent="amber"
               title={t('today.emptyTitle')}
               subtitle={t('today.emptyMessage')}
-              trailing={
+              button={
                 <Button
                   variant="tinted"
                   size="small"

@@ -28,6 +28,7 @@ import { formatDaysAhead } from './OccasionDate';
 import { PosterPreview } from './PosterPreview';
 
 const MAX_POSTER_HEIGHT = 132;
+const MIN_DETAILS_WIDTH = 116;
 const POSTER_HEIGHT_PER_WINDOW_WIDTH = 0.34;
 
 function ShareNowButton({ template }: { template: Template }): ReactElement {
@@ -69,9 +70,10 @@ export function NextOccasionCard(): ReactElement | null {
   const { hero } = useTheme().colors;
   const navigation = useNavigation();
   const language = useLanguage();
+  const { width, fontScale } = useWindowDimensions();
   const posterHeight = Math.min(
     MAX_POSTER_HEIGHT,
-    Math.round(useWindowDimensions().width * POSTER_HEIGHT_PER_WINDOW_WIDTH),
+    Math.round(width * POSTER_HEIGHT_PER_WINDOW_WIDTH),
   );
   const hasBrand = useBrand() !== null;
   const { data: occasions, error, today } = useUpcomingOccasions();
@@ -104,7 +106,9 @@ export function NextOccasionCard(): ReactElement | null {
           width={(posterHeight * template.width) / template.height}
         />
       </Touchable>
-      <View style={styles.details}>
+      <View
+        style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}
+      >
         <AppText variant="caption" color={hero.caption}>
           {joinDetails([
             formatDaysAhead(today, occasion.date),
@@ -130,6 +134,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: spacing.md,
   },
-  details: { flexGrow: 1, flexBasis: 116 },
+  details: { flexGrow: 1 },
   button: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.sm },
 });

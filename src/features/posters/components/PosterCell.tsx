@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../components/common';
 import { posterColors, radii, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
@@ -19,6 +19,8 @@ export function PosterCell({
   onPress,
   children,
 }: PosterCellProps): ReactElement {
+  // One line at the normal font size keeps the grid's columns level.
+  const titleLineCount = Math.ceil(useWindowDimensions().fontScale);
   return (
     <Touchable
       label={joinDetails([title, detail, videoLabel])}
@@ -38,8 +40,8 @@ export function PosterCell({
           </AppText>
         </View>
       )}
-      <View style={styles.caption}>
-        <AppText variant="smallStrong" numberOfLines={2} style={styles.title}>
+      <View>
+        <AppText variant="smallStrong" numberOfLines={titleLineCount}>
           {title}
         </AppText>
         <AppText
@@ -68,6 +70,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: posterColors.darkPanel,
   },
-  caption: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  title: { flex: 1 },
 });

@@ -68,7 +68,7 @@ function LastImportSection({
             accent="slate"
             title={formatCounts(summary)}
             subtitle={formatDate(summary.importedAt, language, 'dateTime')}
-            trailing={
+            button={
               <Button
                 variant="tinted"
                 size="small"
