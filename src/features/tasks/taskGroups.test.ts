@@ -14,6 +14,15 @@ it.each([
   expect(getTaskGroup(buildTaskDueAt(localTime), now)).toBe(expected);
 });
 
+it.each([
+  ['2027-01-10T09:00', 'today'],
+  ['2027-01-09T23:00', 'overdue'],
+])('puts an enquiry received at %s local time in %s', (localTime, expected) => {
+  expect(
+    getTaskGroup({ ...buildTaskDueAt(localTime), source: 'enquiry' }, now),
+  ).toBe(expected);
+});
+
 it('never calls a completed task overdue', () => {
   expect(
     getTaskGroup({ ...buildTaskDueAt('2027-01-01T10:00'), done: true }, now),

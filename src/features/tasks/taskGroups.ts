@@ -20,7 +20,10 @@ export function getTaskGroup(task: Task, now: Date): TaskGroup {
     return 'undated';
   }
   const dueTime = Date.parse(task.due);
-  if (dueTime < now.getTime()) {
+  // An enquiry's task is due on arrival, so it is overdue only from the next day.
+  const deadline =
+    task.source === 'enquiry' ? endOfDay(dueTime).getTime() : dueTime;
+  if (deadline < now.getTime()) {
     return 'overdue';
   }
   return dueTime <= endOfDay(now).getTime() ? 'today' : 'upcoming';
