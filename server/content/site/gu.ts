@@ -14,7 +14,7 @@ export const GUJARATI_SITE_TEXT: SiteText = {
   navigation: {
     label: 'પેજના વિભાગો',
     about: 'પરિચય',
-    plans: 'યોજનાઓ',
+    plans: 'પ્લાન',
     enquire: 'પૂછપરછ',
     contact: 'સંપર્ક',
   },
@@ -25,9 +25,9 @@ export const GUJARATI_SITE_TEXT: SiteText = {
     agentCode: 'એજન્ટ કોડ',
   },
   plans: {
-    title: 'આ યોજનાઓમાં મારી મદદ લો',
-    introduction: 'કોઈ પણ યોજના વિશે પૂછો. હું લાભ અને શરતો બંને સમજાવીશ.',
-    ask: 'આ યોજના વિશે પૂછો',
+    title: 'મારી પાસે ઉપલબ્ધ પ્લાન',
+    introduction: 'કોઈ પણ પ્લાન વિશે પૂછો. હું લાભ અને શરતો બંને સમજાવીશ.',
+    ask: 'આ પ્લાન વિશે પૂછો',
     types: {
       term: 'ટર્મ વીમો',
       endowment: 'એન્ડોમેન્ટ',
@@ -62,7 +62,7 @@ export const GUJARATI_SITE_TEXT: SiteText = {
     introduction: 'તમારો નંબર આપો, હું સંપર્ક કરીશ.',
     name: 'તમારું નામ',
     phone: 'મોબાઇલ નંબર',
-    interest: 'મારે માહિતી જોઈએ છે',
+    interest: 'શેના વિશે માહિતી જોઈએ છે?',
     consent: 'હું સંમત છું કે {name} મારું નામ અને નંબર રાખે અને આ પૂછપરછ અંગે મારો સંપર્ક કરે.',
     honeypot: 'આ ખાનું ખાલી રાખો',
     submit: 'પૂછપરછ મોકલો',
@@ -80,7 +80,7 @@ export const GUJARATI_SITE_TEXT: SiteText = {
     errors: {
       name: 'તમારું નામ વધુમાં વધુ 100 અક્ષરમાં લખો.',
       phone: '10 અંકનો મોબાઇલ નંબર લખો.',
-      consent: 'સંપર્કની મંજૂરી આપવા બૉક્સ પસંદ કરો.',
+      consent: 'સંપર્કની મંજૂરી આપવા બૉક્સમાં ટિક કરો.',
       rateLimit: 'હમણાં ઘણી પૂછપરછ મોકલાઈ છે. કૃપા કરીને કૉલ અથવા WhatsApp કરો.',
     },
   },
@@ -88,7 +88,7 @@ export const GUJARATI_SITE_TEXT: SiteText = {
     solicitation: 'વીમો આગ્રહની વિષયવસ્તુ છે.',
     independence:
       'આ એજન્ટનું પોતાનું પેજ છે, કોઈ વીમા કંપની કે ફંડ હાઉસની વેબસાઇટ નથી. માહિતી માત્ર સમજ માટે છે; સત્તાવાર સ્રોતોથી ખાતરી કરો.',
-    credit: 'Pehchaan થી બનેલી વેબસાઇટ',
+    credit: 'Pehchaanથી બનેલી વેબસાઇટ',
   },
   notFound: {
     title: 'આ પેજ ઉપલબ્ધ નથી',
