@@ -16,3 +16,10 @@ export const useConnectionStore = create<ConnectionState>()(() => ({
 export function useIsOnline(): boolean {
   return useConnectionStore(state => state.isConnected);
 }
+
+/** Whether the phone has a network and the server answered its last request. */
+export function useCanReachServer(): boolean {
+  return useConnectionStore(
+    state => state.isConnected && state.isServerReachable,
+  );
+}

@@ -6,6 +6,8 @@ export type Script = 'latin' | 'devanagari' | 'gujarati';
 
 const DEVANAGARI_ZERO = 0x0966;
 const GUJARATI_ZERO = 0x0ae6;
+/** The Gujarati block repeats the Devanagari block's layout at this distance. */
+const GUJARATI_OFFSET = GUJARATI_ZERO - DEVANAGARI_ZERO;
 
 /** Gujarati is tested first because Gujarati text may use the Devanagari danda. */
 export function detectScript(text: string): Script {
@@ -26,6 +28,13 @@ export function normalizeDigits(text: string): string {
     const zero = codePoint >= GUJARATI_ZERO ? GUJARATI_ZERO : DEVANAGARI_ZERO;
     return String(codePoint - zero);
   });
+}
+
+/** Replaces each Gujarati letter with the Devanagari letter of the same sound. */
+export function convertToDevanagari(text: string): string {
+  return text.replace(/[\u0A80-\u0AFF]/g, letter =>
+    String.fromCharCode(letter.charCodeAt(0) - GUJARATI_OFFSET),
+  );
 }
 
 /** Removes the direction marks and zero-width characters that pasted numbers carry. */

@@ -1,5 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { expect, test } from '../support/e2e';
+import { getButton } from '../support/e2e/pressButton';
 
 const asha = { name: 'Asha Patel', phone: '+919876543210' };
 const policy = {
@@ -11,10 +12,6 @@ const policy = {
   startDate: '2020-01-15',
   status: 'active',
 } as const;
-
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function addClient(page: Page): Promise<void> {
   await getButton(page, 'Add client').click();

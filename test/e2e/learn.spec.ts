@@ -1,10 +1,6 @@
 import { createPhoneNumber, expect, test } from '../support/e2e';
-import {
-  answerQuestion,
-  getButton,
-  LIFE_EXAM,
-  startMockTest,
-} from '../support/e2e/learn';
+import { answerQuestion, LIFE_EXAM, startMockTest } from '../support/e2e/learn';
+import { getButton } from '../support/e2e/pressButton';
 
 test('a visitor’s mock test starts after sign-in', async ({
   page,

@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/e2e';
-import {
-  answerQuestion,
-  getButton,
-  LIFE_EXAM,
-  startMockTest,
-} from '../support/e2e/learn';
+import { answerQuestion, LIFE_EXAM, startMockTest } from '../support/e2e/learn';
 import type { Phone } from '../support/e2e/phone';
+import { getButton } from '../support/e2e/pressButton';
 import type { TestServer } from '../support/e2e/testServer';
 
 const parseTime = (time: string) => new Date(`2027-01-08T${time}+05:30`);

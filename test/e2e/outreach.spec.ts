@@ -1,12 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
 import { seedClientBook } from '../../dev/demo/clients';
 import { buildAgentSheet, encodeCsv } from '../support/agentSheet';
 import { expect, test } from '../support/e2e';
 import { fetchTemplate } from '../support/e2e/editor';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from '../support/e2e/pressButton';
 
 async function readPdfText(bytes: Buffer): Promise<string> {
   const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');

@@ -3,15 +3,12 @@ import type { Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { expect, test } from '../support/e2e';
+import { pressButton } from '../support/e2e/pressButton';
 import {
   createSlug,
   publishWebsite,
   saveWebsiteDraft,
 } from '../support/e2e/website';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function sendEnquiry(sitePage: Page, phoneNumber: string) {
   await sitePage.getByLabel('Your name').fill('Kiran Desai');

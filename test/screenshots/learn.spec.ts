@@ -2,13 +2,9 @@ import type { Route } from '@playwright/test';
 import { seedDemoData } from '../../dev/demo/exams';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../src/i18n/languages';
 import { expect, forEachVariant, takeScreenshot, test } from '../support/e2e';
-import {
-  answerQuestion,
-  getButton,
-  LIFE_EXAM,
-  startMockTest,
-} from '../support/e2e/learn';
+import { answerQuestion, LIFE_EXAM, startMockTest } from '../support/e2e/learn';
 import type { Phone } from '../support/e2e/phone';
+import { getButton } from '../support/e2e/pressButton';
 
 async function readQuestionLanguage({ page }: Phone) {
   const name = await page

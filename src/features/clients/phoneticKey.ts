@@ -1,9 +1,9 @@
+import { convertToDevanagari } from '../../utils/text';
+
 // Matches a name across Latin, Devanagari and Gujarati by its sound.
 // A key is lower-case Latin in which `A` marks an Indic consonant's inherent vowel:
 // Latin spellings keep it (Kamal) or drop it (Kamlesh), so it is optional in a match.
 
-/** The Gujarati block repeats the Devanagari block's layout at this distance. */
-const GUJARATI_OFFSET = 0x180;
 const INHERENT_VOWEL = 'A';
 const VIRAMA = '्';
 
@@ -38,15 +38,8 @@ const SPELLING_VARIANTS: [RegExp, string][] = [
   [/([a-z])\1+/g, '$1'],
 ];
 
-function toDevanagari(letter: string): string {
-  const codePoint = letter.charCodeAt(0);
-  return codePoint >= 0x0a80 && codePoint <= 0x0aff
-    ? String.fromCharCode(codePoint - GUJARATI_OFFSET)
-    : letter;
-}
-
 function transliterateWord(indicWord: string): string {
-  const letters = [...indicWord].map(toDevanagari);
+  const letters = [...convertToDevanagari(indicWord)];
   return letters
     .map((letter, index) => {
       const consonant = CONSONANTS.get(letter);

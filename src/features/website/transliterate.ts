@@ -1,5 +1,4 @@
-/** The Gujarati block repeats the Devanagari block's layout at this distance. */
-const GUJARATI_OFFSET = 0x180;
+import { convertToDevanagari } from '../../utils/text';
 
 const CONSONANTS: Record<string, string> = {
   क: 'k',
@@ -91,9 +90,8 @@ function transliterateWord(word: string): string {
 
 /** Spells Devanagari and Gujarati words in Latin letters, approximately. Other text is unchanged. */
 export function transliterateText(text: string): string {
-  return text
-    .replace(/[\u0A80-\u0AFF]/g, letter =>
-      String.fromCharCode(letter.charCodeAt(0) - GUJARATI_OFFSET),
-    )
-    .replace(/[\u0900-\u097F]+/g, transliterateWord);
+  return convertToDevanagari(text).replace(
+    /[\u0900-\u097F]+/g,
+    transliterateWord,
+  );
 }

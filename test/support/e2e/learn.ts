@@ -4,10 +4,6 @@ import type { Phone } from './phone';
 
 export const LIFE_EXAM = { route: 'Exam', params: { exam: 'life' } };
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export async function startMockTest({ page, translate }: Phone) {
   await page
     .getByRole('button', { name: translate('learn:start.action') })

@@ -5,7 +5,7 @@ import { phoneNumberSchema } from '../../schemas/phoneNumber.js';
 import { createTextSchema } from '../../schemas/text.js';
 
 /** Accepts an omitted, null or empty value, and outputs null for each. */
-function makeOptional(
+function makeOptionalText(
   schema: z.ZodType<string, string>,
 ): z.ZodType<string | null, string | null | undefined> {
   return schema
@@ -25,15 +25,15 @@ export const profileInputSchema = z
     name: createTextSchema(100).min(1),
     designation: createTextSchema(100).default(''),
     phone: phoneNumberSchema,
-    whatsapp: makeOptional(phoneNumberSchema),
-    email: makeOptional(z.email().max(254)),
+    whatsapp: makeOptionalText(phoneNumberSchema),
+    email: makeOptionalText(z.email().max(254)),
     city: createTextSchema(60).default(''),
-    photoUri: makeOptional(mediaUrlSchema),
-    logoUri: makeOptional(mediaUrlSchema),
+    photoUri: makeOptionalText(mediaUrlSchema),
+    logoUri: makeOptionalText(mediaUrlSchema),
     languages: z.array(languageSchema).max(3).default([]),
-    agentCode: makeOptional(createTextSchema(40)),
-    arn: makeOptional(createTextSchema(40)),
-    brandColor: makeOptional(
+    agentCode: makeOptionalText(createTextSchema(40)),
+    arn: makeOptionalText(createTextSchema(40)),
+    brandColor: makeOptionalText(
       z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'Expected #RRGGBB'),
     ),
     updatedAt: timestampSchema,

@@ -1,4 +1,5 @@
 import { mixColors } from '../../../content/artwork/pipeline/paint.js';
+import { getLuminance, getLuminanceContrast } from '../../utils/contrast.js';
 
 const WHITE = '#FFFFFF';
 const SHADE_COLOR = '#04070D';
@@ -11,22 +12,18 @@ export type Palette = Record<
   string
 >;
 
-function getLuminance(color: string): number {
-  const [red = 0, green = 0, blue = 0] = [1, 3, 5].map(offset => {
-    const channel = parseInt(color.slice(offset, offset + 2), 16) / 255;
-    return channel <= 0.04045
-      ? channel / 12.92
-      : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+function getColorLuminance(color: string): number {
+  return getLuminance(Buffer.from(color.slice(1), 'hex'));
 }
 
 export function getContrastRatio(
   firstColor: string,
   secondColor: string,
 ): number {
-  const luminances = [getLuminance(firstColor), getLuminance(secondColor)];
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+  return getLuminanceContrast(
+    getColorLuminance(firstColor),
+    getColorLuminance(secondColor),
+  );
 }
 
 /** Derives legible shades from any `#RRGGBB` brand colour. */

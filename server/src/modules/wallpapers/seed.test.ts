@@ -30,7 +30,7 @@ async function listWallpapers() {
     .items.filter(item => item.kind === 'wallpaper');
 }
 
-async function download(url: string) {
+async function downloadFile(url: string) {
   const response = await server.request.get(new URL(url).pathname).expect(200);
   return response.body as Buffer;
 }
@@ -63,7 +63,7 @@ describe('wallpaper seeder', () => {
     'serves the %s file as a JPEG of the stated size',
     async (resolution, width, height) => {
       const file = (await listWallpapers())[0]?.details.files[resolution];
-      const bytes = await download(file?.url ?? '');
+      const bytes = await downloadFile(file?.url ?? '');
 
       expect(file).toMatchObject({ width, height, byteCount: bytes.length });
       expect(await sharp(bytes).metadata()).toMatchObject({
@@ -75,7 +75,7 @@ describe('wallpaper seeder', () => {
   );
 
   it('serves a 9:16 thumbnail', async () => {
-    const bytes = await download(
+    const bytes = await downloadFile(
       (await listWallpapers())[0]?.details.thumbUrl ?? '',
     );
 

@@ -17,7 +17,7 @@ const fundHistories = [1, 2].map(code =>
   buildFundHistory({ ...fakeFundFeed, fund: { ...fakeFundFeed.fund, code } }),
 );
 
-function evaluate(id: CalculatorId, changes: InputTexts = {}) {
+function evaluateInputs(id: CalculatorId, changes: InputTexts = {}) {
   const definition = DEFINITIONS[id];
   const texts = {
     ...buildInitialTexts(definition.getFields(context), {
@@ -36,13 +36,13 @@ function evaluate(id: CalculatorId, changes: InputTexts = {}) {
 }
 
 function getHeadline(id: CalculatorId, changes?: InputTexts) {
-  const result = evaluate(id, changes).calculation?.result;
+  const result = evaluateInputs(id, changes).calculation?.result;
   return result && formatText(result.headline.value, 'en');
 }
 
 function listWarnings(id: CalculatorId, changes?: InputTexts) {
-  return evaluate(id, changes).calculation?.result.warnings?.map(warning =>
-    formatText(warning, 'en'),
+  return evaluateInputs(id, changes).calculation?.result.warnings?.map(
+    warning => formatText(warning, 'en'),
   );
 }
 
@@ -83,7 +83,7 @@ describe.each(CALCULATOR_IDS)('%s', id => {
   const fields = DEFINITIONS[id].getFields(context);
 
   it.each(LANGUAGES)('describes its saved default result in %s', language => {
-    const { calculation } = evaluate(id);
+    const { calculation } = evaluateInputs(id);
     const savedFields = JSON.parse(
       JSON.stringify(calculation && buildCalcRunFields(calculation)),
     );
@@ -106,7 +106,7 @@ describe.each(CALCULATOR_IDS)('%s', id => {
     );
     assertProperty(
       fc.property(textsArbitrary, texts => {
-        const { calculation, errors } = evaluate(id, texts);
+        const { calculation, errors } = evaluateInputs(id, texts);
         expect(calculation === null).toBe(Object.keys(errors).length > 0);
         expect(
           listNumbers(calculation?.result).filter(
@@ -181,14 +181,14 @@ describe('invalid input', () => {
     ['incomeTax', 'financialYear', '2019-20', 'Fill this in'],
     ['pastStp', 'fund', '2', 'Choose a different fund to transfer to'],
   ])('%s rejects %s "%s" at that field', (id, name, text, expectedMessage) => {
-    expect(evaluate(id, { [name]: text })).toEqual({
+    expect(evaluateInputs(id, { [name]: text })).toEqual({
       errors: { [name]: expectedMessage },
       calculation: null,
     });
   });
 
   it('ignores a field that is hidden', () => {
-    expect(evaluate('emi', { months: 'invalid' }).errors).toEqual({});
+    expect(evaluateInputs('emi', { months: 'invalid' }).errors).toEqual({});
   });
 });
 

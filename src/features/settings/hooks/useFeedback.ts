@@ -4,7 +4,7 @@ import { APP_VERSION } from '../../../config/appVersion';
 import { createId } from '../../../database/records';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { usePlatform } from '../../../platform/context';
-import { useConnectionStore } from '../../../store/connectionStore';
+import { useCanReachServer } from '../../../store/connectionStore';
 import { enqueueFeedback, flushFeedbackQueue } from '../feedbackQueue';
 
 function useQueueFlush(): () => void {
@@ -19,9 +19,7 @@ function useQueueFlush(): () => void {
 /** Sends queued feedback at launch and whenever the server becomes reachable. Mount it once. */
 export function useFeedbackDelivery(): void {
   const flushQueue = useQueueFlush();
-  const canSend = useConnectionStore(
-    state => state.isConnected && state.isServerReachable,
-  );
+  const canSend = useCanReachServer();
   useEffect(() => {
     if (canSend) {
       flushQueue();

@@ -8,7 +8,7 @@ import {
   useSchemaForm,
 } from '../../../components/form';
 import type { ScreenProps } from '../../../navigation/types';
-import { useConnectionStore } from '../../../store/connectionStore';
+import { useCanReachServer } from '../../../store/connectionStore';
 import { createRequiredTextRule } from '../../../utils/validation';
 import { useSubmitFeedback } from '../hooks/useFeedback';
 
@@ -24,9 +24,7 @@ export default function FeedbackScreen({
   const { t } = useTranslation('settings');
   const form = useSchemaForm(feedbackSchema, { text: '' });
   const submitFeedback = useSubmitFeedback();
-  const canSend = useConnectionStore(
-    state => state.isConnected && state.isServerReachable,
-  );
+  const canSend = useCanReachServer();
 
   function closeForm(): void {
     showToast(t(canSend ? 'feedback.sent' : 'feedback.queued'));

@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { FittedText, useViewExporter } from '../../../components/capture';
 import { AppText, Button, Card, showToast } from '../../../components/common';
+import { usePlatform } from '../../../platform/context';
 import { useAccountGetter } from '../../../services/account';
+import { createExportPath } from '../../../services/exportFiles';
 import { posterColors, radii, spacing } from '../../../theme';
 import type { Brand } from '../../brand';
 import { useShareActions } from '../../share';
@@ -68,12 +70,13 @@ function QrCodeImage({
 
 export function QrCodeCard({ url, brand }: QrCodeProps): ReactElement {
   const { t } = useTranslation(['website', 'common']);
+  const { fileSystem } = usePlatform();
   const getAccount = useAccountGetter();
   const exportView = useViewExporter();
   const { shareFile } = useShareActions();
   const shareImage = useMutation({
     mutationFn: async () => {
-      const path = `${getAccount().fileDirectory}/website-qr-code.png` as const;
+      const path = await createExportPath(fileSystem, getAccount(), 'png');
       await exportView({
         width: IMAGE_SIZE,
         height: IMAGE_SIZE,

@@ -2,6 +2,7 @@ import sharp, { type Sharp } from 'sharp';
 import { z } from 'zod';
 
 import type { Rectangle } from '../../../../content/artwork/pipeline/types.js';
+import { getLuminance, getLuminanceContrast } from '../../../utils/contrast.js';
 
 export const safeZoneToneSchema = z.enum(['light', 'dark', 'mixed']);
 export type SafeZoneTone = z.infer<typeof safeZoneToneSchema>;
@@ -9,28 +10,6 @@ export type SafeZoneTone = z.infer<typeof safeZoneToneSchema>;
 const MIN_CONTRAST_RATIO = 4.5;
 /** Pixels are averaged over cells of about one stroke of text, so that a hairline does not decide the tone. */
 const CELL_SIZE = 8;
-
-function linearizeChannel(channel: number): number {
-  const value = channel / 255;
-  return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
-}
-
-/** WCAG relative luminance. */
-function getLuminance([
-  red = 0,
-  green = 0,
-  blue = 0,
-]: Iterable<number>): number {
-  return (
-    0.2126 * linearizeChannel(red) +
-    0.7152 * linearizeChannel(green) +
-    0.0722 * linearizeChannel(blue)
-  );
-}
-
-function getContrastRatio(first: number, second: number): number {
-  return (Math.max(first, second) + 0.05) / (Math.min(first, second) + 0.05);
-}
 
 const LIGHT_TEXT_LUMINANCE = getLuminance([0xff, 0xff, 0xff]);
 const DARK_TEXT_LUMINANCE = getLuminance([0x1e, 0x29, 0x3b]);
@@ -57,7 +36,7 @@ export async function measureSafeZoneTone(
   const isLegible = (textLuminance: number): boolean =>
     luminances.every(
       luminance =>
-        getContrastRatio(luminance, textLuminance) >= MIN_CONTRAST_RATIO,
+        getLuminanceContrast(luminance, textLuminance) >= MIN_CONTRAST_RATIO,
     );
   if (isLegible(LIGHT_TEXT_LUMINANCE)) {
     return 'dark';
