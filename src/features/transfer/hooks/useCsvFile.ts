@@ -20,7 +20,7 @@ export function useCsvFile(
   return useMutation({
     async mutationFn({ target, fileName, formatText }: CsvFileRequest) {
       // The account's directory is erased at sign-out, unlike the cache. Only the latest file is kept.
-      const directory: FilePath = `${account.fileDirectory}/exports`;
+      const directory: FilePath = `${account.fileDirectory}/csv`;
       const file = {
         path: `${directory}/${fileName}` as const,
         mimeType: 'text/csv',
