@@ -42,6 +42,20 @@ export function removeInvisibleCharacters(text: string): string {
   return text.replace(/[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '');
 }
 
+/** Latin accents and the Devanagari and Gujarati nukta, which keyboards type inconsistently. */
+const OPTIONAL_MARKS = /[\u0300-\u036F\u093C\u0ABC]/g;
+const SEPARATORS = /[\s.,'’"()/_-]+/g;
+
+/** Returns lower-case words separated by single spaces, without accents or punctuation. */
+export function normalizeName(name: string): string {
+  return normalizeDigits(removeInvisibleCharacters(name))
+    .normalize('NFD')
+    .replace(OPTIONAL_MARKS, '')
+    .toLowerCase()
+    .replace(SEPARATORS, ' ')
+    .trim();
+}
+
 /** Replaces each unpaired surrogate with U+FFFD, so that the text can be encoded as UTF-8. */
 export function replaceLoneSurrogates(text: string): string {
   return text.replace(

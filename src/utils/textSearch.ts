@@ -1,5 +1,5 @@
-import { normalizeName } from './clientMatching';
 import { memoizeByIdentity } from './collections';
+import { normalizeName } from './text';
 
 export interface SearchFields {
   /** An item that matches here alone ranks first. */

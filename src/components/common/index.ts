@@ -33,6 +33,7 @@ export * from './SearchField';
 export * from './Section';
 export * from './SelectField';
 export * from './Sheet';
+export * from './showSaveError';
 export * from './Skeleton';
 export * from './SwitchRow';
 export * from './Tag';

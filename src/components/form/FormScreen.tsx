@@ -12,7 +12,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccountRequiredError } from '../../services/account';
-import { Button, ButtonRow, Screen, showToast } from '../common';
+import { Button, ButtonRow, Screen, showSaveError, showToast } from '../common';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface FormScreenProps<
@@ -62,7 +62,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
           // The session expired while the form was open.
           navigation.navigate('SignIn');
         } else {
-          showToast(t('errors.saveFailed'), { tone: 'error' });
+          showSaveError();
         }
         return;
       }

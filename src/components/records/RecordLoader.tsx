@@ -9,11 +9,11 @@ import {
   ListSkeleton,
   QueryState,
   Screen,
+  showSaveError,
   showToast,
   useConfirm,
   type ScreenKind,
 } from '../common';
-import { showSaveError } from './showSaveError';
 
 /** Asks for confirmation, deletes the record and leaves the screen. */
 export type DeleteRecord = (question: {

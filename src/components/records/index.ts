@@ -2,5 +2,4 @@ export * from './CoverageRing';
 export * from './GroupedList';
 export * from './RecordLoader';
 export * from './RecordSection';
-export * from './showSaveError';
 export * from './ValueRow';

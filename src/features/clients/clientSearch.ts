@@ -1,10 +1,10 @@
 import type { Client, Policy } from '../../database/records';
-import { normalizeName } from '../../utils/clientMatching';
 import {
   compareText,
   groupItems,
   memoizeByIdentity,
 } from '../../utils/collections';
+import { normalizeName } from '../../utils/text';
 import { createPhoneticKey, createPhoneticPattern } from './phoneticKey';
 
 interface SearchEntry {

@@ -1,5 +1,5 @@
 import type { Client } from '../../database/records';
-import { normalizeName } from '../../utils/clientMatching';
+import { normalizeName } from '../../utils/text';
 import { getNameKey } from './clientSearch';
 import { createPhoneticKey } from './phoneticKey';
 

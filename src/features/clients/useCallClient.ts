@@ -1,5 +1,4 @@
-import { showToast } from '../../components/common';
-import { showSaveError } from '../../components/records';
+import { showSaveError, showToast } from '../../components/common';
 import type { Client } from '../../database/records';
 import { i18n } from '../../i18n';
 import { usePlatform } from '../../platform/context';

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/common';
-import { showSaveError } from '../../components/records';
+import { showSaveError, showToast } from '../../components/common';
 import type { Task } from '../../database/records';
 import { useUpdateRecord } from '../../hooks/api/useRecords';
 

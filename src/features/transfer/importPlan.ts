@@ -1,6 +1,6 @@
 import type { Client, Policy } from '../../database/records';
-import { normalizeName } from '../../utils/clientMatching';
 import { groupItems } from '../../utils/collections';
+import { normalizeName } from '../../utils/text';
 import type { DateOrder } from './parsing/dateParser';
 import type { ImportTable } from './parsing/importTable';
 import {

@@ -131,7 +131,7 @@ async function uploadImage(
 }
 
 /** Drops the URLs, so that the next run uploads the local files again. */
-function forgetUploads(profile: StoredProfile): StoredProfile {
+function clearImageUrls(profile: StoredProfile): StoredProfile {
   return {
     ...profile,
     photo: { ...profile.photo, url: null },
@@ -184,7 +184,7 @@ async function pushProfile(
       return;
     }
     if (problemCode === 'unknown_media') {
-      await updateUnlessEdited(forgetUploads);
+      await updateUnlessEdited(clearImageUrls);
     }
     throw error;
   }

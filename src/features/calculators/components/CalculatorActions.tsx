@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, showToast } from '../../../components/common';
+import {
+  Button,
+  ButtonRow,
+  showSaveError,
+  showToast,
+} from '../../../components/common';
 import type { CalcRun, Client } from '../../../database/records';
 import { useSaveRecord } from '../../../hooks/api/useRecords';
 import { useAccountGate } from '../../auth';
@@ -59,8 +64,7 @@ export function CalculatorActions({
             });
           }
         },
-        onError: () =>
-          showToast(t('common:errors.saveFailed'), { tone: 'error' }),
+        onError: showSaveError,
       },
     );
   }

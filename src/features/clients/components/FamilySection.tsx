@@ -1,8 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, IconButton, showToast } from '../../../components/common';
-import { RecordSection, showSaveError } from '../../../components/records';
+import {
+  ActionSheet,
+  IconButton,
+  showSaveError,
+  showToast,
+} from '../../../components/common';
+import { RecordSection } from '../../../components/records';
 import type { Client } from '../../../database/records';
 import { useSaveRecords, useUpdateRecord } from '../../../hooks/api/useRecords';
 import { useTheme } from '../../../theme';

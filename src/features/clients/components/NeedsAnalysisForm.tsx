@@ -10,6 +10,7 @@ import {
   Notice,
   ProgressBar,
   Screen,
+  showSaveError,
 } from '../../../components/common';
 import {
   FormAmountField,
@@ -17,7 +18,6 @@ import {
   useLeaveGuard,
   useSchemaForm,
 } from '../../../components/form';
-import { showSaveError } from '../../../components/records';
 import type { Client, NeedsAnalysis, Policy } from '../../../database/records';
 import { useSaveRecord } from '../../../hooks/api/useRecords';
 import { spacing } from '../../../theme';

@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { showSaveError } from '../../../components/records';
+import { showSaveError } from '../../../components/common';
 import { useRecords } from '../../../hooks/api/useRecords';
 import { usePlatform } from '../../../platform/context';
 import { useAccount, type Account } from '../../../services/account';

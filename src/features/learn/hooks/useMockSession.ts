@@ -6,7 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { showSaveError } from '../../../components/records';
+import { showSaveError } from '../../../components/common';
 import {
   getAccountQueryKey,
   useAccount,

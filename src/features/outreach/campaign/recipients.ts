@@ -1,11 +1,11 @@
 import type { Client } from '../../../database/records';
 import type { Language } from '../../../i18n/languages';
-import { normalizeName } from '../../../utils/clientMatching';
 import {
   compareText,
   groupItems,
   listByFrequency,
 } from '../../../utils/collections';
+import { normalizeName } from '../../../utils/text';
 
 /** An empty list accepts every value. Values within one list are alternatives. */
 export interface RecipientFilter {

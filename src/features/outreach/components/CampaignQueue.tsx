@@ -9,9 +9,9 @@ import {
   IconButton,
   ProgressBar,
   Screen,
+  showSaveError,
   useConfirm,
 } from '../../../components/common';
-import { showSaveError } from '../../../components/records';
 import type { Client } from '../../../database/records';
 import { useDeleteRecord } from '../../../hooks/api/useRecords';
 import { useLanguage } from '../../../hooks/useLanguage';

@@ -7,10 +7,10 @@ import {
   Notice,
   Screen,
   Section,
+  showSaveError,
   showToast,
 } from '../../../components/common';
 import { useLeaveGuard } from '../../../components/form';
-import { showSaveError } from '../../../components/records';
 import { createId, type Client } from '../../../database/records';
 import { useLanguage } from '../../../hooks/useLanguage';
 import {

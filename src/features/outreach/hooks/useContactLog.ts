@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { showSaveError } from '../../../components/records';
+import { showSaveError } from '../../../components/common';
 import { useRecords } from '../../../hooks/api/useRecords';
 import { useAccountGetter } from '../../../services/account';
 import type { AgendaItem } from '../agenda/agenda';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, showToast } from '../../../components/common';
+import { Button, ButtonRow, showSaveError } from '../../../components/common';
 import { usePlatform } from '../../../platform/context';
 import type { PickedImage } from '../../../platform/types';
 import { useAccountGetter } from '../../../services/account';
@@ -31,7 +31,7 @@ export function GalleryShortcuts(): ReactElement {
       await fileSystem.copyFile(uri, path);
       navigation.navigate('Editor', { picture: { path, width, height } });
     } catch {
-      showToast(t('common:errors.saveFailed'), { tone: 'error' });
+      showSaveError();
     }
   }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, showToast, useConfirm } from '../../../components/common';
+import { Button, showSaveError, useConfirm } from '../../../components/common';
 import type { RejectedMutation } from '../../../database/outboxTable';
 import { isOwnedByClient } from '../../../database/recordWriter';
 import { useAccountGetter } from '../../../services/account';
@@ -50,9 +50,7 @@ export function RejectedRecord({
     if (isConfirmed) {
       await getAccount()
         .syncEngine.discardRejected(mutation.id)
-        .catch(() =>
-          showToast(t('common:errors.saveFailed'), { tone: 'error' }),
-        );
+        .catch(showSaveError);
     }
   }
 

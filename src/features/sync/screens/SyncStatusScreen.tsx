@@ -7,7 +7,7 @@ import {
   RowGroup,
   Screen,
   Section,
-  showToast,
+  showSaveError,
 } from '../../../components/common';
 import type { EntityCounts } from '../../../database/outboxTable';
 import { useSyncStatus } from '../../../hooks/api/useSyncStatus';
@@ -39,9 +39,7 @@ function AccountSyncStatus({ account }: { account: Account }): ReactElement {
   const isOnline = useIsOnline();
 
   function syncNow(): void {
-    account.syncEngine
-      .retryRejected()
-      .catch(() => showToast(t('common:errors.saveFailed'), { tone: 'error' }));
+    account.syncEngine.retryRejected().catch(showSaveError);
   }
 
   return (

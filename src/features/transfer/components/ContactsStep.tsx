@@ -13,18 +13,15 @@ import {
   Touchable,
 } from '../../../components/common';
 import { GroupedList } from '../../../components/records';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useListFilter } from '../../../hooks/useDebouncedValue';
 import type { PhoneContact } from '../../../platform/types';
 import { SCREEN_GUTTER, spacing, useTheme } from '../../../theme';
-import { normalizeName } from '../../../utils/clientMatching';
 import { compareText } from '../../../utils/collections';
 import { formatNumber } from '../../../utils/money';
 import { formatPhoneNumber } from '../../../utils/phoneNumber';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, normalizeName } from '../../../utils/text';
 import type { ContactSelection, ImportFlow } from '../hooks/useImportFlow';
 import { findPhoneNumber } from '../parsing/cellText';
-
-const SEARCH_DELAY_MS = 50;
 
 interface ContactEntry {
   id: string;
@@ -94,7 +91,7 @@ export function ContactsStep({
   const { t } = useTranslation(['transfer', 'common']);
   const { contacts, selectedIds } = selection;
   const [query, setQuery] = useState('');
-  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
+  const debouncedQuery = useListFilter(query);
   const allEntries = useMemo(() => listEntries(contacts), [contacts]);
   const entries = useMemo(() => {
     const words = normalizeName(debouncedQuery).split(' ');

@@ -1,7 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { showToast, useConfirm } from '../../../components/common';
-import { showSaveError } from '../../../components/records';
+import {
+  showSaveError,
+  showToast,
+  useConfirm,
+} from '../../../components/common';
 import { getAccountQueryKey, type Account } from '../../../services/account';
 import {
   LAST_IMPORT_KEY,

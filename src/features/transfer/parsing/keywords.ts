@@ -1,4 +1,4 @@
-import { normalizeName } from '../../../utils/clientMatching';
+import { normalizeName } from '../../../utils/text';
 
 /** Lower case without spaces, punctuation or a bracketed remark such as `(₹)`. */
 export function normalizeKeyword(text: string): string {

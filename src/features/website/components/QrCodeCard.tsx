@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { FittedText, useViewExporter } from '../../../components/capture';
-import { AppText, Button, Card, showToast } from '../../../components/common';
+import {
+  AppText,
+  Button,
+  Card,
+  showSaveError,
+} from '../../../components/common';
 import { usePlatform } from '../../../platform/context';
 import { useAccountGetter } from '../../../services/account';
 import { createExportPath } from '../../../services/exportFiles';
@@ -85,7 +90,7 @@ export function QrCodeCard({ url, brand }: QrCodeProps): ReactElement {
       });
       await shareFile({ path, mimeType: 'image/png', caption: url });
     },
-    onError: () => showToast(t('common:errors.saveFailed'), { tone: 'error' }),
+    onError: showSaveError,
   });
 
   return (
