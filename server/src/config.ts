@@ -31,7 +31,7 @@ export const environmentSchema = z.object({
 export type Config = z.output<typeof environmentSchema>;
 
 /** Validates `environment` against `schema`. The error names each variable, never its value. */
-export function parseEnvironment<Schema extends z.ZodType>(
+function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
   environment: NodeJS.ProcessEnv = process.env,
 ): z.output<Schema> {

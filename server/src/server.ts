@@ -10,7 +10,7 @@ import { startJobWorker } from './jobs/worker.js';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Stops accepting work, waits for requests and jobs in progress, and closes the pool. */
   stop: () => Promise<void>;

@@ -3,7 +3,7 @@ import { experimental_createQueryPersister } from '@tanstack/react-query-persist
 import type { KeyValueStorage } from '../platform/types';
 
 /** Prefix of the storage keys that hold persisted `['content', ...]` queries. */
-export const CONTENT_STORAGE_PREFIX = 'content-query';
+const CONTENT_STORAGE_PREFIX = 'content-query';
 
 const CONTENT_STALE_TIME_MS = 5 * 60_000;
 

@@ -6,7 +6,7 @@ interface EntityCache {
   list: readonly StoredRecord[] | null;
 }
 
-export interface RecordCache {
+interface RecordCache {
   listRecords(entity: Entity): Promise<readonly StoredRecord[]>;
   applyChanges(changes: readonly RecordChange[]): Promise<void>;
 }

@@ -2,7 +2,7 @@ import type { IconName } from '../components/common';
 import type { AccentName } from '../theme';
 import { navigationRef, openTab } from './navigationRef';
 
-export interface Destination {
+interface Destination {
   icon: IconName;
   accent: AccentName;
   open: () => void;

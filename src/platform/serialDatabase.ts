@@ -2,7 +2,7 @@ import { createOperationQueue } from '../utils/operationQueue';
 import type { SqlDatabase, SqlExecutor, SqlValue } from './storage';
 
 /** One SQLite connection, with no ordering guarantee between concurrent calls. */
-export interface SqlConnection extends SqlExecutor {
+interface SqlConnection extends SqlExecutor {
   close(): Promise<void>;
 }
 

@@ -2,7 +2,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { useSettings } from '../store/settingsStore';
 import { darkColors, lightColors, type Colors } from './colors';
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
 }

@@ -17,7 +17,7 @@ export function sumLifeCover(policies: readonly Policy[]): number {
   return sumCover(policies, ['life', 'term']);
 }
 
-export interface CoverSummary {
+interface CoverSummary {
   requiredCover: number;
   /** From 0 to 100, rounded down so that 100 means no gap. */
   protectedPercent: number;

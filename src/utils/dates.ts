@@ -28,7 +28,7 @@ const DATE_PATTERNS = {
   dateTime: 'd MMM yyyy, h:mm aaa',
 } as const;
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Returns the day that `date` falls on in the phone's time zone. */
 export function toCalendarDate(date: Date): CalendarDate {

@@ -7,7 +7,7 @@ import {
   type CalendarDate,
 } from './dates';
 
-export type PaymentMode = Policy['mode'];
+type PaymentMode = Policy['mode'];
 
 const MONTHS_PER_INSTALMENT: Record<Exclude<PaymentMode, 'single'>, number> = {
   yearly: 12,
@@ -16,7 +16,7 @@ const MONTHS_PER_INSTALMENT: Record<Exclude<PaymentMode, 'single'>, number> = {
   monthly: 1,
 };
 
-export interface DueDateQuery {
+interface DueDateQuery {
   startDate: CalendarDate;
   mode: PaymentMode;
   afterDate: CalendarDate;

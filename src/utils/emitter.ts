@@ -1,4 +1,4 @@
-export interface Emitter<Event> {
+interface Emitter<Event> {
   emit(event: Event): void;
   /** Returns the function that unsubscribes. */
   subscribe(listener: (event: Event) => void): () => void;

@@ -1,4 +1,4 @@
-export interface MessageNames {
+interface MessageNames {
   recipientName: string;
   agentName: string;
 }

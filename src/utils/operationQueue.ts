@@ -1,4 +1,4 @@
-export type EnqueueOperation = <Result>(
+type EnqueueOperation = <Result>(
   operation: () => Promise<Result>,
 ) => Promise<Result>;
 

@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from './collections';
 import { normalizeName } from './text';
 
-export interface SearchFields {
+interface SearchFields {
   /** An item that matches here alone ranks first. */
   primary: readonly (string | null)[];
   secondary: readonly (string | null)[];

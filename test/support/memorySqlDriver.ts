@@ -2,7 +2,7 @@ import Database from 'better-sqlite3';
 import { createSerialDatabase } from '../../src/platform/serialDatabase';
 import type { SqlDriver, SqlValue } from '../../src/platform/storage';
 
-export interface MemorySqlDriver extends SqlDriver {
+interface MemorySqlDriver extends SqlDriver {
   listDatabaseNames(): string[];
 }
 

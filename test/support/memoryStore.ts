@@ -10,7 +10,7 @@ import {
 import type { SqlDatabase } from '../../src/platform/storage';
 import { createMemorySqlDriver } from './memorySqlDriver';
 
-export type MemoryStore = Repositories & {
+type MemoryStore = Repositories & {
   database: SqlDatabase;
   store: RecordStore;
 };

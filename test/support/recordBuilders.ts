@@ -5,7 +5,6 @@ import {
   type Goal,
   type NeedsAnalysis,
   type Policy,
-  type ShareEvent,
   type Task,
 } from '../../src/database/records';
 
@@ -82,18 +81,6 @@ export function buildTask(overrides: Partial<Task> = {}): Task {
     ...RECORD_DEFAULTS.task,
     title: 'Collect KYC papers',
     done: false,
-    ...overrides,
-  };
-}
-
-export function buildShareEvent(
-  overrides: Partial<ShareEvent> = {},
-): ShareEvent {
-  return {
-    ...buildMetadata(),
-    ...RECORD_DEFAULTS.shareEvent,
-    channel: 'whatsapp',
-    at: TIMESTAMP,
     ...overrides,
   };
 }

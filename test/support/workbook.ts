@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 
-export type WorkbookCell = string | number | { excelSerial: number } | null;
+type WorkbookCell = string | number | { excelSerial: number } | null;
 
 const MAIN_NAMESPACE =
   'http://schemas.openxmlformats.org/spreadsheetml/2006/main';

@@ -19,7 +19,7 @@ export const problemSchema = z
   })
   .meta({ id: 'Problem', description: 'RFC 9457 problem details' });
 
-export type Problem = z.infer<typeof problemSchema>;
+type Problem = z.infer<typeof problemSchema>;
 
 /** An error that reaches the caller as problem details. `extensions` become extra members. */
 export class HttpError extends Error {

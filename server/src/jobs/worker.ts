@@ -20,7 +20,7 @@ const LOG_LEVELS = {
   debug: 'debug',
 } as const;
 
-export interface JobWorker {
+interface JobWorker {
   /** Resolves when the jobs in progress have finished. */
   stop: () => Promise<void>;
 }

@@ -9,7 +9,7 @@ import {
   type ServerProcess,
 } from '../support/serverProcess.js';
 
-export const FAST_RECOVERY_ENVIRONMENT = { JOB_RECOVERY_SECONDS: '3' };
+const FAST_RECOVERY_ENVIRONMENT = { JOB_RECOVERY_SECONDS: '3' };
 
 /** Starts a server process that is killed when the current test ends. */
 export async function startProcessForTest(

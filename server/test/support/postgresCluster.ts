@@ -10,7 +10,7 @@ const DEBIAN_DIRECTORY = '/usr/lib/postgresql';
 
 export const runProgram = promisify(execFile);
 
-export interface PostgresCluster {
+interface PostgresCluster {
   url: string;
   start: () => Promise<void>;
   /** Stops at once, as a crash would. */

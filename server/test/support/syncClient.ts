@@ -10,7 +10,7 @@ import type { TestServer } from './testServer.js';
 
 export const UPDATED_AT = '2026-01-01T10:00:00.000Z';
 
-export type TestMutation = Mutation & {
+type TestMutation = Mutation & {
   record: { id: string; [field: string]: unknown };
 };
 

@@ -5,7 +5,7 @@ import { readDatabaseUrl } from '../../src/config.js';
 import { withDatabase } from '../../src/database/connection.js';
 import { migrateDatabase } from '../../src/database/migrate.js';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop: () => Promise<void>;

@@ -21,7 +21,7 @@ export const VIDEO_COLORS = {
   endFrame: '#C2410C',
 };
 
-export interface VideoTemplate extends FrameSize {
+interface VideoTemplate extends FrameSize {
   id: string;
   mediaPath: string;
 }

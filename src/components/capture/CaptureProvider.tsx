@@ -14,13 +14,13 @@ import type { FilePath, PixelSize } from '../../platform/types';
 import { ImageTrackerContext } from './CaptureImage';
 import { createImageTracker } from './imageTracker';
 
-export interface ExportRequest extends PixelSize {
+interface ExportRequest extends PixelSize {
   path: FilePath;
   /** Returns the content, laid out in image pixels multiplied by `scale`. */
   render: (scale: number) => ReactElement;
 }
 
-export type ExportView = (request: ExportRequest) => Promise<void>;
+type ExportView = (request: ExportRequest) => Promise<void>;
 
 interface ExportJob extends ExportRequest {
   id: number;

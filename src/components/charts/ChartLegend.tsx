@@ -9,7 +9,7 @@ import {
 } from './chartAppearance';
 import { ChartText } from './ChartText';
 
-export interface LegendItem {
+interface LegendItem {
   label: string;
   color: SeriesColorName;
   valueText?: string;

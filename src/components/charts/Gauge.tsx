@@ -9,7 +9,7 @@ const MARKER_RADIUS = 11;
 const MARKER_STROKE_WIDTH = 4;
 const INSET = MARKER_RADIUS + MARKER_STROKE_WIDTH / 2;
 
-export interface GaugeBand {
+interface GaugeBand {
   color: SeriesColorName;
   /** Where the band ends, from 0 to 1. It starts where the previous band ends. */
   endFraction: number;

@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import type { SeriesColorName } from '../../theme/chartColors';
 import { useChartColors, useChartScale } from './chartAppearance';
 
-export interface RingSegment {
+interface RingSegment {
   color: SeriesColorName;
   value: number;
 }

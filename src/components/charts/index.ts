@@ -3,9 +3,9 @@ export {
   useChartScale,
   type ChartSeries,
 } from './chartAppearance';
-export { ChartLegend, type LegendItem } from './ChartLegend';
+export { ChartLegend } from './ChartLegend';
 export { ChartText } from './ChartText';
-export { Gauge, type GaugeBand } from './Gauge';
+export { Gauge } from './Gauge';
 export { LineChart } from './LineChart';
-export { RingChart, type RingSegment } from './RingChart';
+export { RingChart } from './RingChart';
 export { StackedBarChart } from './StackedBarChart';

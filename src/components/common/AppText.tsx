@@ -17,7 +17,7 @@ export type TextTone =
   | 'warning'
   | 'danger';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: TextTone;
   /** Overrides `tone`, for text on a colored fill. */

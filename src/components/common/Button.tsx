@@ -18,7 +18,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant =
+type ButtonVariant =
   | 'solid'
   | 'outline'
   | 'tinted'
@@ -27,7 +27,7 @@ export type ButtonVariant =
   | 'dangerTinted'
   | 'onHero';
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

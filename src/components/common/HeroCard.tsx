@@ -76,7 +76,7 @@ export function HeroValue({
   );
 }
 
-export interface HeroStatistic {
+interface HeroStatistic {
   label: string;
   value: string;
 }

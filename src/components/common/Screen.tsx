@@ -7,7 +7,7 @@ import { AppHeader, type ScreenKind } from './AppHeader';
 import { FAB_CLEARANCE } from './Fab';
 import { OfflineBanner } from './OfflineBanner';
 
-export interface ScreenLayoutProps extends PropsWithChildren {
+interface ScreenLayoutProps extends PropsWithChildren {
   title: string;
   kind?: ScreenKind;
   headerActions?: ReactNode;

@@ -1,4 +1,4 @@
-export type PhoneSystem = 'android' | 'ios';
+type PhoneSystem = 'android' | 'ios';
 
 /** The National Unified USSD Platform, which serves every participating bank. */
 export const USSD_CODE = '*99#';

@@ -15,7 +15,7 @@ import {
 import { normalizeArn } from './brand';
 
 /** Graphemes. Longer text would be too small to read on a poster. */
-export const BRAND_LIMITS = {
+const BRAND_LIMITS = {
   name: 50,
   designation: 50,
   city: 30,

@@ -3,7 +3,7 @@ import { joinDetails } from '../../utils/text';
 import { DEFAULT_HIDDEN_FIELDS, type Brand, type BrandField } from './brand';
 
 /** Sizes are in image pixels. A hidden or missing part has a size of 0 or an empty text. */
-export interface StripLayout {
+interface StripLayout {
   /** The size that fonts and gaps are fractions of. */
   unit: number;
   padding: number;

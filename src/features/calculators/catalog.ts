@@ -3,7 +3,7 @@ import { i18n } from '../../i18n';
 import { LANGUAGES } from '../../i18n/languages';
 import type { AccentName } from '../../theme';
 
-export const GROUP_ACCENTS = {
+const GROUP_ACCENTS = {
   goals: 'violet',
   protection: 'rose',
   banking: 'blue',
@@ -11,7 +11,7 @@ export const GROUP_ACCENTS = {
   planning: 'orange',
 } as const satisfies Record<string, AccentName>;
 
-export type GroupId = keyof typeof GROUP_ACCENTS;
+type GroupId = keyof typeof GROUP_ACCENTS;
 
 /** In display order. The ids are stored in saved calculations and must not change. */
 export const CATALOG = {

@@ -41,7 +41,7 @@ export const needsAnalysisSchema = object({
   existingCover: createAmountRule(INPUT_LIMITS.optionalAmount),
 });
 
-export type NeedsAnalysisValues = InferType<typeof needsAnalysisSchema>;
+type NeedsAnalysisValues = InferType<typeof needsAnalysisSchema>;
 
 export function getAgeYears(client: Client): number | null {
   return client.dob

@@ -1,4 +1,4 @@
-export type DayPeriod = 'morning' | 'afternoon' | 'evening';
+type DayPeriod = 'morning' | 'afternoon' | 'evening';
 
 export function getDayPeriod(hour: number): DayPeriod {
   if (hour >= 4 && hour < 12) {

@@ -14,7 +14,7 @@ export type Outcome = (typeof OUTCOMES)[number];
 
 export const UNANSWERED = -1;
 
-export interface AnsweredQuestion {
+interface AnsweredQuestion {
   question: AttemptQuestion;
   /** Zero-based position in the attempt. */
   index: number;

@@ -9,7 +9,7 @@ import { pickSettings } from './posterSettings';
 type CreationIdentity = Omit<Creation, 'createdAt' | 'updatedAt'>;
 
 /** The files of a Creation on this phone. Only its settings sync, so any of them may be missing. */
-export interface CreationFiles {
+interface CreationFiles {
   readBase(creation: CreationIdentity): Promise<PosterBase | null>;
   /** Keeps what is needed to edit the creation offline. */
   writeBase(creationId: string, base: PosterBase): Promise<void>;

@@ -14,7 +14,7 @@ export interface TextBlock {
 }
 
 /** Where the brand strip and the user's text go. Every zone is inside the safe zone. */
-export interface PosterLayout {
+interface PosterLayout {
   stripZone: Zone;
   textBlock: TextBlock | null;
 }

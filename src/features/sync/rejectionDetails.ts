@@ -38,7 +38,7 @@ const FIELD_REASONS = {
   size: ['inputs', 'outputs', 'questions'],
 };
 
-export type RejectionReason = keyof typeof FIELD_REASONS | 'other';
+type RejectionReason = keyof typeof FIELD_REASONS | 'other';
 
 /** Groups the server's technical reason into one that the catalogues can explain. */
 export function getRejectionReason({

@@ -15,7 +15,7 @@ export const taskSchema = object({
   done: boolean().required(),
 });
 
-export type TaskValues = InferType<typeof taskSchema>;
+type TaskValues = InferType<typeof taskSchema>;
 
 const FIRST_WORKING_HOUR = 10;
 

@@ -9,7 +9,7 @@ import {
 import { readClientFile, type ClientFile } from './parsing/readClientFile';
 import type { ImportedClient, ImportedPolicy } from './parsing/rowParser';
 
-export interface ClientFileError {
+interface ClientFileError {
   code: IssueCode | FileErrorCode;
   /** Null for a fault of the whole file. */
   rowNumber: number | null;
@@ -17,7 +17,7 @@ export interface ClientFileError {
   message: string;
 }
 
-export interface ParsedClientFile {
+interface ParsedClientFile {
   /** Each person once, with the policies of all of her rows. */
   clients: (ImportedClient & { policies: ImportedPolicy[] })[];
   /** The rows and values that were left out. */

@@ -9,7 +9,7 @@ import { i18n } from '../../i18n';
 import { MissingArnError } from '../posters';
 import { RenderFailedError } from './videoExporter';
 
-export interface ExportFailure {
+interface ExportFailure {
   message: string;
   canRetry: boolean;
 }

@@ -13,8 +13,8 @@ import {
 import type { FilePath, FileSystem } from '../../platform/types';
 import { useSessionStore } from '../../store/sessionStore';
 
-export const POLL_INTERVAL_MS = 700;
-export const MAX_POLL_FAILURE_COUNT = 3;
+const POLL_INTERVAL_MS = 700;
+const MAX_POLL_FAILURE_COUNT = 3;
 
 export interface VideoProgress {
   stage: 'uploading' | 'queued' | 'rendering' | 'downloading';
@@ -43,7 +43,7 @@ interface VideoRun {
   signal: AbortSignal;
 }
 
-export interface VideoExporter {
+interface VideoExporter {
   /** Writes the MP4 to `outputPath`. After a failure or an abort, the next call resumes the same render. */
   runExport(run: VideoRun): Promise<void>;
   /** Cancels the render or frees its result. Without a network, the server's expiry does that. */

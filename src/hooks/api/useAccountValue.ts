@@ -6,7 +6,7 @@ import {
   useAccountGetter,
 } from '../../services/account';
 
-export interface AccountValue<Value> {
+interface AccountValue<Value> {
   value: Value | null;
   isPending: boolean;
   /** Resolves when the value is stored. Null removes it. */

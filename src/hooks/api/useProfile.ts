@@ -18,7 +18,7 @@ import {
   type Account,
 } from '../../services/account';
 
-export type { ProfileFields, ProfileInput };
+export type { ProfileInput };
 
 export interface Profile extends ProfileFields {
   /** Null also while a new phone is still downloading the image. */

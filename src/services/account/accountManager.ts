@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getProfile } from '../../api/endpoints/profile';
 import { createTokenConfig, revokeSession } from '../../api/endpoints/session';
 import { getProblemCode, getResponseStatus } from '../../api/errors';
+import { PARTIAL_DIRECTORY, PICKED_DIRECTORY } from '../../platform/fileSystem';
 import type { PlatformServices } from '../../platform/types';
 import { useSessionStore, type Session } from '../../store/sessionStore';
 import { createOperationQueue } from '../../utils/operationQueue';
@@ -16,8 +17,7 @@ import { getUnsyncedSummary, type UnsyncedSummary } from './unsyncedSummary';
 const ERASURE_KEY = 'account-erasure';
 
 /** Why the user was signed out without asking for it. */
-export type SignOutReason =
-  'sessionExpired' | 'accountDeleted' | 'restoreFailed';
+type SignOutReason = 'sessionExpired' | 'accountDeleted' | 'restoreFailed';
 
 export interface AccountState {
   /** False until the stored session has been read. */
@@ -90,6 +90,8 @@ export function createAccountManager(
     await clearSession(platform);
     await sqlDriver.deleteDatabase(getDatabaseName(userId));
     await fileSystem.removePath(getFileDirectory(userId));
+    await fileSystem.removePath(PICKED_DIRECTORY);
+    await fileSystem.removePath(PARTIAL_DIRECTORY);
     await notifications.cancelAll();
     await keyValueStorage.removeItem(ERASURE_KEY);
   }

@@ -9,7 +9,7 @@ export function getAccountQueryKey(
 }
 
 /** Cancels first, because invalidation alone lets a first read that began before the write finish as fresh. */
-export async function refreshQueries(
+async function refreshQueries(
   queryClient: QueryClient,
   queryKey: QueryKey,
 ): Promise<void> {

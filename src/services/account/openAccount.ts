@@ -40,7 +40,7 @@ export interface Account {
   close(): Promise<void>;
 }
 
-export interface AccountServices {
+interface AccountServices {
   sqlDriver: SqlDriver;
   fileSystem: FileSystem;
   apiClient: AxiosInstance;

@@ -3,7 +3,7 @@ import type { Session } from '../../store/sessionStore';
 
 const SESSION_KEY = 'session';
 
-export interface SessionStorages {
+interface SessionStorages {
   keyValueStorage: KeyValueStorage;
   tokenStorage: TokenStorage;
 }

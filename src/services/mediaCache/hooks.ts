@@ -24,7 +24,7 @@ export function useMediaCache(): MediaCache {
   );
 }
 
-export interface CachedFile {
+interface CachedFile {
   path: FilePath | undefined;
   uri: string | undefined;
   error: Error | null;

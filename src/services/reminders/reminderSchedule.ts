@@ -5,7 +5,7 @@ import type { CalendarDate } from '../../utils/dates';
 import { createTaskLink, TODAY_LINK } from './reminderLinks';
 
 /** iOS keeps this many pending notifications per app and silently drops the rest. */
-export const MAX_PENDING_NOTIFICATION_COUNT = 64;
+const MAX_PENDING_NOTIFICATION_COUNT = 64;
 
 export interface ReminderSettings {
   isSummaryEnabled: boolean;

@@ -5,7 +5,7 @@ export const POLL_INTERVAL_MS = 5 * 60_000;
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 2 * 60_000;
 
-export interface Scheduler {
+interface Scheduler {
   /** Runs the task now, or once more after the current run. Resolves to whether that run succeeded. */
   runNow(): Promise<boolean>;
   /** Runs the task shortly, unless a retry is already waiting. */

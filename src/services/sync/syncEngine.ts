@@ -36,10 +36,9 @@ export interface SyncEngine {
   stop(): Promise<void>;
 }
 
-export type SyncEngineOptions = Omit<
-  SyncContext,
-  'requestConfig' | 'signal'
-> & { token: string };
+type SyncEngineOptions = Omit<SyncContext, 'requestConfig' | 'signal'> & {
+  token: string;
+};
 
 function classifyFailure(error: unknown): SyncFailure {
   if (isNetworkError(error)) {

@@ -18,7 +18,7 @@ export const LAST_SYNCED_AT_KEY = 'sync.lastSyncedAt';
 export type SyncFailure = 'network' | 'server' | 'phone';
 
 /** The part of the status that the database holds. */
-export interface StoredSyncStatus {
+interface StoredSyncStatus {
   /** Null until the first complete exchange, such as while a new phone restores. */
   lastSyncedAt: string | null;
   /** Changes that wait to be sent, including the profile. */

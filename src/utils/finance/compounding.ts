@@ -39,7 +39,7 @@ export function getPresentAnnuityFactor(
   );
 }
 
-export interface LumpSumInput {
+interface LumpSumInput {
   principal: number;
   annualRatePercent: number;
   yearCount: number;
@@ -56,13 +56,13 @@ export function calculateLumpSum({
   };
 }
 
-export interface InflationInput {
+interface InflationInput {
   costToday: number;
   inflationPercent: number;
   yearCount: number;
 }
 
-export interface InflationResult {
+interface InflationResult {
   futureCost: number;
   /** What `costToday` rupees buy after `yearCount` years, in today's rupees. */
   purchasingPower: number;

@@ -1,6 +1,6 @@
 import { getPresentAnnuityFactor } from './compounding';
 
-export interface HumanLifeValueInput {
+interface HumanLifeValueInput {
   annualIncome: number;
   /** What the earner spends on themselves in a year. */
   annualExpenses: number;
@@ -11,7 +11,7 @@ export interface HumanLifeValueInput {
   existingCover?: number;
 }
 
-export interface HumanLifeValueResult {
+interface HumanLifeValueResult {
   annualContribution: number;
   humanLifeValue: number;
   /** `humanLifeValue + liabilities`. */

@@ -5,7 +5,7 @@ import {
   type GrowthPoint,
 } from './compounding';
 
-export interface SipInput {
+interface SipInput {
   monthlyAmount: number;
   annualRatePercent: number;
   monthCount: number;
@@ -13,7 +13,7 @@ export interface SipInput {
   stepUpPercent?: number;
 }
 
-export interface SipResult {
+interface SipResult {
   futureValue: number;
   investedAmount: number;
   yearlyGrowth: GrowthPoint[];
@@ -55,7 +55,7 @@ export function calculateSip({
   return { futureValue: value, investedAmount, yearlyGrowth };
 }
 
-export interface RequiredSipInput {
+interface RequiredSipInput {
   targetAmount: number;
   annualRatePercent: number;
   monthCount: number;

@@ -8,7 +8,7 @@ import { TestDevice } from './testDevice';
 
 const START_TIMEOUT_MS = 120_000;
 
-export interface SyncServer {
+interface SyncServer {
   readonly apiUrl: string;
   readonly databaseUrl: string;
   /** Signs in to a new account, or again to the one with `identifier`. */

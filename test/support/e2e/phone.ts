@@ -17,7 +17,7 @@ export interface PhoneSettings extends StoredSettings {
   fontScale: number;
 }
 
-export interface OpenOptions extends Partial<PhoneSettings> {
+interface OpenOptions extends Partial<PhoneSettings> {
   /** Starts signed in to this account. */
   account?: ApiAccount;
   route?: string;

@@ -23,7 +23,7 @@ interface PlanText extends Partial<Record<FactName, string>> {
   caution: string;
 }
 
-export interface PlanDefinition {
+interface PlanDefinition {
   planType: PlanType;
   en: PlanText;
   hi: PlanText;

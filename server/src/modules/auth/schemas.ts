@@ -15,7 +15,7 @@ export function isEmailIdentifier(identifier: string): boolean {
 }
 
 /** Returns a lower-case e-mail address or the E.164 form of an Indian mobile number, else null. */
-export function normalizeIdentifier(text: string): string | null {
+function normalizeIdentifier(text: string): string | null {
   if (isEmailIdentifier(text)) {
     const emailAddress = text
       .replace(/\p{Cf}/gu, '')

@@ -7,7 +7,7 @@ const ACCEPTED_FORMATS = new Set(['jpeg', 'png', 'webp']);
 const MAX_INPUT_PIXEL_COUNT = 25_000_000;
 const MAX_OUTPUT_SIDE_PIXELS = 1200;
 
-export interface NormalizedImage {
+interface NormalizedImage {
   bytes: Buffer;
   extension: 'jpg' | 'png';
 }

@@ -6,7 +6,7 @@ import {
   type Entity,
 } from './recordSchemas.js';
 
-export const MAX_MUTATION_COUNT = 500;
+const MAX_MUTATION_COUNT = 500;
 
 export const entitySchema = z
   .enum(Object.keys(RECORD_SCHEMAS) as Entity[])

@@ -2,7 +2,7 @@ import { getAccountPath } from '../../storage/mediaStorage.js';
 import type { VideoKey } from './schemas.js';
 
 /** Relative to MEDIA_DIRECTORY. */
-export interface VideoPaths {
+interface VideoPaths {
   directory: string;
   /** Holds the inputs and partial outputs, and is removed when the render ends. */
   workDirectory: string;

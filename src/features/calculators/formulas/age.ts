@@ -9,7 +9,7 @@ import { MONTHS_PER_YEAR } from '../../../utils/finance';
 
 const HALF_YEAR_MONTHS = 6;
 
-export interface Age {
+interface Age {
   /** Also the age last birthday. */
   years: number;
   months: number;

@@ -1,4 +1,4 @@
-export type BmiCategory = 'underweight' | 'healthy' | 'overweight' | 'obese';
+type BmiCategory = 'underweight' | 'healthy' | 'overweight' | 'obese';
 
 /** The WHO's adult categories; each starts at `minBmi`. */
 export const BMI_BANDS = [
@@ -16,7 +16,7 @@ export function convertToCentimetres(feet: number, inches: number): number {
   return (feet * INCHES_PER_FOOT + inches) * CENTIMETRES_PER_INCH;
 }
 
-export interface BmiResult {
+interface BmiResult {
   /** Rounded to one decimal, so that the number shown agrees with `category`. */
   bmi: number;
   category: BmiCategory;

@@ -5,7 +5,7 @@ import {
   type GrowthPoint,
 } from '../../../utils/finance';
 
-export interface DepositResult {
+interface DepositResult {
   maturityValue: number;
   investedAmount: number;
   yearlyGrowth: GrowthPoint[];
@@ -20,7 +20,7 @@ function summarizeDeposit(yearlyGrowth: GrowthPoint[]): DepositResult {
   };
 }
 
-export interface FixedDepositInput {
+interface FixedDepositInput {
   principal: number;
   annualRatePercent: number;
   monthCount: number;
@@ -46,7 +46,7 @@ export function calculateFixedDeposit({
   );
 }
 
-export interface RecurringDepositInput {
+interface RecurringDepositInput {
   monthlyAmount: number;
   annualRatePercent: number;
   monthCount: number;
@@ -74,7 +74,7 @@ export function calculateRecurringDeposit({
   return summarizeDeposit(yearlyGrowth);
 }
 
-export interface MonthlyIncomeInput {
+interface MonthlyIncomeInput {
   principal: number;
   annualRatePercent: number;
   yearCount: number;
@@ -97,7 +97,7 @@ export function calculateMonthlyIncome({
 
 export type DepositFrequency = 'yearly' | 'monthly';
 
-export function getYearlyDeposit(
+function getYearlyDeposit(
   depositAmount: number,
   frequency: DepositFrequency,
 ): number {
@@ -106,7 +106,7 @@ export function getYearlyDeposit(
     : depositAmount;
 }
 
-export interface SavingsSchemeInput {
+interface SavingsSchemeInput {
   depositAmount: number;
   frequency: DepositFrequency;
   annualRatePercent: number;

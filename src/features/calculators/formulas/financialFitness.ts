@@ -19,10 +19,10 @@ export const FITNESS_MEASURES = [
   'healthCover',
 ] as const;
 
-export type FitnessMeasure = (typeof FITNESS_MEASURES)[number];
-export type FitnessGrade = 'weak' | 'fair' | 'good' | 'excellent';
+type FitnessMeasure = (typeof FITNESS_MEASURES)[number];
+type FitnessGrade = 'weak' | 'fair' | 'good' | 'excellent';
 
-export interface FitnessInput {
+interface FitnessInput {
   monthlyIncome: number;
   /** Without EMIs. */
   monthlyExpenses: number;
@@ -32,14 +32,14 @@ export interface FitnessInput {
   healthCover: number;
 }
 
-export interface MeasureScore {
+interface MeasureScore {
   points: number;
   maxPoints: number;
   /** The rupees by which the measure misses its target; 0 when it is met. */
   gap: number;
 }
 
-export interface FitnessResult {
+interface FitnessResult {
   /** From 0 to 100. */
   score: number;
   grade: FitnessGrade;

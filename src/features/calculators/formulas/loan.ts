@@ -5,7 +5,7 @@ import {
   MONTHS_PER_YEAR,
 } from '../../../utils/finance';
 
-export interface LoanInput {
+interface LoanInput {
   principal: number;
   annualRatePercent: number;
   monthCount: number;
@@ -20,7 +20,7 @@ export function calculateEmi({
   return { emi: principal / getPresentAnnuityFactor(monthlyRate, monthCount) };
 }
 
-export interface LoanScheduleInput extends LoanInput {
+interface LoanScheduleInput extends LoanInput {
   /** Paid after every twelfth EMI. */
   yearlyPrepayment?: number;
   /** Paid once, after the EMI of `month`. */
@@ -36,7 +36,7 @@ export interface LoanPeriod {
   balance: number;
 }
 
-export interface LoanSchedule {
+interface LoanSchedule {
   emi: number;
   totalInterest: number;
   interestSaved: number;

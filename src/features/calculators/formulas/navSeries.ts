@@ -65,7 +65,7 @@ export function findFaceValueChanges(
 }
 
 /** Treats each dividend as reinvested at the NAV of its record date, which is ex-dividend, or at the next one. */
-export function listDividendAdjustments(
+function listDividendAdjustments(
   navs: readonly NavPoint[],
   dividends: readonly Dividend[],
 ): NavAdjustment[] {

@@ -8,7 +8,7 @@ import {
 } from '../../../utils/finance';
 import type { WithdrawalYear } from './withdrawal';
 
-export interface RetirementInput {
+interface RetirementInput {
   yearsToRetirement: number;
   yearsInRetirement: number;
   monthlyExpensesToday: number;
@@ -19,7 +19,7 @@ export interface RetirementInput {
   savedNow: number;
 }
 
-export interface RetirementPlan extends FundingPlan {
+interface RetirementPlan extends FundingPlan {
   monthlyExpensesAtRetirement: number;
   /** Counted from retirement; the last balance is zero. */
   withdrawalYears: WithdrawalYear[];

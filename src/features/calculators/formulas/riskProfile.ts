@@ -1,4 +1,4 @@
-export const RISK_PROFILES = [
+const RISK_PROFILES = [
   'conservative',
   'cautious',
   'balanced',
@@ -6,7 +6,7 @@ export const RISK_PROFILES = [
   'aggressive',
 ] as const;
 
-export type RiskProfile = (typeof RISK_PROFILES)[number];
+type RiskProfile = (typeof RISK_PROFILES)[number];
 
 /** Each answer scores from 1 (least able or willing to take risk) to 4. */
 export interface RiskAnswers {
@@ -19,7 +19,7 @@ export interface RiskAnswers {
   priority: number;
 }
 
-export interface AssetMix {
+interface AssetMix {
   equityPercent: number;
   debtPercent: number;
   goldPercent: number;
@@ -42,7 +42,7 @@ const MAX_PROFILE_INDEX_BY_HORIZON: Record<number, number | undefined> = {
 const MIN_ANSWER_SCORE = 1;
 const MAX_ANSWER_SCORE = 4;
 
-export interface RiskProfileResult extends AssetMix {
+interface RiskProfileResult extends AssetMix {
   /** From 0 to 100. */
   score: number;
   profile: RiskProfile;

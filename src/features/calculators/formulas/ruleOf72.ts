@@ -1,4 +1,4 @@
-export interface DoublingTime {
+interface DoublingTime {
   /** 72 / rate. */
   estimatedYears: number;
   /** With yearly compounding. */

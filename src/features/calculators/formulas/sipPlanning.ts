@@ -13,7 +13,7 @@ interface TargetInput {
   yearCount: number;
 }
 
-export interface DelayCostResult {
+interface DelayCostResult {
   sipNow: number;
   sipLater: number;
   /** `sipLater - sipNow`. */
@@ -43,7 +43,7 @@ export function calculateDelayCost({
   };
 }
 
-export interface SipProgressResult {
+interface SipProgressResult {
   futureValue: number;
   /** `futureValue / targetAmount`; above 1 when the SIP exceeds the target. */
   reachedFraction: number;
@@ -74,7 +74,7 @@ export function calculateSipProgress({
   };
 }
 
-export interface CombinedPlanInput {
+interface CombinedPlanInput {
   lumpSum: number;
   monthlyAmount: number;
   annualRatePercent: number;
@@ -84,7 +84,7 @@ export interface CombinedPlanInput {
   withdrawalYearCount: number;
 }
 
-export interface CombinedPlan {
+interface CombinedPlan {
   corpus: number;
   investedAmount: number;
   yearlyGrowth: GrowthPoint[];

@@ -4,9 +4,9 @@ import {
   type TaxSlab,
 } from './incomeTax';
 
-export const SENIOR_AGE_YEARS = 60;
+const SENIOR_AGE_YEARS = 60;
 
-export interface TaxReturnInput {
+interface TaxReturnInput {
   ageYears: number;
   salary: number;
   otherIncome: number;

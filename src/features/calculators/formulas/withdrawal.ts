@@ -72,7 +72,7 @@ export function calculateSwp({
 
 export const MAX_CORPUS_DURATION_YEARS = 100;
 
-export interface CorpusDurationResult extends SwpResult {
+interface CorpusDurationResult extends SwpResult {
   /** Null when the corpus outlasts `MAX_CORPUS_DURATION_YEARS`. */
   durationMonths: number | null;
 }
@@ -90,7 +90,7 @@ export function calculateCorpusDuration(
   };
 }
 
-export interface StpInput {
+interface StpInput {
   principal: number;
   monthlyTransfer: number;
   sourceRatePercent: number;
@@ -98,13 +98,13 @@ export interface StpInput {
   monthCount: number;
 }
 
-export interface TransferYear {
+interface TransferYear {
   year: number;
   sourceBalance: number;
   targetBalance: number;
 }
 
-export interface StpResult {
+interface StpResult {
   sourceBalance: number;
   targetBalance: number;
   totalTransferred: number;

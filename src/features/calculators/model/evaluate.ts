@@ -37,7 +37,7 @@ export interface Evaluation {
   calculation: Calculation | null;
 }
 
-export interface EvaluationRequest {
+interface EvaluationRequest {
   definition: CalculatorDefinition;
   context: CalculatorContext;
   texts: InputTexts;

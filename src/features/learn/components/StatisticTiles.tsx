@@ -6,7 +6,7 @@ import { createStyles, radii, spacing, type AccentName } from '../../../theme';
 /** Four labels fit side by side from this screen width, in units of the font scale. */
 const MIN_SINGLE_ROW_WIDTH = 300;
 
-export interface StatisticTile {
+interface StatisticTile {
   label: string;
   value: string;
   icon: IconName;

@@ -19,7 +19,7 @@ import {
 
 const VISITOR_QUERY_KEY = ['visitor', 'attempts'];
 
-export interface AttemptsQuery {
+interface AttemptsQuery {
   data: ScoredAttempt[] | undefined;
   error: Error | null;
   isFetching: boolean;

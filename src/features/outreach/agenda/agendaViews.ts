@@ -53,7 +53,7 @@ export function selectHighlights(
   return orderedItems.filter(item => selectedItems.has(item));
 }
 
-export interface AgendaSection {
+interface AgendaSection {
   /** Null for the section of everything before today. */
   date: CalendarDate | null;
   items: AgendaItem[];

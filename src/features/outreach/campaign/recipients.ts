@@ -24,7 +24,7 @@ export const EMPTY_RECIPIENT_FILTER: RecipientFilter = {
   isOnePerFamily: false,
 };
 
-export interface RecipientSelection {
+interface RecipientSelection {
   recipients: Client[];
   /** Clients who match the filter but opted out of messages. */
   optedOutCount: number;

@@ -39,7 +39,7 @@ const CONTACT_ACTIONS = {
   maturity: 'inform',
 } as const;
 
-export interface AgendaRowProps {
+interface AgendaRowProps {
   item: AgendaItem;
   today: CalendarDate;
   contactLog: ContactLog;

@@ -7,7 +7,7 @@ import type {
 } from '../../../database/records';
 import { sortNewestFirst } from '../../../utils/collections';
 
-export interface ReportSources {
+interface ReportSources {
   policies: readonly Policy[];
   goals: readonly Goal[];
   analyses: readonly NeedsAnalysis[];

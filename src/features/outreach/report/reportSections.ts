@@ -25,7 +25,7 @@ import {
   renderRing,
 } from './reportCharts';
 
-export interface ReportStyle {
+interface ReportStyle {
   language: Language;
   color: string;
 }

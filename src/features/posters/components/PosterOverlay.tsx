@@ -9,7 +9,7 @@ import { PosterTextBlock } from './PosterTextBlock';
 import { ProfileImageOverlay } from './ProfileImageOverlay';
 import { getZoneStyle } from './zoneStyle';
 
-export interface PosterOverlayProps {
+interface PosterOverlayProps {
   canvas: PosterCanvas;
   brand: Brand;
   settings: PosterSettings;

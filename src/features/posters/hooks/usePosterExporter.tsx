@@ -16,7 +16,7 @@ import { pickSettings, type PosterSettings } from '../posterSettings';
 import { usePosterStyle } from './usePosterStyle';
 
 /** Settings that are left out come from the remembered style. */
-export type PosterRequest = PosterBase & Partial<PosterSettings>;
+type PosterRequest = PosterBase & Partial<PosterSettings>;
 
 /**
  * Returns a function that renders a branded PNG at the template's size into a temporary file.

@@ -4,7 +4,7 @@ import { useLatest } from '../../../hooks/useLatest';
 import { usePreference } from '../../../hooks/usePreference';
 import { usePlatform } from '../../../platform/context';
 
-export const REVIEW_SHARE_COUNT = 5;
+const REVIEW_SHARE_COUNT = 5;
 const REVIEW_DELAY_MS = 2000;
 
 function useShareCount(): [number, (count: number) => void] {

@@ -20,15 +20,15 @@ type ShareDetails = Partial<
 >;
 
 export type FileShare = SharedFile & ShareDetails & { caption?: string };
-export type TextShare = ShareDetails & { text: string };
-export type ChatShare = TextShare & { phoneNumber: string };
+type TextShare = ShareDetails & { text: string };
+type ChatShare = TextShare & { phoneNumber: string };
 
 /**
  * Each action shows its own failure and resolves to the id of the logged ShareEvent,
  * or to null for a visitor, after a failure or while another action is pending.
  * An event means opened, never delivered.
  */
-export interface ShareActions {
+interface ShareActions {
   shareFile(share: FileShare): Promise<string | null>;
   shareText(share: TextShare): Promise<string | null>;
   /** Opens the share sheet instead when WhatsApp is missing. */

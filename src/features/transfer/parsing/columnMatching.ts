@@ -43,7 +43,7 @@ function findColumn(
   );
 }
 
-export function matchHeaders(cells: string[]): ColumnMapping {
+function matchHeaders(cells: string[]): ColumnMapping {
   const headers = cells.map(normalizeKeyword);
   const mapping: ColumnMapping = {};
   for (const { field, keywords } of FIELD_KEYWORDS) {

@@ -5,7 +5,7 @@ import { createKeywordParser } from './keywords';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-export interface DateOptions {
+interface DateOptions {
   dateOrder: DateOrder;
   /** A two-digit year is read as the latest year that is not after this one. */
   latestYear: number;

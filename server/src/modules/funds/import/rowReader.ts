@@ -16,7 +16,7 @@ const MAX_NAME_LENGTH = 300;
 /** Liquid funds publish the NAVs of coming holidays in advance. */
 const MAX_DAYS_AHEAD = 10;
 
-export interface RowDefaults {
+interface RowDefaults {
   /** For a file without a scheme code column. */
   code: number | null;
   /** For a file without a scheme name column. */
@@ -24,7 +24,7 @@ export interface RowDefaults {
   dateOrder: DateOrder;
 }
 
-export type RowResult =
+type RowResult =
   | { kind: 'heading' }
   | { kind: 'skipped'; reason: string; value: string }
   | { kind: 'data'; row: FundAmount; fund: FundDetails | null };

@@ -17,10 +17,10 @@ export interface TemplateMedia {
   durationSeconds: number | null;
 }
 
-export type TemplateMediaColumns = Omit<
-  TemplateMedia,
-  'bytes' | 'thumbnail'
-> & { mediaPath: string; thumbPath: string };
+type TemplateMediaColumns = Omit<TemplateMedia, 'bytes' | 'thumbnail'> & {
+  mediaPath: string;
+  thumbPath: string;
+};
 
 export function encodePoster(image: Sharp): Promise<Buffer> {
   return image
