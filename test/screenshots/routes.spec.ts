@@ -33,6 +33,8 @@ const SERVER_BACKED_ROUTE_NAMES: RouteName[] = [
   'WebsiteForm',
 ];
 
+const PDF_ROUTE_NAMES: RouteName[] = ['ClientReport', 'ReferencePdf'];
+
 /** Writes `route-<route name>-<state>.png` for each route, opened from Home. */
 async function captureRoutes(
   phone: Phone,
@@ -51,6 +53,9 @@ async function captureRoutes(
           name: phone.translate('loading'),
         }),
       ).toHaveCount(0);
+    }
+    if (state === 'filled' && PDF_ROUTE_NAMES.includes(routeName)) {
+      await phone.page.getByTestId('pdf-page').first().waitFor();
     }
     await takeScreenshot(phone.page, `route-${routeName}-${state}`);
   }

@@ -11,8 +11,11 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AccountRequiredError } from '../../services/account';
+import { spacing } from '../../theme';
 import { Button, ButtonRow, Screen, showSaveError, showToast } from '../common';
+import { ScrollToFieldContext, useFieldScrolling } from './fieldScrolling';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface FormScreenProps<
@@ -44,6 +47,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const disableLeaveGuard = useLeaveGuard(isDirty);
+  const { scrollRef, contentRef, scrollToField } = useFieldScrolling();
   // A second press can arrive before the render that disables Save.
   const isSaveStartedRef = useRef(false);
 
@@ -81,6 +85,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       kind="modal"
       title={title}
       headerActions={headerActions}
+      scrollRef={scrollRef}
       footer={
         <ButtonRow>
           <Button
@@ -96,7 +101,13 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
         </ButtonRow>
       }
     >
-      {children}
+      <View ref={contentRef} collapsable={false} style={styles.fields}>
+        <ScrollToFieldContext value={scrollToField}>
+          {children}
+        </ScrollToFieldContext>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.lg } });

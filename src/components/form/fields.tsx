@@ -1,10 +1,16 @@
-import type { ReactElement } from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+} from 'react';
 import {
   useController,
   type Control,
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
+import { View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import {
   formatAmountInWords,
@@ -22,6 +28,7 @@ import {
   type Option,
   type TextFieldProps,
 } from '../common';
+import { ScrollToFieldContext } from './fieldScrolling';
 
 interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -98,13 +105,21 @@ export function FormDateField<Values extends FieldValues, Output>({
 }: Binding<Values, Output> &
   Omit<DateFieldProps, 'value' | 'onChange' | 'error'>): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const scrollToField = useContext(ScrollToFieldContext);
+  const viewRef = useRef<View>(null);
+  // The form calls `focus` on its first invalid field.
+  useImperativeHandle(field.ref, () => ({
+    focus: () => scrollToField?.(viewRef.current),
+  }));
   return (
-    <DateField
-      {...fieldProps}
-      value={field.value ?? null}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
+    <View ref={viewRef} collapsable={false}>
+      <DateField
+        {...fieldProps}
+        value={field.value ?? null}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+    </View>
   );
 }
 
