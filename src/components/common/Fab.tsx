@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { createStyles, radii, useTheme } from '../../theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** Bottom padding that keeps a list's last row clear of the button. */
@@ -9,16 +9,15 @@ export const FAB_CLEARANCE = 96;
 interface FabProps {
   label: string;
   onPress: () => void;
-  icon?: IconName;
 }
 
 /** Pass it to `Screen` as `floatingAction`. */
-export function Fab({ label, onPress, icon = 'add' }: FabProps): ReactElement {
+export function Fab({ label, onPress }: FabProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
-      <Icon name={icon} size={26} color={colors.onPrimary} />
+      <Icon name="add" size={26} color={colors.onPrimary} />
     </Touchable>
   );
 }

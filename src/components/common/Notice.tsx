@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   getTint,
@@ -56,16 +55,6 @@ export function Notice({
         )}
       </View>
     </View>
-  );
-}
-
-/** The footer of every calculator and reference page. */
-export function Disclaimer(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <AppText variant="caption" tone="textSecondary" align="center">
-      {t('disclaimer')}
-    </AppText>
   );
 }
 

@@ -20,7 +20,7 @@ interface DesignThumbnailProps {
   brand: Brand;
 }
 
-interface DesignLook {
+interface DesignStyle {
   hero: ViewStyle;
   ringColor?: string;
   textColor: string;
@@ -29,14 +29,14 @@ interface DesignLook {
   cornerRadius: number;
 }
 
-function getDesignLook(
+function getDesignStyle(
   design: WebsiteDesign,
   brandColor: string,
   scale: number,
-): DesignLook {
+): DesignStyle {
   const { white, onBrandFaint, elegant } = websiteColors;
   const onBrand = { textColor: white, lineColor: onBrandFaint };
-  const looks: Record<WebsiteDesign, DesignLook> = {
+  const designStyles: Record<WebsiteDesign, DesignStyle> = {
     classic: {
       ...onBrand,
       hero: { backgroundColor: brandColor },
@@ -65,16 +65,16 @@ function getDesignLook(
       cornerRadius: 20,
     },
   };
-  return looks[design];
+  return designStyles[design];
 }
 
-function Miniature({
+function ThumbnailContent({
   design,
   brand,
   scale,
 }: DesignThumbnailProps & { scale: number }): ReactElement {
   const { hero, ringColor, textColor, lineColor, align, cornerRadius } =
-    getDesignLook(design, brand.color, scale);
+    getDesignStyle(design, brand.color, scale);
   const { card, line } = websiteColors[design];
   const alignItems = align === 'center' ? 'center' : 'flex-start';
 
@@ -147,7 +147,11 @@ export function DesignThumbnail({
       style={[styles.page, { backgroundColor: websiteColors[design].ground }]}
     >
       {width > 0 && (
-        <Miniature design={design} brand={brand} scale={width / PAGE_WIDTH} />
+        <ThumbnailContent
+          design={design}
+          brand={brand}
+          scale={width / PAGE_WIDTH}
+        />
       )}
     </View>
   );

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getSuggestedSlug, type Website } from '../../../api/endpoints/website';
-import { getErrorMessage } from '../../../api/errors';
 import {
   Button,
   ButtonRow,
   Dialog,
+  showRequestError,
   showToast,
 } from '../../../components/common';
 import { usePublishWebsite } from '../../../hooks/api/useWebsite';
@@ -42,7 +42,7 @@ export function PublishActions({
       if (suggestedSlug) {
         setConflict({ slug, suggestedSlug });
       } else {
-        showToast(getErrorMessage(error), { tone: 'error' });
+        showRequestError(error);
       }
     }
   }

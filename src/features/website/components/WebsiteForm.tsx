@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { WebsiteDraft } from '../../../api/endpoints/website';
-import { getErrorMessage } from '../../../api/errors';
 import {
   Button,
   ButtonRow,
   Notice,
   Screen,
+  showRequestError,
   showToast,
 } from '../../../components/common';
 import {
@@ -70,8 +70,7 @@ export function WebsiteForm({
               reset(values, { keepValues: true });
               onSaved();
             },
-            onError: error =>
-              showToast(getErrorMessage(error), { tone: 'error' }),
+            onError: showRequestError,
           },
         );
       },

@@ -17,11 +17,11 @@ export function WebsiteIntroduction({ brand }: { brand: Brand }): ReactElement {
   const styles = useStyles();
   return (
     <>
-      <View style={styles.showcase}>
+      <View style={styles.thumbnailRow}>
         <View style={styles.sidePage}>
           <DesignThumbnail design="elegant" brand={brand} />
         </View>
-        <View style={styles.centrePage}>
+        <View style={styles.centerPage}>
           <DesignThumbnail design="classic" brand={brand} />
         </View>
         <View style={styles.sidePage}>
@@ -52,7 +52,7 @@ export function WebsiteIntroduction({ brand }: { brand: Brand }): ReactElement {
 }
 
 const useStyles = createStyles(colors => ({
-  showcase: {
+  thumbnailRow: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -61,6 +61,6 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.primaryTint,
   },
   sidePage: { flex: 3 },
-  centrePage: { flex: 4 },
+  centerPage: { flex: 4 },
   texts: { gap: spacing.xs },
 }));

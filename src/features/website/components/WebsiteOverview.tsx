@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Website } from '../../../api/endpoints/website';
-import { getErrorMessage } from '../../../api/errors';
 import {
   AppText,
   Button,
   ListRow,
   Notice,
   RowGroup,
-  showToast,
+  showRequestError,
   useConfirm,
 } from '../../../components/common';
 import { useUnpublishWebsite } from '../../../hooks/api/useWebsite';
@@ -44,7 +43,7 @@ function UnpublishButton(): ReactElement {
     });
     if (isConfirmed) {
       unpublish.mutate(undefined, {
-        onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+        onError: showRequestError,
       });
     }
   }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -9,6 +9,7 @@ import {
 } from '../../../components/common';
 import { useProfile } from '../../../hooks/api/useProfile';
 import { useWebsite } from '../../../hooks/api/useWebsite';
+import { useRefresh } from '../../../hooks/useRefresh';
 import type { ScreenProps } from '../../../navigation/types';
 import { radii } from '../../../theme';
 import { useAccountGate } from '../../auth';
@@ -36,18 +37,12 @@ export default function WebsiteScreen({
   const sampleBrand = useSampleBrand();
   const brand = useBrand() ?? sampleBrand;
   const query = useWebsite();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refresh = useRefresh(query.refetch);
 
   async function openForm(): Promise<void> {
     if (await requireBrand()) {
       navigation.navigate('WebsiteForm');
     }
-  }
-
-  async function refreshWebsite(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
   }
 
   function renderFooter(): ReactElement | null {
@@ -66,11 +61,7 @@ export default function WebsiteScreen({
   }
 
   return (
-    <Screen
-      title={t('title')}
-      footer={renderFooter()}
-      refresh={{ isRefreshing, onRefresh: refreshWebsite }}
-    >
+    <Screen title={t('title')} footer={renderFooter()} refresh={refresh}>
       {isBrandPending ? (
         <WebsiteSkeleton />
       ) : (

@@ -1,0 +1,6 @@
+import { getErrorMessage } from '../../api/errors';
+import { showToast } from './Toast';
+
+export function showRequestError(error: unknown): void {
+  showToast(getErrorMessage(error), { tone: 'error' });
+}
