@@ -4,6 +4,11 @@
  */
 export type FilePath = `documents/${string}` | `cache/${string}`;
 
+/** Holds the images and documents that the pickers return. Erasing an account removes it. */
+export const PICKED_DIRECTORY = 'cache/picked';
+/** Holds files while they are written, and what a kill leaves of them. Erasing an account removes it. */
+export const PARTIAL_DIRECTORY = 'cache/partial';
+
 export interface FileInfo {
   path: FilePath;
   byteCount: number;

@@ -143,6 +143,16 @@ describe('signing out', () => {
     await expectErased(phone);
   });
 
+  it('erases picked and partly written files', async () => {
+    const { phone } = await openPhoneWithQueuedClient();
+    await phone.fileSystem.writeText('cache/picked/clients.csv', 'Asha');
+    await phone.fileSystem.writeText('cache/partial/export.csv', 'Asha');
+
+    await phone.manager.signOut();
+
+    expect(await phone.fileSystem.listFiles('cache/')).toEqual([]);
+  });
+
   it('revokes the session', async () => {
     const { apiAccount, phone } = await openPhoneWithQueuedClient();
     const logout = new Promise(resolve =>

@@ -29,10 +29,21 @@ it('returns a local copy with the original name and its real size', async () => 
   ]);
 
   expect(await documentPicker.pickDocument()).toEqual({
-    uri: 'file:///app/Caches/copy',
+    uri: expect.stringContaining('file:///app/Caches/cache/picked/'),
     fileName: 'clients.csv',
     byteCount: 10,
   });
+});
+
+it("leaves no copy in the library's own directory", async () => {
+  files.set('/app/Caches/copy', Buffer.from('name,phone'));
+  keepLocalCopy.mockResolvedValue([
+    { status: 'success', localUri: 'file:///app/Caches/copy' },
+  ]);
+
+  await documentPicker.pickDocument();
+
+  expect(files.has('/app/Caches/copy')).toBe(false);
 });
 
 it('rejects when the copy fails', async () => {

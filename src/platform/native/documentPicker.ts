@@ -9,6 +9,7 @@ import { getFileName } from '../fileSystem';
 import type { DocumentPicker, PickedDocument, SharedFile } from '../types';
 import { getErrorCode } from './errorCode';
 import { decodeFileUri, getFileUri } from './filePaths';
+import { storePickedFile } from './fileSystem';
 
 async function pickDocument(): Promise<PickedDocument> {
   // No type filter: messengers and mail apps give CSV and vCard files arbitrary MIME types.
@@ -21,8 +22,9 @@ async function pickDocument(): Promise<PickedDocument> {
   if (copy.status === 'error') {
     throw new Error(`Copying the picked document failed: ${copy.copyError}`);
   }
-  const { size } = await RNFS.stat(decodeFileUri(copy.localUri));
-  return { uri: copy.localUri, fileName: name ?? '', byteCount: size };
+  const storedUri = await storePickedFile(copy.localUri);
+  const { size } = await RNFS.stat(decodeFileUri(storedUri));
+  return { uri: storedUri, fileName: name ?? '', byteCount: size };
 }
 
 async function saveDocument({ path, mimeType }: SharedFile): Promise<boolean> {

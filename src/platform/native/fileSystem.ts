@@ -3,7 +3,11 @@ import RNFS from 'react-native-fs';
 import { v4 as createUuid } from 'uuid';
 import { createOperationQueue } from '../../utils/operationQueue';
 import { replaceLoneSurrogates } from '../../utils/text';
-import { getFileName } from '../fileSystem';
+import {
+  getFileName,
+  PARTIAL_DIRECTORY,
+  PICKED_DIRECTORY,
+} from '../fileSystem';
 import type { FileInfo, FilePath, FileSystem } from '../types';
 import { downloadToPath } from './download';
 import { decodeFileUri, getAbsolutePath, getFileUri } from './filePaths';
@@ -32,12 +36,21 @@ export function moveFile(sourcePath: string, path: FilePath): Promise<void> {
   });
 }
 
+/** Moves a picker's file out of that library's own directory, and returns its new URI. */
+export async function storePickedFile(sourceUri: string): Promise<string> {
+  // Image views choose a decoder by the extension, and cache by URI.
+  const extension = /\.\w+$/.exec(sourceUri)?.[0] ?? '';
+  const path: FilePath = `${PICKED_DIRECTORY}/${createUuid()}${extension}`;
+  await moveFile(sourceUri, path);
+  return getFileUri(path);
+}
+
 /** Replaces `path` only after `writeFile` succeeds, so that a failure or a kill leaves no partial file there. */
 async function writeThroughTemporaryFile(
   path: FilePath,
   writeFile: (temporaryPath: string) => Promise<void>,
 ): Promise<void> {
-  const temporaryPath = getAbsolutePath(`cache/partial/${createUuid()}`);
+  const temporaryPath = getAbsolutePath(`${PARTIAL_DIRECTORY}/${createUuid()}`);
   await createParentDirectory(temporaryPath);
   try {
     await writeFile(temporaryPath);

@@ -1,8 +1,12 @@
 import ImageCropPicker, { type Image } from 'react-native-image-crop-picker';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
+import { files } from '../../../test/support/nativeFileSystemMock';
 import { imagePicker } from './imagePicker';
 
+jest.mock('react-native-fs', () =>
+  require('../../../test/support/nativeFileSystemMock'),
+);
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
@@ -10,7 +14,10 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
-jest.mock('react-native-image-crop-picker', () => ({ openCropper: jest.fn() }));
+jest.mock('react-native-image-crop-picker', () => ({
+  openCropper: jest.fn(),
+  clean: jest.fn(async () => undefined),
+}));
 
 const photoRequest = {
   source: 'gallery',
@@ -18,6 +25,7 @@ const photoRequest = {
   maxPixelLength: 600,
   cropTitle: 'Crop',
 } as const;
+const pickedPngUri = expect.stringMatching(/\/cache\/picked\/.+\.png$/);
 const logo = {
   uri: 'file:///tmp/logo.png',
   width: 600,
@@ -28,6 +36,7 @@ const logo = {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  files.set('/tmp/logo.png', Buffer.from('PNG'));
   jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [logo] });
 });
 
@@ -40,7 +49,7 @@ it('keeps a wide PNG whole, without the JPEG crop screen or a permission', async
   expect(result).toEqual({
     status: 'picked',
     image: {
-      uri: logo.uri,
+      uri: pickedPngUri,
       width: 600,
       height: 200,
       byteCount: 9000,
@@ -60,6 +69,7 @@ it('has the picker re-encode the image, which removes its GPS data', async () =>
 });
 
 it('crops to a square and returns a file URI', async () => {
+  files.set('/tmp/crop.jpg', Buffer.from('JPEG'));
   const croppedImage = {
     path: '/tmp/crop.jpg',
     width: 600,
@@ -74,10 +84,13 @@ it('crops to a square and returns a file URI', async () => {
   const result = await imagePicker.pickImage(photoRequest);
 
   expect(ImageCropPicker.openCropper).toHaveBeenCalledWith(
-    expect.objectContaining({ path: logo.uri, width: 600, height: 600 }),
+    expect.objectContaining({ path: pickedPngUri, width: 600, height: 600 }),
   );
   expect(result).toMatchObject({
-    image: { uri: 'file:///tmp/crop.jpg', byteCount: 5000 },
+    image: {
+      uri: expect.stringMatching(/^file:.*\/cache\/picked\/.+\.jpg$/),
+      byteCount: 5000,
+    },
   });
 });
 

@@ -8,6 +8,7 @@ import {
 import { lightColors } from '../../theme';
 import type { ImagePicker, PickImageRequest, PickImageResult } from '../types';
 import { getErrorCode } from './errorCode';
+import { storePickedFile } from './fileSystem';
 import { requestCapability } from './permissions';
 
 // Leaves room to zoom in on the crop screen, without decoding a full camera frame there.
@@ -30,8 +31,9 @@ async function cropImage(
         cropperToolbarTitle: cropTitle,
         cropperActiveWidgetColor: lightColors.primary,
       });
-    // The path has a scheme on Android and none on iOS.
-    const croppedUri = path.startsWith('/') ? `file://${path}` : path;
+    const croppedUri = await storePickedFile(path);
+    // Removes the crop screen's intermediate file.
+    await ImageCropPicker.clean().catch(() => undefined);
     return {
       status: 'picked',
       image: {
@@ -103,8 +105,9 @@ export const imagePicker: ImagePicker = {
         `The image picker failed: ${response.errorMessage ?? response.errorCode}`,
       );
     }
+    const uri = await storePickedFile(asset.uri);
     return shape === 'square'
-      ? cropImage(asset.uri, request)
-      : convertAsset(asset.uri, asset);
+      ? cropImage(uri, request)
+      : convertAsset(uri, asset);
   },
 };
