@@ -162,3 +162,23 @@ test('leaving with unsaved input asks first and keeps it', async ({
 
   await expect(page.getByRole('textbox', { name: 'City' })).toHaveValue('Vapi');
 });
+
+test('Back closes a sheet before the screen', async ({
+  page,
+  phone,
+  server,
+}) => {
+  await phone.open({
+    account: await server.createAccount(),
+    route: 'BrandKit',
+  });
+  await page
+    .getByRole('button', { name: phone.translate('brand:photo.change') })
+    .click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await phone.pressBack();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await phone.getRouteName()).toBe('BrandKit');
+});

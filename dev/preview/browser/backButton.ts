@@ -15,7 +15,8 @@ export function installBackButton(): void {
 
 /** Android's order: an open Modal, then the newest BackHandler listener, then the navigator. */
 export function pressBack(): void {
-  if (document.querySelector('[aria-modal="true"]')) {
+  // A Modal renders outside the root. The app's own overlays render inside it and use BackHandler.
+  if (document.querySelector('[aria-modal="true"]:not(#root *)')) {
     // React Native Web calls a Modal's onRequestClose on Escape.
     document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
     return;
