@@ -1,5 +1,14 @@
 import type { Locator } from '@playwright/test';
-import { expect, test } from '../support/e2e';
+import type { ApiAccount } from '../../dev/api/apiAccount';
+import { expect, test, type Phone } from '../support/e2e';
+import { startMockTest } from '../support/e2e/learn';
+
+/** Reconnecting starts a sync, which the server answers with 401. */
+async function expireSession(phone: Phone, account: ApiAccount): Promise<void> {
+  await phone.setSwitches({ isOnline: false });
+  await account.apiClient.post('/auth/logout');
+  await phone.setSwitches({ isOnline: true });
+}
 
 /** Both presses arrive before the first one's asynchronous work has finished. */
 function pressTwice(button: Locator): Promise<void> {
@@ -27,9 +36,7 @@ test.describe('when the session expires', () => {
     const deleteButton = page.getByRole('button', { name: 'Delete client' });
     await deleteButton.waitFor();
 
-    await phone.setSwitches({ isOnline: false });
-    await account.apiClient.post('/auth/logout');
-    await phone.setSwitches({ isOnline: true });
+    await expireSession(phone, account);
     await page.getByRole('button', { name: 'Sign in' }).click();
     await phone.signIn(account.identifier.slice(-10));
 
@@ -47,15 +54,31 @@ test.describe('when the session expires', () => {
       .getByLabel(phone.translate('tasks:form.title'))
       .fill('Call Asha');
 
-    await phone.setSwitches({ isOnline: false });
-    await account.apiClient.post('/auth/logout');
-    await phone.setSwitches({ isOnline: true });
+    await expireSession(phone, account);
     await page.getByText('Please sign in again').waitFor();
     await page.getByRole('button', { name: 'Save' }).click();
     await phone.signIn(account.identifier.slice(-10));
     await page.getByRole('button', { name: 'Save' }).click();
 
     await expect(page.getByText('Call Asha')).toBeVisible();
+  });
+
+  test('a mock test continues after sign-in', async ({
+    page,
+    phone,
+    server,
+  }) => {
+    const account = await server.createAccount();
+    await phone.open({ account, route: 'Exam', params: { exam: 'life' } });
+    await startMockTest(phone);
+    await page.getByRole('radio').first().click();
+
+    await expireSession(phone, account);
+    await page.getByRole('button', { name: 'Sign in' }).click();
+    await phone.signIn(account.identifier.slice(-10));
+
+    await expect(page.getByRole('timer')).toBeVisible();
+    await expect(page.getByRole('radio').first()).toBeChecked();
   });
 });
 

@@ -9,6 +9,8 @@ import {
   Screen,
 } from '../../../components/common';
 import type { ScreenProps } from '../../../navigation/types';
+import { useAccount } from '../../../services/account';
+import { SignInPrompt } from '../../auth';
 import { MockTestPaper } from '../components/MockTestPaper';
 import { useMockSession, useSubmitMockSession } from '../hooks/useMockSession';
 import { useRemainingMs } from '../hooks/useRemainingMs';
@@ -47,9 +49,10 @@ export default function MockTestScreen({
   const { attemptId } = route.params;
   const { t } = useTranslation('learn');
   const query = useMockSession();
+  const isSignedIn = useAccount() !== null;
   const isFocused = useIsFocused();
   const session = query.data?.attemptId === attemptId ? query.data : null;
-  const hasEnded = query.isSuccess && session === null;
+  const hasEnded = isSignedIn && query.isSuccess && session === null;
 
   // Leaving in an effect lets the paper unmount first, so that it does not ask for confirmation.
   useEffect(() => {
@@ -63,7 +66,15 @@ export default function MockTestScreen({
   }
   return (
     <Screen title={t('modes.mock')} kind="modal">
-      <QueryState query={query}>{() => <ListSkeleton />}</QueryState>
+      {isSignedIn ? (
+        <QueryState query={query}>{() => <ListSkeleton />}</QueryState>
+      ) : (
+        <SignInPrompt
+          icon="lock-closed-outline"
+          title={t('signedOut.title')}
+          message={t('signedOut.message')}
+        />
+      )}
     </Screen>
   );
 }
