@@ -30,16 +30,17 @@ export function createPageSchema<Item extends z.ZodType>(
     .meta({ id });
 }
 
-/** Loads one page. It requests one extra row to find out whether a next page exists. */
+/** Includes one extra row, which shows whether a next page exists. */
+export function getRowRange(pageNumber: number, pageSize: number): RowRange {
+  return { limit: pageSize + 1, offset: (pageNumber - 1) * pageSize };
+}
+
 export async function loadPage<Item>(
   pageNumber: number,
   pageSize: number,
   loadItems: (range: RowRange) => Promise<Item[]>,
 ): Promise<Page<Item>> {
-  const items = await loadItems({
-    limit: pageSize + 1,
-    offset: (pageNumber - 1) * pageSize,
-  });
+  const items = await loadItems(getRowRange(pageNumber, pageSize));
   return {
     items: items.slice(0, pageSize),
     nextPage: items.length > pageSize ? pageNumber + 1 : null,

@@ -1,6 +1,8 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { z } from 'zod';
 
+import type { JsonBody } from './jsonText.js';
+
 export interface Session {
   accountId: string;
   tokenHash: Buffer;
@@ -66,7 +68,7 @@ export interface Route extends RouteOptions {
 }
 
 type HandlerResult<Response, ContentType> = Response extends z.ZodType
-  ? z.output<Response>
+  ? JsonBody<z.output<Response>>
   : ContentType extends string
     ? RawResponse
     : void;

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { Router, type RequestHandler, type Response } from 'express';
 import type { z } from 'zod';
 
+import { serializeJsonBody } from './jsonText.js';
 import { createValidationError } from './problem.js';
 import { createBodyReader } from './requestBody.js';
 import type { RawResponse, Route, Session } from './route.js';
@@ -83,7 +84,10 @@ function createRequestHandler(
 
     response.status(getSuccessStatus(route)).set('Cache-Control', cacheControl);
     if (route.response) {
-      response.json(result);
+      // Given a string, Express would parse and rewrite Content-Type and then copy it to a Buffer.
+      response
+        .setHeader('Content-Type', 'application/json; charset=utf-8')
+        .send(Buffer.from(serializeJsonBody(result as object)));
     } else if (route.contentType) {
       await sendRawResponse(
         response.type(route.contentType),

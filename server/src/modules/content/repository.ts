@@ -7,12 +7,12 @@ import {
 } from './rowParser.js';
 import type { ContentInput, ContentOfKind, ContentQuery } from './schemas.js';
 
-export interface ContentChange {
-  contentId: string;
-  changedAt: Date;
-}
+export /** A change with the current state of its row. `id` is null when the row is hidden or deleted. */
+type ContentChange = { contentId: string; changedAt: Date } & (
+  ContentRow | { id: null }
+);
 
-export async function loadVisibleRows(
+async function loadVisibleRows(
   database: Database,
   ids: string[],
 ): Promise<Map<string, ContentRow>> {
@@ -42,7 +42,17 @@ export function listChanges(
   if (since) {
     query = query.where('changedAt', '>', new Date(since));
   }
-  return query.orderBy('changedAt').limit(limit).offset(offset).execute();
+  return database
+    .selectFrom(
+      query.orderBy('changedAt').limit(limit).offset(offset).as('changes'),
+    )
+    .leftJoin('content', join =>
+      join.onRef('id', '=', 'contentId').on('isHidden', '=', false),
+    )
+    .selectAll()
+    .orderBy('changedAt')
+    .$castTo<ContentChange>()
+    .execute();
 }
 
 /** Returns the plans in the order of `ids`, without unknown, withdrawn or malformed ones. */

@@ -11,10 +11,19 @@ export type ContentRow = Selectable<DB['content']>;
 export function parseContentRow(
   row: ContentRow,
 ): z.ZodSafeParseResult<Content> {
+  // The fields are listed because spreading `row` costs more than validating it.
   return contentSchema.safeParse({
-    ...row,
+    id: row.id,
     itemId: row.translationOf ?? row.id,
+    kind: row.kind,
+    language: row.language,
+    title: row.title,
+    summary: row.summary,
+    body: row.body,
     fileUrl: row.filePath,
+    tags: row.tags,
+    sourceName: row.sourceName,
+    asOfDate: row.asOfDate,
     publishedAt: row.publishedAt.toISOString(),
     details: Object.assign({}, DEFAULT_DETAILS[row.kind], row.details),
   });

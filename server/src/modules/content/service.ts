@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.js';
 import { loadPage } from '../../http/paging.js';
 import type { MediaStorage } from '../../storage/mediaStorage.js';
-import { listChanges, loadVisibleRows } from './repository.js';
+import { listChanges } from './repository.js';
 import {
   type ContentRow,
   describeRowError,
@@ -14,7 +14,7 @@ export const CONTENT_PAGE_SIZE = 50;
 function resolveUrls(content: Content, mediaStorage: MediaStorage): Content {
   const fileUrl = content.fileUrl && mediaStorage.getUrl(content.fileUrl);
   if (content.kind !== 'wallpaper') {
-    return { ...content, fileUrl };
+    return fileUrl ? { ...content, fileUrl } : content;
   }
   const { thumbUrl, files } = content.details;
   const resolveFile = (file: typeof files.hd): typeof files.hd => ({
@@ -44,10 +44,7 @@ function matchesQuery(row: ContentRow, query: ContentQuery): boolean {
   );
 }
 
-/**
- * Lists the current state of the rows that changed after `query.since`. A row that changes between
- * the two reads has a change later than `nextSince`, so the next request repeats it.
- */
+/** Lists the current state of the rows that changed after `query.since`. */
 export async function listContentChanges(
   { database, logger, mediaStorage }: Dependencies,
   query: ContentQuery,
@@ -57,15 +54,17 @@ export async function listContentChanges(
     CONTENT_PAGE_SIZE,
     range => listChanges(database, query, range),
   );
-  const changedIds = [...new Set(changes.map(change => change.contentId))];
-  const rowsById = await loadVisibleRows(database, changedIds);
+  const changesById = new Map(
+    changes.map(change => [change.contentId, change]),
+  );
 
   const items: Content[] = [];
   const withdrawnIds: string[] = [];
-  for (const id of changedIds) {
-    const row = rowsById.get(id);
+  for (const [id, change] of changesById) {
     const result =
-      row && matchesQuery(row, query) ? parseContentRow(row) : undefined;
+      change.id !== null && matchesQuery(change, query)
+        ? parseContentRow(change)
+        : undefined;
     if (result?.error) {
       logger.warn(describeRowError(id, result.error));
     }

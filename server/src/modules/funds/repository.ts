@@ -2,18 +2,24 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
 import { createSearchPatterns } from '../../database/search.js';
-import type { RowRange } from '../../http/paging.js';
-import type { Fund } from './schemas.js';
+import { JsonText, type JsonBody } from '../../http/jsonText.js';
+import { getRowRange, type Page, type RowRange } from '../../http/paging.js';
+import type { Dividend, Fund, NavPoint } from './schemas.js';
 
-export type SeriesTable = 'fundNavs' | 'fundDividends';
-
-export interface DatedAmount {
-  date: string;
-  amount: number;
+interface SeriesItems {
+  fundNavs: NavPoint;
+  fundDividends: Dividend;
 }
 
-export interface FundAmount extends DatedAmount {
+export type SeriesTable = keyof SeriesItems;
+export type SeriesPage<Table extends SeriesTable> = JsonBody<
+  Page<SeriesItems[Table]>
+>;
+
+export interface FundAmount {
   code: number;
+  date: string;
+  amount: number;
 }
 
 export interface FundDetails {
@@ -23,6 +29,10 @@ export interface FundDetails {
   category: string | null;
   date: string;
 }
+
+/** About twenty years of trading days. */
+const SERIES_PAGE_SIZE = 5000;
+const AMOUNT_FIELD_NAMES = { fundNavs: 'nav', fundDividends: 'amount' };
 
 /** Lists funds that have a NAV, by name. Every word of `search` must occur in the name. */
 export function listFunds(
@@ -65,20 +75,30 @@ export function listFunds(
     .execute();
 }
 
-export function listAmounts(
+/** Loads a page of `table`, oldest first. Returns undefined when the fund has no NAV. */
+export async function findSeriesPage<Table extends SeriesTable>(
   database: Database,
-  table: SeriesTable,
+  table: Table,
   code: number,
-  { limit, offset }: RowRange,
-): Promise<DatedAmount[]> {
-  return database
-    .selectFrom(table)
-    .select(['date', 'amount'])
-    .where('fundCode', '=', code)
-    .orderBy('date')
-    .limit(limit)
-    .offset(offset)
-    .execute();
+  pageNumber: number,
+): Promise<SeriesPage<Table> | undefined> {
+  const { limit, offset } = getRowRange(pageNumber, SERIES_PAGE_SIZE);
+  const { rows } = await sql<{ itemsJson: string; hasNextPage: boolean }>`
+    select coalesce(to_json((array_agg(item))[:${SERIES_PAGE_SIZE}]), '[]')::text as items_json,
+      count(*) > ${SERIES_PAGE_SIZE} as has_next_page
+    from (
+      select date, amount as ${sql.id(AMOUNT_FIELD_NAMES[table])} from ${sql.table(table)}
+      where fund_code = ${code} order by date limit ${limit} offset ${offset}
+    ) as item
+    having exists (select from fund_navs where fund_code = ${code})
+  `.execute(database);
+  const [row] = rows;
+  return (
+    row && {
+      items: new JsonText(row.itemsJson),
+      nextPage: row.hasNextPage ? pageNumber + 1 : null,
+    }
+  );
 }
 
 export async function listMissingFundCodes(

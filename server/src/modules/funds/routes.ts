@@ -1,13 +1,8 @@
 import type { Dependencies } from '../../dependencies.js';
-import { loadPage, type Page } from '../../http/paging.js';
+import { loadPage } from '../../http/paging.js';
 import { createNotFoundError } from '../../http/problem.js';
 import { defineRoute, type Route } from '../../http/route.js';
-import {
-  listAmounts,
-  listFunds,
-  type DatedAmount,
-  type SeriesTable,
-} from './repository.js';
+import { findSeriesPage, listFunds } from './repository.js';
 import {
   dividendPageSchema,
   fundPageSchema,
@@ -16,34 +11,19 @@ import {
   fundSchema,
   navPageSchema,
   pageQuerySchema,
-  type Fund,
 } from './schemas.js';
 
 const FUND_PAGE_SIZE = 30;
-/** About twenty years of trading days. */
-const HISTORY_PAGE_SIZE = 5000;
 const NOT_FOUND_ERRORS = { 404: 'The fund is unknown or has no NAV' };
 
+function requireFundData<Data>(code: number, data: Data | undefined): Data {
+  if (data === undefined) {
+    throw createNotFoundError(`No NAV data for the fund with code ${code}`);
+  }
+  return data;
+}
+
 export function createFundsRoutes({ database }: Dependencies): Route[] {
-  async function getFund(code: number): Promise<Fund> {
-    const [fund] = await listFunds(database, { code }, { limit: 1, offset: 0 });
-    if (!fund) {
-      throw createNotFoundError(`No NAV data for the fund with code ${code}`);
-    }
-    return fund;
-  }
-
-  async function loadHistoryPage(
-    table: SeriesTable,
-    code: number,
-    pageNumber: number,
-  ): Promise<Page<DatedAmount>> {
-    await getFund(code);
-    return loadPage(pageNumber, HISTORY_PAGE_SIZE, range =>
-      listAmounts(database, table, code, range),
-    );
-  }
-
   const historyOptions = {
     method: 'get',
     auth: 'none',
@@ -79,7 +59,14 @@ export function createFundsRoutes({ database }: Dependencies): Route[] {
       params: fundParamsSchema,
       response: fundSchema,
       errors: NOT_FOUND_ERRORS,
-      handler: ({ params }) => getFund(params.code),
+      handler: async ({ params: { code } }) => {
+        const [fund] = await listFunds(
+          database,
+          { code },
+          { limit: 1, offset: 0 },
+        );
+        return requireFundData(code, fund);
+      },
     }),
     defineRoute({
       ...historyOptions,
@@ -87,13 +74,11 @@ export function createFundsRoutes({ database }: Dependencies): Route[] {
       operationId: 'listFundNavs',
       summary: 'List the published NAVs of a fund, oldest first',
       response: navPageSchema,
-      handler: async ({ params, query }) => {
-        const page = await loadHistoryPage('fundNavs', params.code, query.page);
-        return {
-          ...page,
-          items: page.items.map(({ date, amount }) => ({ date, nav: amount })),
-        };
-      },
+      handler: async ({ params: { code }, query }) =>
+        requireFundData(
+          code,
+          await findSeriesPage(database, 'fundNavs', code, query.page),
+        ),
     }),
     defineRoute({
       ...historyOptions,
@@ -101,8 +86,11 @@ export function createFundsRoutes({ database }: Dependencies): Route[] {
       operationId: 'listFundDividends',
       summary: 'List the dividends of a fund, oldest first',
       response: dividendPageSchema,
-      handler: ({ params, query }) =>
-        loadHistoryPage('fundDividends', params.code, query.page),
+      handler: async ({ params: { code }, query }) =>
+        requireFundData(
+          code,
+          await findSeriesPage(database, 'fundDividends', code, query.page),
+        ),
     }),
   ];
 }

@@ -21,6 +21,7 @@ export type Fund = z.infer<typeof fundSchema>;
 const navPointSchema = z
   .object({ date: calendarDateSchema, nav: z.number() })
   .meta({ id: 'NavPoint' });
+export type NavPoint = z.infer<typeof navPointSchema>;
 
 const dividendSchema = z
   .object({
@@ -28,6 +29,7 @@ const dividendSchema = z
     amount: z.number().meta({ description: 'Rupees per unit' }),
   })
   .meta({ id: 'Dividend' });
+export type Dividend = z.infer<typeof dividendSchema>;
 
 export const fundPageSchema = createPageSchema('FundPage', fundSchema);
 export const navPageSchema = createPageSchema('NavPage', navPointSchema);

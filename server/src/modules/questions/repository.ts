@@ -1,72 +1,57 @@
+import { sql } from 'kysely';
+
 import type { Database } from '../../database/connection.js';
+import { JsonText, type JsonBody } from '../../http/jsonText.js';
 import type { Language } from '../../schemas/common.js';
-import type { Chapter, Exam, Question, QuestionQuery } from './schemas.js';
+import type {
+  Chapter,
+  Question,
+  QuestionPage,
+  QuestionQuery,
+} from './schemas.js';
+
+interface ExamRow {
+  questionsJson: string;
+  chapters: Chapter[];
+  translationLanguages: Language[];
+}
 
 /** The tables' constraints cover every rule of `Question`, so rows need no further validation. */
-export function listQuestions(
+export async function loadQuestionPage(
   database: Database,
   { exam, language }: QuestionQuery,
-): Promise<Question[]> {
-  return database
-    .selectFrom('questions as question')
-    .leftJoin('questionTranslations as translation', join =>
-      join
-        .onRef('translation.questionId', '=', 'question.id')
-        .on('translation.language', '=', language)
-        .on('translation.isOutdated', '=', false),
-    )
-    .select(builder => [
-      'question.id',
-      'question.exam',
-      'question.chapter',
-      builder.fn
-        .coalesce('translation.language', builder.val('en' as const))
-        .as('language'),
-      builder.fn.coalesce('translation.text', 'question.text').as('text'),
-      builder.fn
-        .coalesce('translation.options', 'question.options')
-        .as('options'),
-      'question.answer',
-      builder.fn
-        .coalesce('translation.explanation', 'question.explanation')
-        .as('explanation'),
-    ])
-    .where('question.exam', '=', exam)
-    .where('question.isHidden', '=', false)
-    .orderBy('question.id')
-    .execute();
-}
-
-export async function listChapters(
-  database: Database,
-  exam: Exam,
-): Promise<Chapter[]> {
-  const rows = await database
-    .selectFrom('examChapters')
-    .select(['id', 'titleEn', 'titleHi', 'titleGu'])
-    .where('exam', '=', exam)
-    .orderBy('sortOrder')
-    .orderBy('id')
-    .execute();
-  return rows.map(({ id, titleEn, titleHi, titleGu }) => ({
-    id,
-    titles: { en: titleEn, hi: titleHi ?? titleEn, gu: titleGu ?? titleEn },
-  }));
-}
-
-export async function listTranslationLanguages(
-  database: Database,
-  exam: Exam,
-): Promise<Language[]> {
-  const rows = await database
-    .selectFrom('questionTranslations')
-    .innerJoin('questions', 'questions.id', 'questionId')
-    .select('language')
-    .distinct()
-    .where('exam', '=', exam)
-    .where('isHidden', '=', false)
-    .where('isOutdated', '=', false)
-    .orderBy('language')
-    .execute();
-  return rows.map(row => row.language);
+): Promise<JsonBody<QuestionPage>> {
+  const { rows } = await sql<ExamRow>`
+    with question as (select * from questions where exam = ${exam} and not is_hidden)
+    select
+      to_json(array(
+        select item from (
+          select question.id, exam, chapter, coalesce(translation.language, 'en') as language,
+            coalesce(translation.text, question.text) as text,
+            coalesce(translation.options, question.options) as options, answer,
+            coalesce(translation.explanation, question.explanation) as explanation
+          from question left join question_translations as translation
+            on question_id = question.id and translation.language = ${language} and not is_outdated
+        ) as item order by id
+      ))::text as questions_json,
+      to_json(array(
+        select json_build_object('id', id, 'titles', json_build_object(
+          'en', title_en, 'hi', coalesce(title_hi, title_en), 'gu', coalesce(title_gu, title_en)
+        ))
+        from exam_chapters where exam = ${exam} and id in (select chapter from question)
+        order by sort_order, id
+      )) as chapters,
+      to_json(array(
+        select distinct language from question_translations
+        where question_id in (select id from question) and not is_outdated
+        order by language
+      )) as translation_languages
+  `.execute(database);
+  const [row] = rows;
+  return {
+    items: new JsonText<Question[]>(row?.questionsJson ?? '[]'),
+    nextPage: null,
+    chapters: row?.chapters ?? [],
+    languages: ['en', ...(row?.translationLanguages ?? [])],
+  };
 }

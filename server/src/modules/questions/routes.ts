@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.js';
 import { defineRoute, type Route } from '../../http/route.js';
+import { loadQuestionPage } from './repository.js';
 import { questionPageSchema, questionQuerySchema } from './schemas.js';
-import { loadQuestionPage } from './service.js';
 
 export function createQuestionsRoutes({ database }: Dependencies): Route[] {
   return [

@@ -1,11 +1,22 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
-import type { TaxRules, TaxSlabs } from '../../database/schema.js';
+import type { TaxRules } from '../../database/schema.js';
 import type { SchemeRate, TaxSlab } from './schemas.js';
 
+interface SlabRow {
+  minAgeYears: number;
+  aboveIncome: number;
+  ratePct: number;
+}
+
+type RulesRow = Selectable<TaxRules> & {
+  slabRows: SlabRow[];
+  surcharges: TaxSlab['surcharges'];
+};
+
 /** Converts ascending lower bounds, which cannot overlap or leave a gap, to the API's upper bounds. */
-function convertToSlabs(rows: Selectable<TaxSlabs>[]): TaxSlab['slabs'] {
+function convertToSlabs(rows: SlabRow[]): TaxSlab['slabs'] {
   const exemptIncome = rows[0]?.aboveIncome ?? 0;
   const slabs = rows.map(({ ratePct }, index) => ({
     upTo: rows[index + 1]?.aboveIncome ?? null,
@@ -33,36 +44,25 @@ function getDeductionLimits(
 
 /** Omits published rules that have no general slabs, because they would yield zero tax. */
 export async function listTaxSlabs(database: Database): Promise<TaxSlab[]> {
-  const [ruleRows, slabRows, surchargeRows] = await Promise.all([
-    database
-      .selectFrom('taxRules')
-      .selectAll()
-      .where('isPublished', '=', true)
-      .orderBy('fy')
-      .orderBy('regime')
-      .execute(),
-    database
-      .selectFrom('taxSlabs')
-      .selectAll()
-      .orderBy('minAgeYears')
-      .orderBy('aboveIncome')
-      .execute(),
-    database
-      .selectFrom('taxSurcharges')
-      .selectAll()
-      .orderBy('aboveIncome')
-      .execute(),
-  ]);
+  const { rows: ruleRows } = await sql<RulesRow>`
+    select *,
+      to_json(array(
+        select json_build_object('minAgeYears', min_age_years, 'aboveIncome', above_income, 'ratePct', rate_pct)
+        from tax_slabs where fy = rules.fy and regime = rules.regime order by min_age_years, above_income
+      )) as slab_rows,
+      to_json(array(
+        select json_build_object('aboveIncome', above_income, 'ratePct', rate_pct)
+        from tax_surcharges where fy = rules.fy and regime = rules.regime order by above_income
+      )) as surcharges
+    from tax_rules as rules where is_published order by fy, regime
+  `.execute(database);
 
   const taxSlabs = ruleRows.map((rules): TaxSlab => {
-    const hasSameKey = (row: Pick<TaxSlab, 'fy' | 'regime'>): boolean =>
-      row.fy === rules.fy && row.regime === rules.regime;
-    const ownSlabRows = slabRows.filter(hasSameKey);
     const getSlabs = (minAgeYears: number): TaxSlab['slabs'] =>
       convertToSlabs(
-        ownSlabRows.filter(row => row.minAgeYears === minAgeYears),
+        rules.slabRows.filter(row => row.minAgeYears === minAgeYears),
       );
-    const bandAges = new Set(ownSlabRows.map(row => row.minAgeYears));
+    const bandAges = new Set(rules.slabRows.map(row => row.minAgeYears));
     bandAges.delete(0);
     return {
       fy: rules.fy,
@@ -77,9 +77,7 @@ export async function listTaxSlabs(database: Database): Promise<TaxSlab[]> {
       rebateLimit: rules.rebateLimit,
       maxRebate: rules.maxRebate,
       hasRebateRelief: rules.hasRebateRelief,
-      surcharges: surchargeRows
-        .filter(hasSameKey)
-        .map(({ aboveIncome, ratePct }) => ({ aboveIncome, ratePct })),
+      surcharges: rules.surcharges,
       deductionLimits: getDeductionLimits(rules),
     };
   });

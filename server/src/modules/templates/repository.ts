@@ -65,27 +65,33 @@ function selectMatching(
 /**
  * Lists the templates of upcoming occasions by date, then the others in the editor's order.
  * The second part is limited by itself, so that it is read from an index instead of sorted.
+ * Only keys are sorted; whole rows are read for the page alone.
  */
 async function listInDefaultOrder(
   database: Database,
   filter: TemplateFilter,
   { limit, offset }: RowRange,
 ): Promise<TemplateRow[]> {
-  const matchingRows = selectMatching(database, filter);
+  const matchingKeys = selectMatching(database, filter)
+    .clearSelect()
+    .select(['id', 'occasionId', 'sortOrder', 'publishedAt']);
   const { rows } = await sql<TemplateRow>`
-    with upcoming as (
+    with matching as not materialized ${matchingKeys}, upcoming as (
       select occasion_id, min(date) as upcoming_date from occasion_dates
       where date between current_date and current_date + ${sql.lit(UPCOMING_DAY_COUNT)}
       group by occasion_id
+    ), page as (
+      (
+        select id, upcoming_date, sort_order, published_at from matching join upcoming using (occasion_id)
+      ) union all (
+        select id, null, sort_order, published_at from matching
+        where occasion_id is null or occasion_id not in (select occasion_id from upcoming)
+        order by sort_order, published_at desc, id limit ${offset + limit}
+      )
+      order by upcoming_date, sort_order, published_at desc, id limit ${limit} offset ${offset}
     )
-    (
-      select matching.*, upcoming_date from ${matchingRows} as matching join upcoming using (occasion_id)
-    ) union all (
-      select matching.*, null from ${matchingRows} as matching
-      where occasion_id is null or occasion_id not in (select occasion_id from upcoming)
-      order by sort_order, published_at desc, id limit ${offset + limit}
-    )
-    order by upcoming_date, sort_order, published_at desc, id limit ${limit} offset ${offset}
+    select templates.* from page join templates using (id)
+    order by upcoming_date, page.sort_order, page.published_at desc, page.id
   `.execute(database);
   return rows;
 }
