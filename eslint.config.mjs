@@ -71,7 +71,7 @@ export default defineConfig(
     'test-results',
     'src/api/schema.d.ts',
   ]),
-  // The project has no Flow code, and the preset's Flow plugin does not run on ESLint 9.
+  // The project has no Flow code.
   reactNativeConfig.filter(config => !config.plugins?.['ft-flow']),
   {
     files: ['**/*.{ts,tsx,mts}'],
