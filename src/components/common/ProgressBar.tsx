@@ -7,14 +7,12 @@ interface ProgressBarProps {
   fraction: number;
   label: string;
   color?: string;
-  trackColor?: string;
 }
 
 export function ProgressBar({
   fraction,
   label,
   color,
-  trackColor,
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
@@ -26,7 +24,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: trackColor ?? colors.cardBorder }]}
+      style={[styles.bar, { backgroundColor: colors.cardBorder }]}
     >
       <View
         style={[
