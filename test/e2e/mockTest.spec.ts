@@ -62,7 +62,7 @@ test.describe('a mock test started at 10:00', () => {
     finishedAt: parseTime('11:00').toISOString(),
   };
 
-  test('acceptance 9: auto-submits at 60:00 and appears in history with its score', async ({
+  test('acceptance check 9: auto-submits at 60:00 and appears in history with its score', async ({
     page,
     phone,
     server,

@@ -20,7 +20,7 @@ async function sendEnquiry(sitePage: Page, phoneNumber: string) {
   await pressButton(sitePage, 'Send enquiry');
 }
 
-test('acceptance 11: publishing with a taken slug suggests an alternative, and the state stays draft', async ({
+test('acceptance check 11: publishing with a taken slug suggests an alternative, and the state stays draft', async ({
   page,
   phone,
   server,

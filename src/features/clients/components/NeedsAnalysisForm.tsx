@@ -18,7 +18,12 @@ import {
   useLeaveGuard,
   useSchemaForm,
 } from '../../../components/form';
-import type { Client, NeedsAnalysis, Policy } from '../../../database/records';
+import {
+  createId,
+  type Client,
+  type NeedsAnalysis,
+  type Policy,
+} from '../../../database/records';
 import { useSaveRecord } from '../../../hooks/api/useRecords';
 import { spacing } from '../../../theme';
 import { sumLifeCover } from '../../../utils/cover';
@@ -57,6 +62,8 @@ export function NeedsAnalysisForm({
   );
   const { control } = form;
   const disableLeaveGuard = useLeaveGuard(form.formState.isDirty);
+  // A repeated press saves the same analysis again, rather than a second one.
+  const [analysisId] = useState(createId);
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex] ?? STEPS[0];
   const isLastStep = stepIndex === STEPS.length - 1;
@@ -66,15 +73,18 @@ export function NeedsAnalysisForm({
   });
 
   const submitForm = form.handleSubmit(values =>
-    saveAnalysis.mutate(toNeedsAnalysisDraft(client.id, values), {
-      onError: showSaveError,
-      onSuccess: ({ id }) => {
-        disableLeaveGuard();
-        navigation.dispatch(
-          StackActions.replace('NeedsAnalysis', { analysisId: id }),
-        );
+    saveAnalysis.mutate(
+      { ...toNeedsAnalysisDraft(client.id, values), id: analysisId },
+      {
+        onError: showSaveError,
+        onSuccess: () => {
+          disableLeaveGuard();
+          navigation.dispatch(
+            StackActions.replace('NeedsAnalysis', { analysisId }),
+          );
+        },
       },
-    }),
+    ),
   );
 
   async function showNextStep(): Promise<void> {
