@@ -11,13 +11,16 @@ import { authenticateRequest } from './modules/auth/sessions.js';
 import { createRoutes } from './routes.js';
 import { createPublicMediaRouter } from './storage/publicMedia.js';
 
+/** Takes half the time of the default, 6, for responses that are at most a tenth larger. */
+const GZIP_LEVEL = 4;
+
 export function createApp(dependencies: Dependencies): Express {
   const { config, database, logger } = dependencies;
   const app = express();
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.use(createRequestLogger(logger));
   app.use(helmet());
-  app.use(compression());
+  app.use(compression({ level: GZIP_LEVEL }));
   app.use(createPublicMediaRouter(config.MEDIA_DIRECTORY));
   app.use(
     createRouter(createRoutes(dependencies), header =>

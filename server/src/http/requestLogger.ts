@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { RequestHandler } from 'express';
-import type { SerializedRequest, SerializedResponse } from 'pino';
+import type { Request, RequestHandler, Response } from 'express';
 import { pinoHttp } from 'pino-http';
 
 import { serializeError, type Logger } from '../logger.js';
@@ -15,13 +14,15 @@ export function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp({
     logger,
     genReqId: () => randomUUID(),
+    // The standard serializers would first copy every header and the socket's address.
+    wrapSerializers: false,
     serializers: {
-      req: ({ id, method, url }: SerializedRequest) => ({
+      req: ({ id, method, url }: Request) => ({
         id,
         method,
         path: redactUrl(url),
       }),
-      res: ({ statusCode }: SerializedResponse) => ({ statusCode }),
+      res: ({ statusCode }: Response) => ({ statusCode }),
       // The error handler logs the real error; pino-http would add a synthetic one.
       err: () => undefined,
       error: serializeError,

@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { serializeJsonBody } from './jsonText.js';
 import { createValidationError } from './problem.js';
 import { createBodyReader } from './requestBody.js';
+import { createRequestQueue } from './requestQueue.js';
 import type { RawResponse, Route, Session } from './route.js';
 import { sendFile } from './sendFile.js';
 
@@ -13,6 +14,12 @@ export type Authenticate = (
 ) => Promise<Session>;
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
+/**
+ * A handler holds several copies of its body while it waits for the database. Requests with a large
+ * body therefore queue, which bounds memory and leaves connections for the other requests.
+ */
+const LARGE_BODY_BYTES = 64 * 1024;
+const LARGE_BODY_CONCURRENCY = 4;
 
 function parseInput(
   location: string,
@@ -56,6 +63,7 @@ function createRequestHandler(
   authenticate: Authenticate,
 ): RequestHandler {
   const readBody = createBodyReader(route);
+  const enqueueRequest = createRequestQueue(LARGE_BODY_CONCURRENCY);
   // Express adds an ETag to each GET response and answers a matching If-None-Match with 304.
   const cacheControl =
     route.method === 'get' && route.auth === 'none'
@@ -72,15 +80,22 @@ function createRequestHandler(
       ? await authenticate(authorization)
       : undefined;
     const files = await readBody(request, response);
-    const result = await route.handler({
-      params: parseInput('params', route.params, request.params),
-      query: parseInput('query', route.query, request.query),
-      body: parseInput('body', route.body, request.body),
-      files,
-      session,
-      headers: request.headers,
-      ipAddress: request.ip ?? 'unknown',
-    });
+    const callHandler = (): unknown =>
+      route.handler({
+        params: parseInput('params', route.params, request.params),
+        query: parseInput('query', route.query, request.query),
+        body: parseInput('body', route.body, request.body),
+        files,
+        session,
+        headers: request.headers,
+        ipAddress: request.ip ?? 'unknown',
+      });
+    // The body is read before queueing, so that a slow upload delays no other request.
+    const hasLargeBody =
+      Number(request.get('Content-Length')) > LARGE_BODY_BYTES;
+    const result = await (hasLargeBody
+      ? enqueueRequest(callHandler)
+      : callHandler());
 
     response.status(getSuccessStatus(route)).set('Cache-Control', cacheControl);
     if (route.response) {
