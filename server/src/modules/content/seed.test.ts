@@ -12,11 +12,18 @@ import { seedContent } from './seed.js';
 
 const server = await startTestServer();
 
-async function listItems(kind: string, language: string) {
+async function listItems(
+  kind: string,
+  language: string,
+  page = 1,
+): Promise<ContentPage['items']> {
   const response = await server.request
     .get('/content')
-    .query({ kind, language });
-  return (response.body as ContentPage).items;
+    .query({ kind, language, page });
+  const { items, nextPage } = response.body as ContentPage;
+  return nextPage === null
+    ? items
+    : [...items, ...(await listItems(kind, language, nextPage))];
 }
 
 beforeAll(() => seedContent(server.seedContext), 60_000);
