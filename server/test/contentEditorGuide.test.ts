@@ -12,11 +12,20 @@ import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
 
+type Item = Record<string, unknown>;
+
+async function listItems(url: string, page?: number): Promise<Item[]> {
+  const response = await server.request.get(url).query({ page }).expect(200);
+  const { items, nextPage } = response.body as {
+    items: Item[];
+    nextPage?: number | null;
+  };
+  return nextPage ? [...items, ...(await listItems(url, nextPage))] : items;
+}
+
 async function findItem(url: string, fields: Record<string, string>) {
-  const response = await server.request.get(url).expect(200);
-  return (response.body as { items: Record<string, unknown>[] }).items.find(
-    item =>
-      Object.entries(fields).every(([name, value]) => item[name] === value),
+  return (await listItems(url)).find(item =>
+    Object.entries(fields).every(([name, value]) => item[name] === value),
   );
 }
 
