@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { CaptureProvider } from './components/capture';
 import {
-  ConfirmProvider,
+  ConfirmationProvider,
   ErrorBoundary,
   OverlayHost,
   ToastHost,
@@ -29,9 +29,9 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
         <LearnMonitor />
         <CaptureProvider>
           <ThemedNavigationContainer>
-            <ConfirmProvider>
+            <ConfirmationProvider>
               <OverlayHost>{children}</OverlayHost>
-            </ConfirmProvider>
+            </ConfirmationProvider>
             <ToastHost />
           </ThemedNavigationContainer>
         </CaptureProvider>

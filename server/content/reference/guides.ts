@@ -15,7 +15,7 @@ interface GuideDefinition extends Record<Language, GuideText> {
   asOfDate?: string;
 }
 
-const GUIDES: GuideDefinition[] = [
+const TIPS_BY_GUIDE: GuideDefinition[] = [
   {
     id: 'link-pan-aadhaar',
     websiteUrl: 'https://www.incometax.gov.in',
@@ -181,7 +181,7 @@ const GUIDES: GuideDefinition[] = [
   },
 ];
 
-export const GUIDE_ROWS = GUIDES.flatMap(guide =>
+export const GUIDE_ROWS = TIPS_BY_GUIDE.flatMap(guide =>
   LANGUAGES.map((language): ContentInput => ({
     ...createTranslationKeys(guide.id, language),
     kind: 'guide',

@@ -3,7 +3,7 @@ import { RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../../platform/context';
 import { createStyles, SCREEN_GUTTER, spacing, useTheme } from '../../theme';
-import { AppHeader, type ScreenKind } from './AppHeader';
+import { ScreenHeader, type ScreenKind } from './ScreenHeader';
 import { FAB_CLEARANCE } from './Fab';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -45,7 +45,7 @@ export function Screen({
     <View style={[styles.screen, { paddingBottom }]}>
       <KeyboardAvoidingView>
         {header ?? (
-          <AppHeader title={title} kind={kind} actions={headerActions} />
+          <ScreenHeader title={title} kind={kind} actions={headerActions} />
         )}
         <OfflineBanner />
         <View style={styles.body}>

@@ -1,4 +1,4 @@
-export * from './AppHeader';
+export * from './ScreenHeader';
 export * from './AppMark';
 export * from './AppText';
 export * from './Avatar';
@@ -7,7 +7,7 @@ export * from './ButtonRow';
 export * from './Card';
 export * from './Chip';
 export * from './ChipGroup';
-export * from './ConfirmProvider';
+export * from './ConfirmationProvider';
 export * from './DateField';
 export * from './Dialog';
 export * from './Disclaimer';

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm, type ConfirmOptions } from '../common';
+import { useConfirmation, type ConfirmationOptions } from '../common';
 
 /**
  * Asks before the screen is left by a button, a gesture or Android's Back while `isActive`.
@@ -9,11 +9,11 @@ import { useConfirm, type ConfirmOptions } from '../common';
  */
 export function useLeaveGuard(
   isActive: boolean,
-  confirmOptions?: ConfirmOptions,
+  confirmOptions?: ConfirmationOptions,
 ): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const isDisabledRef = useRef(false);
 
   usePreventRemove(isActive, async ({ data }) => {

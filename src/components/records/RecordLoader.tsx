@@ -11,7 +11,7 @@ import {
   Screen,
   showSaveError,
   showToast,
-  useConfirm,
+  useConfirmation,
   type ScreenKind,
 } from '../common';
 
@@ -40,7 +40,7 @@ export function RecordLoader<E extends Entity>({
 }: RecordLoaderProps<E>): ReactElement {
   const { t } = useTranslation(['clients', 'common']);
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const isSignedIn = useAccount() !== null;
   const query = useRecord(entity, id);
   const deletion = useDeleteRecord(entity);

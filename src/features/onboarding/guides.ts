@@ -2,7 +2,7 @@ import type { IconName } from '../../components/common';
 import type { en } from '../../i18n/en';
 import type { AccentName } from '../../theme';
 
-interface GuideStep {
+interface Tip {
   key: keyof typeof en.guides.steps;
   icon: IconName;
   accent: AccentName;
@@ -10,7 +10,7 @@ interface GuideStep {
 
 export type GuideName = 'Home' | 'Posters' | 'Calculators' | 'Clients';
 
-export const GUIDES: Record<GuideName, GuideStep[]> = {
+export const TIPS_BY_GUIDE: Record<GuideName, Tip[]> = {
   Home: [
     { key: 'brand', icon: 'id-card-outline', accent: 'emerald' },
     { key: 'today', icon: 'gift-outline', accent: 'rose' },

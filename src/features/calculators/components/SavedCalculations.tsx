@@ -9,7 +9,7 @@ import {
   QueryState,
   Sheet,
   showToast,
-  useConfirm,
+  useConfirmation,
 } from '../../../components/common';
 import { RecordSection } from '../../../components/records';
 import type { CalcRun } from '../../../database/records';
@@ -28,7 +28,7 @@ function CalcRunRow({ calcRun }: { calcRun: CalcRun }): ReactElement {
   const language = useLanguage();
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const deleteCalcRun = useDeleteRecord('calcRun');
   const { id, calcType, updatedAt } = calcRun;
   const {

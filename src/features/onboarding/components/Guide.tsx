@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, ButtonRow, Dialog } from '../../../components/common';
 import { usePreference } from '../../../hooks/usePreference';
 import { createStyles, radii, spacing } from '../../../theme';
-import { GUIDES, type GuideName } from '../guides';
+import { TIPS_BY_GUIDE, type GuideName } from '../guides';
 
 const OPEN_DELAY_MS = 600;
 
@@ -30,7 +30,7 @@ export function Guide({ name }: { name: GuideName }): ReactElement | null {
     return () => clearTimeout(timer);
   }, [isDue]);
 
-  const steps = GUIDES[name];
+  const steps = TIPS_BY_GUIDE[name];
   const step = steps[stepIndex];
   if (!isDue || !isDelayOver || !step) {
     return null;

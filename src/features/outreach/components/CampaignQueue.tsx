@@ -10,7 +10,7 @@ import {
   ProgressBar,
   Screen,
   showSaveError,
-  useConfirm,
+  useConfirmation,
 } from '../../../components/common';
 import type { Client } from '../../../database/records';
 import { useDeleteRecord } from '../../../hooks/api/useRecords';
@@ -119,7 +119,7 @@ export function CampaignStep({
   client: Client;
 }): ReactElement {
   const { t } = useTranslation('outreach');
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const agent = { name: useBrand()?.name ?? '', language: useLanguage() };
   const { remainingRecipients, saveCampaign } = useCampaign();
   const { summary } = useOutcomeSummary(campaign);

@@ -8,7 +8,7 @@ import {
   Icon,
   Notice,
   showToast,
-  useConfirm,
+  useConfirmation,
   type SheetAction,
 } from '../../../components/common';
 import type { Creation } from '../../../database/records';
@@ -71,7 +71,7 @@ export function CreationCell({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const language = useLanguage();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const { data: content, error } = useCreationContent(creation);
   const { shareCreation } = useCreationSharer();
   const deletion = useDeleteRecord('creation');

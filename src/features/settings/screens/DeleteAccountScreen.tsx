@@ -10,7 +10,7 @@ import {
   RowGroup,
   Screen,
   showToast,
-  useConfirm,
+  useConfirmation,
 } from '../../../components/common';
 import { useDeleteAccount } from '../../../hooks/api/useDeleteAccount';
 import type { ScreenProps } from '../../../navigation/types';
@@ -30,7 +30,7 @@ export default function DeleteAccountScreen({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation('settings');
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const isOnline = useIsOnline();
   const identifier = useSessionStore(state => state.session?.identifier);
   const deletion = useDeleteAccount();

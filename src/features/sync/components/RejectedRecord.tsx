@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, showSaveError, useConfirm } from '../../../components/common';
+import {
+  Button,
+  showSaveError,
+  useConfirmation,
+} from '../../../components/common';
 import type { RejectedMutation } from '../../../database/outboxTable';
 import { isOwnedByClient } from '../../../database/recordWriter';
 import { useAccountGetter } from '../../../services/account';
@@ -31,7 +35,7 @@ export function RejectedRecord({
   mutation: RejectedMutation;
 }): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const getAccount = useAccountGetter();
   const openRecord = useRecordOpener(mutation);
   const title =

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast, useConfirm } from '../../../components/common';
+import { showToast, useConfirmation } from '../../../components/common';
 import {
   hasUnsyncedData,
   useAccount,
@@ -18,7 +18,7 @@ interface SignOutFlow {
 
 export function useSignOut(): SignOutFlow {
   const { t } = useTranslation(['sync', 'common']);
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const account = useAccount();
   const actions = useAccountActions();
   const [summary, setSummary] = useState<UnsyncedSummary | null>(null);

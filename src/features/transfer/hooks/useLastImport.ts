@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   showSaveError,
   showToast,
-  useConfirm,
+  useConfirmation,
 } from '../../../components/common';
 import { getAccountQueryKey, type Account } from '../../../services/account';
 import {
@@ -25,7 +25,7 @@ export function useLastImport(
   onUndone?: () => void,
 ): LastImport {
   const { t } = useTranslation(['transfer', 'common']);
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const formatCounts = useCountFormatter();
   const { data: summary = null, refetch } = useQuery({
     queryKey: getAccountQueryKey(account, 'lastImport'),

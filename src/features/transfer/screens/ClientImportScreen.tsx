@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, useConfirm } from '../../../components/common';
+import { Screen, useConfirmation } from '../../../components/common';
 import { useAccount, type Account } from '../../../services/account';
 import { SignInPrompt } from '../../auth';
 import { ColumnsStep } from '../components/ColumnsStep';
@@ -16,7 +16,7 @@ import { hasRequiredColumns } from '../parsing/importTable';
 /** Makes Back go one step back. It does nothing while a task runs, and asks before dropping a selection or file. */
 function useStepBack({ step, showStep, previewSource }: ImportFlow): void {
   const { t } = useTranslation(['transfer', 'common']);
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
 
   usePreventRemove(step.name !== 'source' && step.name !== 'done', async () => {
     if (step.name === 'preview' && step.source.selection) {

@@ -9,7 +9,7 @@ import {
   Notice,
   RowGroup,
   showRequestError,
-  useConfirm,
+  useConfirmation,
 } from '../../../components/common';
 import { useUnpublishWebsite } from '../../../hooks/api/useWebsite';
 import { LANGUAGE_NAMES } from '../../../i18n/languages';
@@ -29,7 +29,7 @@ interface WebsiteOverviewProps {
 
 function UnpublishButton(): ReactElement {
   const { t } = useTranslation('website');
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const isOnline = useIsOnline();
   const unpublish = useUnpublishWebsite();
 

@@ -10,7 +10,7 @@ import { IconButton } from './IconButton';
 /** `tab` has the menu button, `stack` a back arrow and `modal` a close icon. */
 export type ScreenKind = 'tab' | 'stack' | 'modal';
 
-interface AppHeaderProps {
+interface ScreenHeaderProps {
   title: string;
   kind: ScreenKind;
   /** Icon buttons: on the left of a tab, on the right otherwise. */
@@ -29,11 +29,11 @@ export function MenuButton(): ReactElement {
   );
 }
 
-export function AppHeader({
+export function ScreenHeader({
   title,
   kind,
   actions,
-}: AppHeaderProps): ReactElement {
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();

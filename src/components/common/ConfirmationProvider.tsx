@@ -12,7 +12,7 @@ import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';
 import type { IconName } from './Icon';
 
-export interface ConfirmOptions {
+export interface ConfirmationOptions {
   title: string;
   message: string;
   confirmLabel: string;
@@ -21,18 +21,20 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+type RequestConfirmation = (options: ConfirmationOptions) => Promise<boolean>;
 
-interface ConfirmRequest extends ConfirmOptions {
+interface ConfirmationRequest extends ConfirmationOptions {
   resolve: (isConfirmed: boolean) => void;
 }
 
-const ConfirmContext = createContext<Confirm | null>(null);
+const ConfirmationContext = createContext<RequestConfirmation | null>(null);
 
-export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
+export function ConfirmationProvider({
+  children,
+}: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
-  const [requests, setRequests] = useState<ConfirmRequest[]>([]);
-  const confirm = useCallback<Confirm>(
+  const [requests, setRequests] = useState<ConfirmationRequest[]>([]);
+  const confirm = useCallback<RequestConfirmation>(
     options =>
       new Promise(resolve =>
         setRequests(queue => [...queue, { ...options, resolve }]),
@@ -47,7 +49,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   }
 
   return (
-    <ConfirmContext.Provider value={confirm}>
+    <ConfirmationContext.Provider value={confirm}>
       {children}
       {request && (
         <Dialog
@@ -74,11 +76,11 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
           </ButtonRow>
         </Dialog>
       )}
-    </ConfirmContext.Provider>
+    </ConfirmationContext.Provider>
   );
 }
 
 /** Returns a function that opens the dialog and resolves to the user's answer. */
-export function useConfirm(): Confirm {
-  return useRequiredContext(ConfirmContext, 'ConfirmContext');
+export function useConfirmation(): RequestConfirmation {
+  return useRequiredContext(ConfirmationContext, 'ConfirmationContext');
 }
