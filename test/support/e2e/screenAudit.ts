@@ -92,6 +92,8 @@ export async function listContrastProblems(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .withRules('color-contrast')
     .exclude('[aria-hidden=true]')
+    // axe cannot see the artwork behind a poster's text.
+    .exclude('[role=img]')
     // One evaluation instead of a second page; the app has no frames.
     .setLegacyMode()
     .analyze();
