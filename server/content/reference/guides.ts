@@ -15,7 +15,7 @@ interface GuideDefinition extends Record<Language, GuideText> {
   asOfDate?: string;
 }
 
-const TIPS_BY_GUIDE: GuideDefinition[] = [
+const GUIDE_DEFINITIONS: GuideDefinition[] = [
   {
     id: 'link-pan-aadhaar',
     websiteUrl: 'https://www.incometax.gov.in',
@@ -181,7 +181,7 @@ const TIPS_BY_GUIDE: GuideDefinition[] = [
   },
 ];
 
-export const GUIDE_ROWS = TIPS_BY_GUIDE.flatMap(guide =>
+export const GUIDE_ROWS = GUIDE_DEFINITIONS.flatMap(guide =>
   LANGUAGES.map((language): ContentInput => ({
     ...createTranslationKeys(guide.id, language),
     kind: 'guide',
