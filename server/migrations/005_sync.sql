@@ -12,7 +12,7 @@ create table sync_revisions (
 comment on table sync_revisions is 'A write locks its account''s row, so revisions commit in ascending order';
 
 create table sync_records (
-  account_id uuid not null references accounts (id) on delete cascade,
+  account_id uuid not null,
   entity text collate "C" not null,
   id uuid not null,
   revision integer not null,
@@ -28,3 +28,14 @@ create index sync_records_client_id_index on sync_records (account_id, client_id
 comment on column sync_records.data is 'The validated record, or a tombstone with only id, updatedAt and deleted';
 comment on column sync_records.client_id is 'Copy of data.clientId. Not a foreign key: a record may arrive before its client';
 comment on column sync_records.mutation_ids is 'The mutations applied to this record, so that a replayed batch changes nothing';
+
+-- This replaces a cascading foreign key, which would be checked once for each pushed row. A write
+-- holds the lock of its account's sync_revisions row, so no record can outlive that row.
+create function delete_sync_records() returns trigger language plpgsql as $$
+begin
+  delete from sync_records where account_id = old.account_id;
+  return null;
+end
+$$;
+create trigger sync_revisions_delete_records after delete on sync_revisions
+  for each row execute function delete_sync_records();

@@ -37,7 +37,7 @@ export async function copyTokenHashes(
     .execute();
 }
 
-/** Deletes the account and, through the foreign keys, all its rows. */
+/** Deletes the account and, through the foreign keys and the trigger on sync_revisions, all its rows. */
 export async function deleteAccountRow(
   transaction: Database,
   accountId: string,

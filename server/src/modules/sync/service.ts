@@ -28,8 +28,15 @@ async function selectMissingWinners(
   push: PushOutcome,
   page: ChangePage,
 ): Promise<Change[]> {
+  const writtenRecords = new Set(push.writes.map(change => change.record));
+  const unwrittenChanges = push.changes.filter(
+    change => !writtenRecords.has(change.record),
+  );
+  if (unwrittenChanges.length === 0) {
+    return [];
+  }
   const missingKeys = new Map<string, RecordKey>(
-    push.changes.map(change => [
+    unwrittenChanges.map(change => [
       getChangeKey(change),
       { entity: change.entity, id: change.record.id },
     ]),
@@ -42,13 +49,28 @@ async function selectMissingWinners(
     : [];
 }
 
+/** Compares field by field, because most fields are primitives that need no deep comparison. */
+function isSameRecord(sentRecord: unknown, record: object): boolean {
+  const sentFields = (sentRecord ?? {}) as Record<string, unknown>;
+  const fields = record as Record<string, unknown>;
+  const names = Object.keys(fields);
+  return (
+    Object.keys(sentFields).length === names.length &&
+    names.every(
+      name =>
+        sentFields[name] === fields[name] ||
+        isDeepStrictEqual(sentFields[name], fields[name]),
+    )
+  );
+}
+
 function removeEchoes(changes: Change[], push: PushOutcome): Change[] {
   const sentRecords = new Map(
     push.changes.map(change => [getChangeKey(change), change.sentRecord]),
   );
   return changes.filter(
     change =>
-      !isDeepStrictEqual(sentRecords.get(getChangeKey(change)), change.record),
+      !isSameRecord(sentRecords.get(getChangeKey(change)), change.record),
   );
 }
 
