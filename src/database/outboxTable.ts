@@ -26,6 +26,12 @@ export interface OutboxEntry extends RecordKey {
   serverRecord: StoredRecord | undefined;
 }
 
+export interface Batch {
+  mutations: Mutation[];
+  /** The outbox position after which the next batch starts. */
+  lastSequence: number;
+}
+
 export interface BatchLimits {
   mutationCount: number;
   /** Total length of the records' JSON. A batch always holds its first mutation. */
@@ -55,24 +61,28 @@ export function enqueueMutations(
   );
 }
 
-/** The oldest mutations that are not rejected. */
+/** The oldest mutations after `afterSequence` that are not rejected. */
 export async function selectBatch(
   executor: SqlExecutor,
   limits: BatchLimits,
-): Promise<Mutation[]> {
-  const rows = await executor.execute<RecordRow & { mutation_id: string }>(
-    `SELECT mutation_id, outbox.entity, data FROM ${OUTBOX_WITH_RECORDS}
-     WHERE rejection IS NULL ORDER BY sequence LIMIT ?`,
-    [limits.mutationCount],
+  afterSequence = 0,
+): Promise<Batch> {
+  const rows = await executor.execute<
+    RecordRow & { mutation_id: string; sequence: number }
+  >(
+    `SELECT sequence, mutation_id, outbox.entity, data FROM ${OUTBOX_WITH_RECORDS}
+     WHERE rejection IS NULL AND sequence > ? ORDER BY sequence LIMIT ?`,
+    [afterSequence, limits.mutationCount],
   );
-  const batch: Mutation[] = [];
+  const batch: Batch = { mutations: [], lastSequence: afterSequence };
   let characterCount = 0;
   for (const row of rows) {
     characterCount += row.data.length;
-    if (batch.length > 0 && characterCount > limits.characterCount) {
+    if (batch.mutations.length > 0 && characterCount > limits.characterCount) {
       break;
     }
-    batch.push({ id: row.mutation_id, ...parseRecordRow(row) });
+    batch.mutations.push({ id: row.mutation_id, ...parseRecordRow(row) });
+    batch.lastSequence = row.sequence;
   }
   return batch;
 }

@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
+
 /**
  * Calls `processChunk` for consecutive slices of `items`, and lets the screen draw between them.
  * `onProgress` receives the fraction that is done.
@@ -10,7 +12,7 @@ export async function processInChunks<Item>(
 ): Promise<void> {
   for (let offset = 0; offset < items.length; offset += chunkSize) {
     if (offset > 0) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
     await processChunk(items.slice(offset, offset + chunkSize));
     onProgress?.(Math.min(1, (offset + chunkSize) / items.length));

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
 import { getClientId, type RecordKey, type StoredChange } from './changes.js';
@@ -13,6 +13,14 @@ export interface ChangePage {
   changes: Change[];
   cursor: number;
   hasMore: boolean;
+}
+
+/**
+ * Binds `values` as one parameter of lines, which is cheaper than escaping an array. No value may
+ * hold a line break; ids and the output of `JSON.stringify` never do. An empty value becomes NULL.
+ */
+function toTextArray(values: (string | null)[]): RawBuilder<string[]> {
+  return sql`string_to_array(${values.join('\n')}, chr(10), '')`;
 }
 
 export async function getSyncEpoch(database: Database): Promise<string> {
@@ -60,7 +68,7 @@ export async function selectRecords(
   // LATERAL with LIMIT forces an index lookup per key. Statistics lag during a first upload,
   // and the planner would otherwise scan the whole account for every batch.
   const { rows } = await sql<StoredChange>`
-    select stored.* from unnest(${keys.map(key => key.entity)}::text[], ${keys.map(key => key.id)}::uuid[]) as key (entity, id),
+    select stored.* from unnest(${toTextArray(keys.map(key => key.entity))}, ${toTextArray(keys.map(key => key.id))}::uuid[]) as key (entity, id),
       lateral (
         select entity, data as record, mutation_ids from sync_records
         where account_id = ${accountId} and entity = key.entity and id = key.id limit 1
@@ -83,13 +91,13 @@ export async function upsertRecords(
       update sync_revisions set revision = ${lastRevision + changes.length} where account_id = ${accountId}
     )
     insert into sync_records (account_id, entity, id, client_id, data, mutation_ids, revision)
-    select ${accountId}, entity, id, client_id, data, string_to_array(mutation_ids, ','), ${lastRevision} + position
-    from rows from (
-      unnest(${changes.map(change => change.entity)}::text[]),
-      unnest(${changes.map(change => change.record.id)}::uuid[]),
-      unnest(${changes.map(change => getClientId(change.record))}::uuid[]),
-      unnest(${changes.map(change => change.mutationIds.join(','))}::text[]),
-      json_array_elements(${JSON.stringify(changes.map(change => change.record))}::json)
+    select ${accountId}, entity, id::uuid, client_id::uuid, data::json, string_to_array(mutation_ids, ','), ${lastRevision} + position
+    from unnest(
+      ${toTextArray(changes.map(change => change.entity))},
+      ${toTextArray(changes.map(change => change.record.id))},
+      ${toTextArray(changes.map(change => getClientId(change.record)))},
+      ${toTextArray(changes.map(change => change.mutationIds.join(',')))},
+      ${toTextArray(changes.map(change => JSON.stringify(change.record)))}
     ) with ordinality as change (entity, id, client_id, mutation_ids, data, position)
     on conflict (account_id, entity, id) do update
       set client_id = excluded.client_id, data = excluded.data, mutation_ids = excluded.mutation_ids, revision = excluded.revision
