@@ -5,10 +5,11 @@ import { isNetworkError } from '../../api/errors';
 import { clearRejections, type BatchLimits } from '../../database/outboxTable';
 import type { ChangeOrigin } from '../../database/recordStore';
 import { createValueStore } from '../../database/valueStore';
+import { createOperationQueue } from '../../utils/operationQueue';
 import { discardRejectedMutation } from './discardMutation';
 import { createScheduler } from './scheduler';
 import type { SyncContext } from './syncContext';
-import { syncProfile } from './syncProfile';
+import { downloadMissingImages, syncProfile } from './syncProfile';
 import { syncRecords } from './syncRecords';
 import {
   INITIAL_SYNC_STATUS,
@@ -28,6 +29,8 @@ export interface SyncEngine {
   refreshStatus(): Promise<SyncStatus>;
   /** Resolves to whether the run succeeded, and never rejects. */
   syncNow(): Promise<boolean>;
+  /** Resolves when this phone has the profile's photo and logo. Rejects with DownloadError. */
+  downloadProfileImages(): Promise<void>;
   /** While online, the engine runs at once, after each write, on retries and periodically. */
   setOnline(isOnline: boolean): void;
   retryRejected(): Promise<boolean>;
@@ -60,6 +63,7 @@ export async function createSyncEngine({
   };
   const { database, profileStore, recordStore } = context;
   const statusStore = createStore<SyncStatus>(() => INITIAL_SYNC_STATUS);
+  const enqueueDownload = createOperationQueue();
   let batchLimits = FULL_BATCH;
 
   async function refreshStatus(): Promise<SyncStatus> {
@@ -83,12 +87,16 @@ export async function createSyncEngine({
     );
   }
 
+  function downloadProfileImages(): Promise<void> {
+    return enqueueDownload(() => downloadMissingImages(context));
+  }
+
   async function runSync(): Promise<boolean> {
     statusStore.setState({ isSyncing: true });
     // A failing image must not hold back the records, nor the other way round.
     const outcomes = await Promise.allSettled([
       exchangeRecords(),
-      syncProfile(context),
+      syncProfile(context).then(downloadProfileImages),
     ]);
     const [failure = null] = outcomes.flatMap(outcome =>
       outcome.status === 'rejected' ? [classifyFailure(outcome.reason)] : [],
@@ -115,6 +123,7 @@ export async function createSyncEngine({
     statusStore,
     refreshStatus,
     syncNow: scheduler.runNow,
+    downloadProfileImages,
     setOnline: scheduler.setEnabled,
     async retryRejected() {
       await clearRejections(database);
@@ -125,9 +134,10 @@ export async function createSyncEngine({
         discardRejectedMutation(transaction, mutationId, currentTime),
       );
     },
-    stop() {
+    async stop() {
       abortController.abort();
-      return scheduler.stop();
+      await scheduler.stop();
+      await enqueueDownload(() => Promise.resolve());
     },
   };
 }

@@ -3,7 +3,11 @@ import {
   putProfile,
   uploadMedia,
 } from '../../api/endpoints/profile';
-import { getProblemCode, getResponseStatus } from '../../api/errors';
+import {
+  DownloadError,
+  getProblemCode,
+  getResponseStatus,
+} from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import {
   NO_IMAGE,
@@ -190,20 +194,28 @@ async function pushProfile(
   }
 }
 
-async function downloadImage(
-  context: SyncContext,
-  name: ProfileImageName,
-): Promise<void> {
-  const { fileSystem, profileStore, signal } = context;
-  const image = (await profileStore.getProfile())?.[name];
-  if (image?.url && !image.path) {
-    const path = profileStore.createImagePath(name, image.url.endsWith('.png'));
-    await fileSystem.downloadFile({ url: image.url, path, signal });
-    await updateImage(profileStore, name, image, { path });
+/** Downloads the profile's images that have a URL and no local file. */
+export async function downloadMissingImages({
+  fileSystem,
+  profileStore,
+  signal,
+}: SyncContext): Promise<void> {
+  for (const name of PROFILE_IMAGE_NAMES) {
+    const image = (await profileStore.getProfile())?.[name];
+    if (image?.url && !image.path) {
+      const { url } = image;
+      const path = profileStore.createImagePath(name, url.endsWith('.png'));
+      await fileSystem
+        .downloadFile({ url, path, signal })
+        .catch((cause: unknown) => {
+          throw new DownloadError(url, cause);
+        });
+      await updateImage(profileStore, name, image, { path });
+    }
   }
 }
 
-/** Sends a pending profile after its images, or fetches the server's. Then downloads missing images. */
+/** Sends a pending profile after its images, or fetches the server's.  */
 export async function syncProfile(context: SyncContext): Promise<void> {
   const { apiClient, profileStore, requestConfig } = context;
   if ((await profileStore.getProfile())?.syncStatus !== 'pending') {
@@ -215,8 +227,5 @@ export async function syncProfile(context: SyncContext): Promise<void> {
   const profile = await profileStore.getProfile();
   if (profile?.syncStatus === 'pending') {
     await pushProfile(context, profile);
-  }
-  for (const name of PROFILE_IMAGE_NAMES) {
-    await downloadImage(context, name);
   }
 }

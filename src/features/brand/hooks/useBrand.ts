@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ImageLoadError } from '../../../components/capture';
 import {
   loadProfile,
   useProfile,
@@ -37,11 +38,17 @@ export function useBrand(): Brand | null {
   );
 }
 
-/** For an action that runs after `requireBrand`, when `useBrand` may still hold its earlier null. */
+/**
+ * The brand kit for an export. Unlike `useBrand`, it waits for the images that a new phone is still
+ * downloading, and rejects with ImageLoadError rather than leave one out.
+ */
 export async function loadBrand(
   account: Account,
   fileSystem: FileSystem,
 ): Promise<Brand> {
+  await account.syncEngine.downloadProfileImages().catch((cause: unknown) => {
+    throw new ImageLoadError(`Brand image is unavailable: ${String(cause)}`);
+  });
   const profile = await loadProfile(account);
   if (!profile) {
     throw new Error(`Account ${account.userId} has no profile`);

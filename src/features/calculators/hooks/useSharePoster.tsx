@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
 import { useViewExporter } from '../../../components/capture';
-import { showToast } from '../../../components/common';
+
 import { useLanguage } from '../../../hooks/useLanguage';
 import { usePlatform } from '../../../platform/context';
 import { useAccountGetter } from '../../../services/account';
 import { createExportPath } from '../../../services/exportFiles';
 import { useAccountGate } from '../../auth';
 import { loadBrand } from '../../brand';
+import { showExportError } from '../../posters';
 import type { CalculatorId } from '../catalog';
 import type { Calculation } from '../model/evaluate';
 import { CalculatorPoster } from '../poster/CalculatorPoster';
@@ -24,7 +25,6 @@ export function useSharePoster(
   calculatorId: CalculatorId,
   clientId?: string,
 ): SharePosterAction {
-  const { t } = useTranslation('calculators');
   const language = useLanguage();
   const navigation = useNavigation();
   const { fileSystem } = usePlatform();
@@ -57,8 +57,8 @@ export function useSharePoster(
         ),
       });
       navigation.navigate('Share', { path, mimeType: 'image/png', clientId });
-    } catch {
-      showToast(t('screen.posterFailed'), { tone: 'error' });
+    } catch (error) {
+      showExportError(error);
     } finally {
       setIsExporting(false);
     }

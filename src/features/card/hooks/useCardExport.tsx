@@ -6,6 +6,7 @@ import { usePlatform } from '../../../platform/context';
 import type { SharedFile } from '../../../platform/types';
 import { useAccountGetter } from '../../../services/account';
 import { createExportPath } from '../../../services/exportFiles';
+import { loadBrand } from '../../brand';
 import { useShareActions } from '../../share';
 import { VisitingCard } from '../components/VisitingCard';
 import { buildVCard, VCARD_MIME_TYPE } from '../vCard';
@@ -31,12 +32,21 @@ export function useCardExport({
   const { shareFile, saveToGallery } = useShareActions();
 
   async function writeImage(): Promise<SharedFile> {
-    const path = await createExportPath(fileSystem, getAccount(), 'png');
+    const account = getAccount();
+    const brand = {
+      ...(await loadBrand(account, fileSystem)),
+      color: content.brand.color,
+    };
+    const path = await createExportPath(fileSystem, account, 'png');
     await exportView({
       ...design.size,
       path,
       render: scale => (
-        <VisitingCard design={design} content={content} scale={scale} />
+        <VisitingCard
+          design={design}
+          content={{ ...content, brand }}
+          scale={scale}
+        />
       ),
     });
     return { path, mimeType: 'image/png' };

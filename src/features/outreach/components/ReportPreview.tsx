@@ -17,20 +17,18 @@ import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n/languages';
 import { usePlatform } from '../../../platform/context';
 import type { FilePath } from '../../../platform/types';
 import { createStyles, SCREEN_GUTTER, spacing } from '../../../theme';
-import type { Brand } from '../../brand';
+
 import { useShareActions } from '../../share';
 import { useReportPdf } from '../hooks/useReportPdf';
 import type { MemberRecords } from '../report/reportRecords';
 
 interface ReportPreviewProps {
-  brand: Brand;
   owner: MemberRecords;
   /** The family members who have something to report. */
   relatives: MemberRecords[];
 }
 
 export function ReportPreview({
-  brand,
   owner,
   relatives,
 }: ReportPreviewProps): ReactElement {
@@ -48,7 +46,6 @@ export function ReportPreview({
   const [includesFamily, setIncludesFamily] = useState(true);
   const [unreadablePath, setUnreadablePath] = useState<FilePath | null>(null);
   const pdfQuery = useReportPdf({
-    brand,
     language,
     members: includesFamily ? [owner, ...relatives] : [owner],
   });

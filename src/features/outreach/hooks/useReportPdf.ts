@@ -7,7 +7,7 @@ import { useAccountGetter } from '../../../services/account';
 import { createExportPath } from '../../../services/exportFiles';
 import { getToday } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import { FUND_DISTRIBUTOR_TAGLINE, type Brand } from '../../brand';
+import { FUND_DISTRIBUTOR_TAGLINE, loadBrand } from '../../brand';
 import { describeCalcRun } from '../../calculators';
 import { renderReportHtml } from '../report/reportHtml';
 import type { MemberRecords } from '../report/reportRecords';
@@ -26,7 +26,6 @@ async function readDataUri(
 }
 
 interface ReportRequest {
-  brand: Brand;
   language: Language;
   members: MemberRecords[];
 }
@@ -38,7 +37,8 @@ export function useReportPdf(request: ReportRequest): UseQueryResult<FilePath> {
   return useQuery({
     queryKey: ['reportPdf', request],
     async queryFn() {
-      const { brand } = request;
+      const account = getAccount();
+      const brand = await loadBrand(account, fileSystem);
       const reportHtml = renderReportHtml({
         ...request,
         brand: {
@@ -51,7 +51,7 @@ export function useReportPdf(request: ReportRequest): UseQueryResult<FilePath> {
         date: getToday(),
         describeCalcRun,
       });
-      const path = await createExportPath(fileSystem, getAccount(), 'pdf');
+      const path = await createExportPath(fileSystem, account, 'pdf');
       await printer.createPdf(reportHtml, path);
       return path;
     },

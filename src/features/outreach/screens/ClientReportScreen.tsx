@@ -34,9 +34,7 @@ function ClientReport({ client }: { client: Client }): ReactElement {
       .map(member => collectMemberRecords(member, sources))
       .filter(hasReportContent);
     if (hasReportContent(owner) || relatives.length > 0) {
-      return (
-        <ReportPreview brand={brand} owner={owner} relatives={relatives} />
-      );
+      return <ReportPreview owner={owner} relatives={relatives} />;
     }
   }
   return (
