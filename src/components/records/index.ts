@@ -1,5 +1,7 @@
 export * from './CoverageRing';
 export * from './GroupedList';
+export * from './RecordFormLoader';
 export * from './RecordLoader';
 export * from './RecordSection';
+export type { DeleteRecord } from './useRecordDeletion';
 export * from './ValueRow';

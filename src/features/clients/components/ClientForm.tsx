@@ -71,7 +71,8 @@ export function ClientForm({
   const name = useDebouncedValue(typedName.trim(), DUPLICATE_CHECK_DELAY_MS);
   const phone = normalizePhoneNumber(typedPhone) ?? '';
   // The new record's id is fixed in advance, so that it is not reported as its own duplicate while the form closes.
-  const [id] = useState(() => client?.id ?? newClientId ?? createId());
+  const [newId] = useState(() => newClientId ?? createId());
+  const id = client?.id ?? newId;
   const householdId = (client ?? relative)?.householdId;
   const duplicate = useMemo(() => {
     const isUnchanged = name === client?.name && phone === client.phone;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RecordLoader } from '../../../components/records';
+import { RecordFormLoader } from '../../../components/records';
 import type { ScreenProps } from '../../../navigation/types';
 import { ClientForm } from '../components/ClientForm';
 
@@ -11,26 +11,20 @@ export default function ClientFormScreen({
   const { clientId, relativeId, newClientId } = route.params ?? {};
   if (clientId) {
     return (
-      <RecordLoader
+      <RecordFormLoader
         entity="client"
         id={clientId}
         title={t('form.editTitle')}
-        kind="modal"
       >
         {client => <ClientForm client={client} />}
-      </RecordLoader>
+      </RecordFormLoader>
     );
   }
   if (relativeId) {
     return (
-      <RecordLoader
-        entity="client"
-        id={relativeId}
-        title={t('family.add')}
-        kind="modal"
-      >
+      <RecordFormLoader entity="client" id={relativeId} title={t('family.add')}>
         {relative => <ClientForm relative={relative} />}
-      </RecordLoader>
+      </RecordFormLoader>
     );
   }
   return <ClientForm newClientId={newClientId} />;

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState, Screen } from '../../../components/common';
-import { RecordLoader } from '../../../components/records';
+import { RecordFormLoader } from '../../../components/records';
+import type { Client } from '../../../database/records';
 import {
   combineQueries,
   useClientRecords,
@@ -10,37 +11,42 @@ import type { ScreenProps } from '../../../navigation/types';
 import { sortNewestFirst } from '../../../utils/collections';
 import { NeedsAnalysisForm } from '../components/NeedsAnalysisForm';
 
+function PrefilledForm({ client }: { client: Client }): ReactElement {
+  const { t } = useTranslation('clients');
+  const query = combineQueries({
+    policies: useClientRecords('policy', client.id),
+    analyses: useClientRecords('needsAnalysis', client.id),
+  });
+  // Only the first result is used: the queries load again after a 401, which must not unmount the form.
+  const [records, setRecords] = useState(query.data);
+  if (!records && query.data) {
+    setRecords(query.data);
+  }
+
+  return records ? (
+    <NeedsAnalysisForm
+      client={client}
+      policies={records.policies}
+      previousAnalysis={sortNewestFirst(records.analyses)[0]}
+    />
+  ) : (
+    <Screen kind="modal" title={t('needs.title')}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
 export default function NeedsAnalysisFormScreen({
   route,
 }: ScreenProps<'NeedsAnalysisForm'>): ReactElement {
   const { t } = useTranslation('clients');
-  const { clientId } = route.params;
-  const query = combineQueries({
-    policies: useClientRecords('policy', clientId),
-    analyses: useClientRecords('needsAnalysis', clientId),
-  });
-  if (!query.data) {
-    return (
-      <Screen kind="modal" title={t('needs.title')}>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
-  }
-  const { policies, analyses } = query.data;
   return (
-    <RecordLoader
+    <RecordFormLoader
       entity="client"
-      id={clientId}
+      id={route.params.clientId}
       title={t('needs.title')}
-      kind="modal"
     >
-      {client => (
-        <NeedsAnalysisForm
-          client={client}
-          policies={policies}
-          previousAnalysis={sortNewestFirst(analyses)[0]}
-        />
-      )}
-    </RecordLoader>
+      {client => <PrefilledForm client={client} />}
+    </RecordFormLoader>
   );
 }

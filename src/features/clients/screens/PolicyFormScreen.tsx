@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RecordLoader } from '../../../components/records';
+import { RecordFormLoader } from '../../../components/records';
 import type { ScreenProps } from '../../../navigation/types';
 import { PolicyForm } from '../components/PolicyForm';
 
-export default function PolicyFormScreen({
-  route,
-}: ScreenProps<'PolicyForm'>): ReactElement {
+function StoredPolicyForm({
+  clientId,
+  policyId,
+}: {
+  clientId: string;
+  policyId: string;
+}): ReactElement {
   const { t } = useTranslation('clients');
-  const { clientId, policyId } = route.params;
-  if (!policyId) {
-    return <PolicyForm clientId={clientId} />;
-  }
   return (
-    <RecordLoader
+    <RecordFormLoader
       entity="policy"
       id={policyId}
+      clientId={clientId}
       title={t('policy.editTitle')}
-      kind="modal"
     >
       {(policy, deletePolicy) => (
         <PolicyForm
@@ -26,6 +26,28 @@ export default function PolicyFormScreen({
           onDelete={() => deletePolicy({ title: t('policy.deleteTitle') })}
         />
       )}
-    </RecordLoader>
+    </RecordFormLoader>
+  );
+}
+
+export default function PolicyFormScreen({
+  route,
+}: ScreenProps<'PolicyForm'>): ReactElement {
+  const { t } = useTranslation('clients');
+  const { clientId, policyId } = route.params;
+  return (
+    <RecordFormLoader
+      entity="client"
+      id={clientId}
+      title={t(policyId ? 'policy.editTitle' : 'policy.add')}
+    >
+      {client =>
+        policyId ? (
+          <StoredPolicyForm clientId={client.id} policyId={policyId} />
+        ) : (
+          <PolicyForm clientId={client.id} />
+        )
+      }
+    </RecordFormLoader>
   );
 }

@@ -12,7 +12,7 @@ import {
   type SchemaForm,
 } from '../../../components/form';
 import type { Goal } from '../../../database/records';
-import { useSaveRecord } from '../../../hooks/api/useRecords';
+import { useRecord, useSaveRecord } from '../../../hooks/api/useRecords';
 import { FUND_ILLUSTRATION_LIMIT_PERCENT } from '../../../utils/finance';
 import { ClientField } from '../../clients';
 import {
@@ -59,6 +59,7 @@ export function GoalForm({ goal }: GoalFormProps): ReactElement {
   const { control } = form;
   useTypeAssumptions(form);
   const input = useWatch({ control });
+  const client = useRecord('client', input.clientId).data;
   const plannedGoal = goalSchema.isValidSync(input)
     ? goalSchema.cast(input)
     : null;
@@ -73,6 +74,8 @@ export function GoalForm({ goal }: GoalFormProps): ReactElement {
         saveGoal.mutateAsync({
           ...values,
           id: goal.id,
+          // The server would delete a goal whose client was deleted while the form was open.
+          clientId: client === null ? null : values.clientId,
           title: values.title || null,
         })
       }

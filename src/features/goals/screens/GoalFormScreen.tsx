@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RecordLoader } from '../../../components/records';
+import { RecordFormLoader } from '../../../components/records';
 import type { ScreenProps } from '../../../navigation/types';
 import { GoalForm } from '../components/GoalForm';
 
@@ -13,8 +13,8 @@ export default function GoalFormScreen({
     return <GoalForm goal={{ clientId }} />;
   }
   return (
-    <RecordLoader entity="goal" id={goalId} title={t('editTitle')} kind="modal">
+    <RecordFormLoader entity="goal" id={goalId} title={t('editTitle')}>
       {goal => <GoalForm goal={goal} />}
-    </RecordLoader>
+    </RecordFormLoader>
   );
 }

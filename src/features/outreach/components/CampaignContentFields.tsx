@@ -27,6 +27,15 @@ export interface CampaignContent {
   messages: Record<Language, string>;
 }
 
+export const EMPTY_CONTENT: CampaignContent = {
+  template: null,
+  messages: { en: '', hi: '', gu: '' },
+};
+
+export function hasMessage({ messages }: CampaignContent): boolean {
+  return Object.values(messages).some(message => message.trim() !== '');
+}
+
 interface CampaignContentFieldsProps {
   content: CampaignContent;
   onChange: (change: Partial<CampaignContent>) => void;

@@ -12,6 +12,7 @@ import {
   showSaveError,
   useConfirmation,
 } from '../../../components/common';
+import { useLeaveGuard } from '../../../components/form';
 import type { Client } from '../../../database/records';
 import { useDeleteRecord } from '../../../hooks/api/useRecords';
 import { useLanguage } from '../../../hooks/useLanguage';
@@ -124,6 +125,7 @@ export function CampaignStep({
   const { remainingRecipients, saveCampaign } = useCampaign();
   const { summary } = useOutcomeSummary(campaign);
   const [editedMessage, setEditedMessage] = useState<string | null>(null);
+  useLeaveGuard(editedMessage !== null);
   const language = client.language ?? agent.language;
   const outgoing = {
     client,

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Template } from '../../../api/endpoints/templates';
+
 import {
   AppText,
   Button,
@@ -10,7 +10,7 @@ import {
   showSaveError,
   showToast,
 } from '../../../components/common';
-import { useLeaveGuard } from '../../../components/form';
+
 import { createId, type Client } from '../../../database/records';
 import { useLanguage } from '../../../hooks/useLanguage';
 import {
@@ -21,27 +21,28 @@ import { useCampaign } from '../hooks/useCampaign';
 import { useTemplateTranslator } from '../hooks/useTemplateTranslator';
 import {
   CampaignContentFields,
+  EMPTY_CONTENT,
+  hasMessage,
   type CampaignContent,
 } from './CampaignContentFields';
 import { RecipientFilters } from './RecipientFilters';
 
 interface CampaignSetupProps {
   clients: readonly Client[];
-  initialTemplate?: Template;
+  content: CampaignContent;
+  onContentChange: (change: Partial<CampaignContent>) => void;
 }
 
 export function CampaignSetup({
   clients,
-  initialTemplate,
+  content,
+  onContentChange,
 }: CampaignSetupProps): ReactElement {
   const { t } = useTranslation('outreach');
   const language = useLanguage();
   const { saveCampaign } = useCampaign();
   const translateTemplate = useTemplateTranslator();
-  const [content, setContent] = useState<CampaignContent>({
-    template: initialTemplate ?? null,
-    messages: { en: '', hi: '', gu: '' },
-  });
+
   const [filter, setFilter] = useState(EMPTY_RECIPIENT_FILTER);
   const [isStarting, setIsStarting] = useState(false);
   const { recipients, optedOutCount } = useMemo(
@@ -49,13 +50,9 @@ export function CampaignSetup({
     [clients, filter, language],
   );
   const { template, messages } = content;
-  const hasMessage = Object.values(messages).some(
-    message => message.trim() !== '',
-  );
-  useLeaveGuard(hasMessage);
 
   async function startCampaign(): Promise<void> {
-    if (!template && !hasMessage) {
+    if (!template && !hasMessage(content)) {
       showToast(t('campaign.contentRequired'), { tone: 'error' });
       return;
     }
@@ -67,7 +64,7 @@ export function CampaignSetup({
       messages,
       recipientIds: recipients.map(client => client.id),
       outcomes: [],
-    }).catch(showSaveError);
+    }).then(() => onContentChange(EMPTY_CONTENT), showSaveError);
     setIsStarting(false);
   }
 
@@ -88,12 +85,7 @@ export function CampaignSetup({
       }
     >
       <Section title={t('campaign.what')}>
-        <CampaignContentFields
-          content={content}
-          onChange={change =>
-            setContent(current => ({ ...current, ...change }))
-          }
-        />
+        <CampaignContentFields content={content} onChange={onContentChange} />
       </Section>
       <Section title={t('campaign.whom')}>
         <AppText variant="small" tone="textSecondary">

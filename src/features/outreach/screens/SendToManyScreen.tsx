@@ -1,10 +1,16 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryState, Screen } from '../../../components/common';
+import { useLeaveGuard } from '../../../components/form';
 import { useRecords } from '../../../hooks/api/useRecords';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAccount } from '../../../services/account';
 import { SignInPrompt } from '../../auth';
+import {
+  EMPTY_CONTENT,
+  hasMessage,
+  type CampaignContent,
+} from '../components/CampaignContentFields';
 import { CampaignStep, CampaignSummary } from '../components/CampaignQueue';
 import { CampaignSetup } from '../components/CampaignSetup';
 import { useCampaign } from '../hooks/useCampaign';
@@ -19,6 +25,12 @@ export default function SendToManyScreen({
   const { campaign, isPending, remainingRecipients } = useCampaign();
   const clients = isPending ? undefined : clientQuery.data;
   const [recipient] = remainingRecipients;
+  // Held here, so that the typed message outlasts a 401.
+  const [content, setContent] = useState<CampaignContent>({
+    ...EMPTY_CONTENT,
+    template: route.params?.template ?? null,
+  });
+  useLeaveGuard(hasMessage(content));
 
   if (clients && campaign) {
     return recipient ? (
@@ -31,7 +43,10 @@ export default function SendToManyScreen({
     return (
       <CampaignSetup
         clients={clients}
-        initialTemplate={route.params?.template}
+        content={content}
+        onContentChange={change =>
+          setContent(current => ({ ...current, ...change }))
+        }
       />
     );
   }

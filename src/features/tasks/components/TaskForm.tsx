@@ -53,7 +53,12 @@ export function TaskForm({ task, onDelete }: TaskFormProps): ReactElement {
       title={t(isStored ? 'editTitle' : 'add')}
       form={form}
       onSave={values =>
-        saveTask.mutateAsync({ ...toTaskDraft(values), id: task.id })
+        saveTask.mutateAsync({
+          ...toTaskDraft(values),
+          id: task.id,
+          // Null when the client was deleted while the form was open.
+          clientId: client === null ? null : clientId,
+        })
       }
       headerActions={
         onDelete && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RecordLoader } from '../../../components/records';
+import { RecordFormLoader } from '../../../components/records';
 import type { ScreenProps } from '../../../navigation/types';
 import { TaskForm } from '../components/TaskForm';
 
@@ -13,13 +13,13 @@ export default function TaskFormScreen({
     return <TaskForm task={{ clientId }} />;
   }
   return (
-    <RecordLoader entity="task" id={taskId} title={t('editTitle')} kind="modal">
+    <RecordFormLoader entity="task" id={taskId} title={t('editTitle')}>
       {(task, deleteTask) => (
         <TaskForm
           task={task}
           onDelete={() => deleteTask({ title: t('deleteTitle') })}
         />
       )}
-    </RecordLoader>
+    </RecordFormLoader>
   );
 }
