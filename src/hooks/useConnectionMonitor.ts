@@ -8,7 +8,11 @@ import { AppState } from 'react-native';
 import { useApiClient } from '../api/client';
 import { checkHealth } from '../api/endpoints/health';
 import { usePlatform } from '../platform/context';
-import { useConnectionStore } from '../store/connectionStore';
+import {
+  useCanReachServer,
+  useConnectionStore,
+  useIsOnline,
+} from '../store/connectionStore';
 
 const HEALTH_CHECK_INTERVAL_MS = 15_000;
 
@@ -17,7 +21,8 @@ export function useConnectionMonitor(): void {
   const { networkStatus } = usePlatform();
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
-  const { isConnected, isServerReachable } = useConnectionStore();
+  const isConnected = useIsOnline();
+  const canReachServer = useCanReachServer();
 
   useEffect(
     () =>
@@ -42,7 +47,7 @@ export function useConnectionMonitor(): void {
   }, []);
 
   useEffect(() => {
-    if (!isConnected || isServerReachable) {
+    if (!isConnected || canReachServer) {
       return undefined;
     }
     // The API client records the outcome in the connection store.
@@ -55,5 +60,5 @@ export function useConnectionMonitor(): void {
       HEALTH_CHECK_INTERVAL_MS,
     );
     return () => clearInterval(timer);
-  }, [apiClient, queryClient, isConnected, isServerReachable]);
+  }, [apiClient, queryClient, isConnected, canReachServer]);
 }

@@ -1,4 +1,4 @@
-import { useId, type PropsWithChildren, type ReactElement } from 'react';
+import { memo, useId, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { createStyles, radii, spacing, useTheme } from '../../theme';
@@ -8,29 +8,36 @@ interface HeroCardProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The emerald gradient card. Text on it uses `colors.hero`. */
-export function HeroCard({ style, children }: HeroCardProps): ReactElement {
+const HeroGradient = memo(function HeroGradientView(): ReactElement {
   const styles = useStyles();
   const { hero } = useTheme().colors;
   const gradientId = `hero${useId().replace(/\W/g, '')}`;
   return (
+    <View style={[StyleSheet.absoluteFill, styles.gradient]} aria-hidden>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 1 1"
+        preserveAspectRatio="none"
+      >
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+            <Stop offset="0" stopColor={hero.gradientStart} />
+            <Stop offset="1" stopColor={hero.gradientEnd} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={1} height={1} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+});
+
+/** The emerald gradient card. Text on it uses `colors.hero`. */
+export function HeroCard({ style, children }: HeroCardProps): ReactElement {
+  const styles = useStyles();
+  return (
     <View style={[styles.card, style]}>
-      <View style={[StyleSheet.absoluteFill, styles.gradient]} aria-hidden>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox="0 0 1 1"
-          preserveAspectRatio="none"
-        >
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
-              <Stop offset="0" stopColor={hero.gradientStart} />
-              <Stop offset="1" stopColor={hero.gradientEnd} />
-            </LinearGradient>
-          </Defs>
-          <Rect width={1} height={1} fill={`url(#${gradientId})`} />
-        </Svg>
-      </View>
+      <HeroGradient />
       {children}
     </View>
   );
@@ -59,7 +66,7 @@ export function HeroValue({
       </AppText>
       <View style={styles.valueRow}>
         <AppText
-          variant={value.length > LONG_VALUE_LENGTH ? 'title' : 'display'}
+          variant={value.length > LONG_VALUE_LENGTH ? 'heading' : 'display'}
           color={hero.text}
           maxFontSizeMultiplier={1.3}
           style={styles.value}

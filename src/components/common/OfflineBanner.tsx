@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useConnectionStore } from '../../store/connectionStore';
+import { useCanReachServer, useIsOnline } from '../../store/connectionStore';
 import {
   createStyles,
   getTint,
@@ -16,8 +16,9 @@ export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { amber } = useTheme().colors.accents;
-  const { isConnected, isServerReachable } = useConnectionStore();
-  if (isConnected && isServerReachable) {
+  const isConnected = useIsOnline();
+  const canReachServer = useCanReachServer();
+  if (canReachServer) {
     return null;
   }
   return (
