@@ -10,7 +10,6 @@ import type {
 export interface DatePickerProps {
   mode: 'date' | 'time';
   value: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
   title: string;
   onConfirm: (value: Date) => void;

@@ -15,7 +15,6 @@ export interface DateFieldProps extends FieldProps {
   onChange: (value: string | null) => void;
   /** Where the picker opens while the field is empty. */
   initialDate?: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
 }
 
@@ -26,7 +25,6 @@ export function DateField({
   value,
   onChange,
   initialDate,
-  minimumDate,
   maximumDate,
   ...fieldProps
 }: DateFieldProps): ReactElement {
@@ -50,7 +48,6 @@ export function DateField({
           mode={mode}
           title={fieldProps.label}
           value={date ?? initialDate ?? new Date()}
-          minimumDate={minimumDate}
           maximumDate={maximumDate}
           onCancel={() => setIsOpen(false)}
           onConfirm={pickedDate => {

@@ -8,7 +8,6 @@ const inputFormats = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 export function DatePicker({
   mode,
   value,
-  minimumDate,
   maximumDate,
   title,
   onConfirm,
@@ -41,7 +40,6 @@ export function DatePicker({
               required
               type={mode}
               value={text}
-              min={formatLimit(minimumDate)}
               max={formatLimit(maximumDate)}
               onChange={event => setText(event.target.value)}
             />

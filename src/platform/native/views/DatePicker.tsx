@@ -12,7 +12,6 @@ import type { DatePickerProps } from '../../types';
 function AndroidDatePicker({
   mode,
   value,
-  minimumDate,
   maximumDate,
   onConfirm,
   onCancel,
@@ -21,7 +20,6 @@ function AndroidDatePicker({
     DateTimePickerAndroid.open({
       mode,
       value,
-      minimumDate,
       maximumDate,
       onValueChange: (_event, date) => onConfirm(date),
       onDismiss: onCancel,
