@@ -10,7 +10,7 @@ import {
   svg,
 } from '../pipeline/index.js';
 
-/** A round-headed opening whose bottom centre is at the origin. */
+/** A pointed opening whose bottom centre is at the origin. */
 export function drawOpening(
   width: number,
   height: number,
@@ -93,4 +93,17 @@ export function drawRooftops(
       ${repeatShape(3, floor => drawAt(-5, 66 + floor * 84, svg`${drawArcade(3, 34, 40, floor === 0 ? windowColor : trimColor)}<path d="M-52 6H52" stroke="${trimColor}" stroke-width="6"/>`))}`,
     );
   });
+}
+
+/** An ogee arch whose bottom centre is at (`x`, `y`). */
+export function drawArch(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  attributes: string,
+): string {
+  const half = width / 2;
+  return `<path transform="translate(${x} ${y})" ${attributes}
+    d="M${-half} 0V${half * 1.15 - height}C${-half} ${half * 0.4 - height} ${-half * 0.3} ${half * 0.35 - height} 0 ${-height}C${half * 0.3} ${half * 0.35 - height} ${half} ${half * 0.4 - height} ${half} ${half * 1.15 - height}V0Z"/>`;
 }

@@ -1,6 +1,3 @@
-import { drawConfetti } from './celebration.js';
-import { drawFlame } from './lamps.js';
-import { drawGlow } from './light.js';
 import {
   BRASS,
   createLinearGradient,
@@ -13,6 +10,9 @@ import {
   repeatShape,
   svg,
 } from '../pipeline/index.js';
+import { drawConfetti } from './celebration.js';
+import { drawFlame } from './lamps.js';
+import { drawGlow } from './light.js';
 
 /** A striped candle 90 high whose base is at the origin. */
 function drawCandle(color: string, isLit = true): string {

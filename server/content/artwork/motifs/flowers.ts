@@ -1,5 +1,3 @@
-import { repeatAlongCord } from './celebration.js';
-import { drawDotRing, getPetalPath } from './ornaments.js';
 import {
   createLinearGradient,
   darkenColor,
@@ -12,6 +10,8 @@ import {
   repeatShape,
   svg,
 } from '../pipeline/index.js';
+import { repeatAlongCord } from './cords.js';
+import { drawDotRing, getPetalPath } from './ornaments.js';
 
 const MARIGOLD_COLORS = ['#FF8A00', '#FFC21A'];
 

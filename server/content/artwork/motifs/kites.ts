@@ -1,4 +1,3 @@
-import { drawPetalRing } from './ornaments.js';
 import {
   createClipPath,
   createLinearGradient,
@@ -8,6 +7,7 @@ import {
   repeatShape,
   svg,
 } from '../pipeline/index.js';
+import { drawPetalRing } from './ornaments.js';
 
 export type KitePattern = 'quarters' | 'stripes' | 'moon' | 'chevron';
 

@@ -1,4 +1,3 @@
-import { drawLeaf } from './flowers.js';
 import {
   BRASS,
   createLinearGradient,
@@ -13,6 +12,7 @@ import {
   scatterShapes,
   svg,
 } from '../pipeline/index.js';
+import { drawLeaf } from './flowers.js';
 
 /** A round pot 220 wide and 200 high whose base is at the origin. */
 export function drawPot(fill: string, patternColor: string): string {

@@ -1,17 +1,14 @@
-import { drawGlow } from './light.js';
-import { drawDotRing, drawMandala } from './ornaments.js';
 import {
   type Box,
   createClipPath,
   createRadialGradient,
-  darkenColor,
   drawAt,
-  lightenColor,
-  mirrorShape,
   repeatShape,
   scatterShapes,
   svg,
 } from '../pipeline/index.js';
+import { drawGlow } from './light.js';
+import { drawMandala } from './ornaments.js';
 
 /** A flat-bottomed cloud 260 wide whose base is at the origin. */
 export function drawCloud(color = '#FFFFFF', opacity = 1): string {
@@ -49,17 +46,6 @@ export function drawRipples(
   );
 }
 
-export function drawGrassTufts(box: Box, count: number, color: string): string {
-  return scatterShapes({ box, count, seed: count }, (_, random) =>
-    drawAt(
-      0,
-      0,
-      svg`<path d="M-8 0L-18-22L-3-6L0-32L5-6L19-24L9 0Z" fill="${color}"/>`,
-      0.7 + random() * 0.6,
-    ),
-  );
-}
-
 /** A full moon of radius 100 around the origin. */
 export function drawFullMoon(): string {
   return svg`
@@ -73,22 +59,6 @@ export function drawCrescent(fill: string): string {
   return svg`<path d="M-10-99.5A100 100 0 1 0 96 28A84 84 0 1 1-10-99.5Z" fill="${fill}"/>`;
 }
 
-/** A coconut palm 340 high whose base is at the origin. */
-export function drawPalm(leafColor: string, trunkColor: string): string {
-  const frond = svg`<path d="M0 0Q70-66 160 6L136-4L134 12L114-12L108 8L90-16L82 4L64-16L54 4L40-12L30 4Z" fill="${leafColor}"/>`;
-  return svg`
-    <path d="M-13 0Q-6-160 34-280H46Q14-160 13 0Z" fill="${trunkColor}"/>
-    ${drawAt(40, -280, [mirrorShape([drawAt(0, 0, frond, 0.8, -52), drawAt(0, 0, frond, 1, -16), drawAt(0, 0, frond, 0.95, 18), drawAt(0, 0, frond, 0.75, 52)]), drawDotRing(3, 10, 10, trunkColor)])}`;
-}
-
-/** A broad tree 200 high whose base is at the origin. */
-export function drawRoundTree(color: string): string {
-  return svg`
-    <path d="M-7 0L-4-90H4L7 0Z" fill="${darkenColor(color, 0.5)}"/>
-    <g fill="${color}"><circle cx="-46" cy="-92" r="42"/><circle cx="46" cy="-94" r="44"/><circle cy="-138" r="58"/><circle cy="-90" r="40"/></g>
-    <g fill="${lightenColor(color, 0.14)}"><circle cx="-14" cy="-156" r="30"/><circle cx="-54" cy="-104" r="22"/><circle cx="40" cy="-108" r="20"/></g>`;
-}
-
 /** Covers the canvas below `y` with a dark floor and a faint mandala in perspective. */
 export function drawOrnateFloor(
   y: number,
@@ -99,4 +69,8 @@ export function drawOrnateFloor(
   return svg`
     ${floor}
     <g clip-path="${createClipPath(floor)}"><g transform="translate(540 ${y + 40}) scale(2.7 1.2)">${drawMandala(lineColor, 0.13)}</g></g>`;
+}
+
+export function drawGroundShadow(x: number, y: number, radius: number): string {
+  return `<ellipse cx="${x}" cy="${y}" rx="${radius}" ry="${Math.min(16, radius / 6)}" fill="#1B0A24" opacity=".18"/>`;
 }

@@ -24,7 +24,7 @@ export function drawBand(
 }
 
 /** Subdivides a polyline `depth` times, displacing each midpoint by up to `roughness` of the segment's length. */
-export function roughenLine(
+function roughenLine(
   points: Point[],
   roughness: number,
   random: () => number,
@@ -117,7 +117,7 @@ export function drawPeak(
 }
 
 /** Draws a deodar 100 high that stands on the origin. */
-export function drawDeodar(color: string): string {
+function drawDeodar(color: string): string {
   const tiers = repeatShape(8, index => {
     const halfWidth = 4 + index * 2.9;
     return svg`M0 ${-102 + index * 9}q${halfWidth * 0.4} 16 ${halfWidth} 21l${-halfWidth} -3l${-halfWidth} 3q${halfWidth * 0.6} -5 ${halfWidth} -21Z`;

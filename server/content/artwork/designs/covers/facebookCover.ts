@@ -1,13 +1,7 @@
-import {
-  drawCityRow,
-  drawCoconutPalm,
-  drawHeadline,
-  drawHouse,
-  drawShrub,
-  drawTree,
-} from '../../motifs/business/index.js';
+import { drawCityRow, drawHouse } from '../../motifs/buildings.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawFamily } from '../../motifs/people/index.js';
+import { drawCoconutPalm, drawShrub, drawTree } from '../../motifs/plants.js';
 import { drawBirds, drawCloud } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
@@ -16,6 +10,7 @@ import {
   type Format,
   svg,
 } from '../../pipeline/index.js';
+import { drawHeadline } from '../../typography/headline.js';
 
 /** Phones crop about 270 px from each side, and the avatar covers the bottom edge. */
 const FORMAT: Format = {

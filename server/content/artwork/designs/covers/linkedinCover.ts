@@ -1,4 +1,4 @@
-import { drawCityRow, drawHeadline } from '../../motifs/business/index.js';
+import { drawCityRow } from '../../motifs/buildings.js';
 import { drawBackground, drawStarField } from '../../motifs/light.js';
 import { createJaliPattern } from '../../motifs/ornaments.js';
 import { drawFullMoon } from '../../motifs/scenery.js';
@@ -11,6 +11,7 @@ import {
   repeatShape,
   svg,
 } from '../../pipeline/index.js';
+import { drawHeadline } from '../../typography/headline.js';
 
 /** The avatar covers the bottom left, up to about x = 400. */
 const FORMAT: Format = {
@@ -43,5 +44,5 @@ export const linkedinCover = defineDesign({
     )}
     <rect y="350" width="1584" height="46" fill="#0A1440"/><path d="M0 346H1100" stroke="#FFF1D6" stroke-width="7"/><path d="M20 368H1000M60 384H960" stroke="#E9B96A" stroke-width="3" stroke-dasharray="50 44 16 70" opacity=".6"/>
     <path d="M1010 0H1584V396H930Z" fill="#F6C453"/><path d="M1022 0H1584V396H942Z" fill="#0A1440"/><path d="M1022 0H1584V396H942Z" fill="${createJaliPattern('#6E93F5', 0.22)}"/>
-    ${drawHeadline(context, { box: [430, 30, 520, 156], font: 'serif', colors: ['#FFFFFF', '#FFD45C'] })}`,
+    ${drawHeadline(context, { box: [400, 30, 520, 156], font: 'serif', colors: ['#FFFFFF', '#FFD45C'] })}`,
 });

@@ -1,11 +1,5 @@
-import {
-  drawCar,
-  drawHeadline,
-  drawHouse,
-  drawMedicalCross,
-  drawShrub,
-} from '../../motifs/business/index.js';
-import { drawHeart } from '../../motifs/celebration.js';
+import { drawHouse } from '../../motifs/buildings.js';
+import { drawHeart, drawMedicalCross } from '../../motifs/emblems.js';
 import { drawBackground } from '../../motifs/light.js';
 import { createJaliPattern, drawMandala } from '../../motifs/ornaments.js';
 import {
@@ -14,12 +8,15 @@ import {
   MOTHER,
   YOUNG_WOMAN,
 } from '../../motifs/people/index.js';
+import { drawShrub } from '../../motifs/plants.js';
+import { drawCar } from '../../motifs/vehicles.js';
 import {
   defineDesign,
   drawAt,
   type Format,
   svg,
 } from '../../pipeline/index.js';
+import { drawHeadline } from '../../typography/headline.js';
 
 /** The avatar covers the bottom centre. */
 const FORMAT: Format = {

@@ -1,4 +1,3 @@
-import { drawHeadline, drawShrub } from '../../motifs/business/index.js';
 import { drawBackground } from '../../motifs/light.js';
 import {
   drawCouple,
@@ -9,6 +8,7 @@ import {
   GRADUATE,
   MOTHER,
 } from '../../motifs/people/index.js';
+import { drawShrub } from '../../motifs/plants.js';
 import { drawBirds } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
@@ -17,6 +17,7 @@ import {
   type Format,
   svg,
 } from '../../pipeline/index.js';
+import { drawHeadline } from '../../typography/headline.js';
 
 /** The avatar covers the bottom left, and about 60 px at the top and bottom may be cropped. */
 const FORMAT: Format = {

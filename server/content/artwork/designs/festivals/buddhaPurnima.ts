@@ -1,11 +1,10 @@
 import { drawLilyPad, drawLotus } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawDiya } from '../../motifs/lamps.js';
 import { drawBackground, drawStarField } from '../../motifs/light.js';
+import { drawRoundTree } from '../../motifs/plants.js';
 import {
   drawFullMoon,
   drawRipples,
-  drawRoundTree,
   drawWaveBand,
 } from '../../motifs/scenery.js';
 import {
@@ -21,6 +20,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 function drawBodhiLeaf(color: string): string {
   return svg`

@@ -1,5 +1,5 @@
-import { drawGift, drawStringLights } from '../../motifs/celebration.js';
-import { defineFestival } from '../../motifs/greeting.js';
+import { drawGift } from '../../motifs/celebration.js';
+import { drawStringLights } from '../../motifs/cords.js';
 import { drawBackground, drawGlow, drawSparkle } from '../../motifs/light.js';
 import { drawWaveBand } from '../../motifs/scenery.js';
 import {
@@ -16,6 +16,7 @@ import {
   STATUS,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 const BAUBLE_COLORS = ['#F43F5E', '#FBD268', '#7FD4FF'];
 

@@ -1,5 +1,4 @@
 import { drawFirework } from '../../motifs/celebration.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawDiya, drawKandil } from '../../motifs/lamps.js';
 import { drawBackground, drawStarField } from '../../motifs/light.js';
 import {
@@ -17,6 +16,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 const ARCH_PATH = getArchPath([110, 22, 860, 1100]);
 

@@ -1,63 +1,58 @@
 import { drawFirework } from '../../motifs/celebration.js';
-import { drawDaisy } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawFlame } from '../../motifs/lamps.js';
 import {
   drawBackground,
   drawGlow,
   drawRays,
-  drawSparkle,
   drawStarField,
 } from '../../motifs/light.js';
-import { drawDotRing } from '../../motifs/ornaments.js';
-import { drawBowAndArrow } from '../../motifs/ritual.js';
 import { drawWaveBand } from '../../motifs/scenery.js';
 import {
   BRASS,
   createLinearGradient,
   createRadialGradient,
   drawAt,
-  getCyclicItem,
   GOLD,
   mirrorShape,
   repeatShape,
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 const EFFIGY_COLOR = '#2B0A1E';
+/** Five heads left of the central one and four right of it, outermost first. */
+const SIDE_HEAD_OFFSETS = [-5, -4, 4, -3, 3, -2, 2, -1, 1];
 
-function drawEffigyHead(): string {
+function drawEffigyHead(faceColor: string): string {
   return svg`
-    <path d="M-30-34Q-36-70-14-84L0-122L14-84Q36-70 30-34Z" fill="${BRASS}" stroke="${EFFIGY_COLOR}" stroke-width="2"/>
-    <path d="M-30-46H30" stroke="#B3172F" stroke-width="7" stroke-linecap="butt"/><circle cy="-68" r="6" fill="#B3172F"/>
-    <path d="M-30-34H30V14Q26 42 0 46Q-26 42-30 14Z" fill="#E8823A" stroke="${EFFIGY_COLOR}" stroke-width="3"/>
+    ${mirrorShape(svg`<path d="M26-30Q44 0 34 34H20Z" fill="${EFFIGY_COLOR}"/><circle cx="33" cy="16" r="7" fill="none" stroke="#FBD268" stroke-width="3"/>`)}
+    <path d="M-29-34H29V10Q26 40 0 47Q-26 40-29 10Z" fill="${faceColor}"/><path d="M0-34H29V10Q26 40 0 47Z" fill="#00000018"/>
+    <path d="M-32-32L-38-66L-24-58L-20-84L-10-78L0-120L10-78L20-84L24-58L38-66L32-32Z" fill="${BRASS}" stroke="#8A4B0A" stroke-width="1.5"/>
+    <path d="M-32-38H32" stroke="#B3172F" stroke-width="8" stroke-linecap="butt"/><path d="M-27-38H30" stroke="#FFF3C4" stroke-width="4" stroke-dasharray="0 9"/>
+    <path d="M0-78Q12-60 0-50Q-12-60 0-78Z" fill="#B3172F"/><path d="M-9-29H9M-9-25H9" stroke="#FFF3C4" stroke-width="2"/>
     ${mirrorShape(svg`
-      <path d="M5-6Q16-18 25-10Q16 0 5-6Z" fill="#FFFFFF"/><circle cx="15" cy="-9" r="3.5" fill="${EFFIGY_COLOR}"/>
-      <path d="M3-14L26-24" stroke="${EFFIGY_COLOR}" stroke-width="4"/><path d="M0 10Q14 22 30 4Q26 32 0 20Z" fill="${EFFIGY_COLOR}"/>`)}`;
+      <path d="M5-5Q16-16 25-10Q18 2 5-5Z" fill="#FFFFFF" stroke="${EFFIGY_COLOR}" stroke-width="1.5"/><circle cx="14" cy="-7" r="3.6" fill="${EFFIGY_COLOR}"/>
+      <path d="M3-11L26-23L26-17L4-8ZM0 14C10 8 14 24 24 16Q29 12 26 6C38 18 20 34 0 21Z" fill="${EFFIGY_COLOR}"/>`)}
+    <path d="M-5 10Q0 13 5 10" fill="none" stroke="${EFFIGY_COLOR}" stroke-width="1.6"/><path d="M-8 30Q0 26 8 30Q0 37-8 30Z" fill="#8C1229"/>`;
 }
 
-/** A curved sword that points up from the fist at the origin. */
-function drawSword(): string {
-  return svg`
-    <path d="M-10-24Q-6-100-34-168Q22-120 12-24Z" fill="#FFF3C4" stroke="${EFFIGY_COLOR}" stroke-width="3"/>
-    <path d="M-24-24H26M0-24V26" stroke="#E5A93A" stroke-width="10"/>
-    <circle r="19" fill="#E8823A" stroke="${EFFIGY_COLOR}" stroke-width="3"/>`;
-}
-
-/** The ten-headed festival effigy, 540 high, whose base is at the origin. */
+/** The bust of the ten-headed festival effigy, with the central head at the origin. */
 function drawEffigy(): string {
   return svg`
-    ${[-5, 4, -4, 3, -3, 2, -2, 1, -1].map(index => drawAt(index * 48 + Math.sign(index) * 12, -400, drawEffigyHead(), 0.92 - Math.abs(index) * 0.05))}
-    <path d="M-96-310L-140-260L-164-222M96-310L160-240L130-190" fill="none" stroke="${EFFIGY_COLOR}" stroke-width="38"/>
-    ${drawAt(-172, -212, drawSword(), 1, -48)}
-    <path d="M-40-346H40L112-326L70-190L150-30H60V0H-60V-30H-150L-70-190L-112-326Z" fill="${EFFIGY_COLOR}"/>
-    ${repeatShape(3, row => repeatShape(7, column => drawAt((column - 3) * (22 + row * 7), -166 + row * 44, svg`<path d="M-12 0H12L0 34Z" fill="${getCyclicItem(['#E11D48', '#FFC21A', '#12A5A0'], column + row)}"/>`)))}
-    <path d="M-74-190H74M-146-34H146M-50-336Q0-270 50-336" fill="none" stroke="#E5A93A" stroke-width="12"/>
-    ${mirrorShape('<path d="M66-338Q120-356 136-304Q96-296 66-338Z" fill="#E5A93A"/>')}
-    ${drawAt(0, -250, drawDaisy('#E5A93A', '#B3172F'), 0.6)}
-    ${drawAt(150, -200, svg`<circle r="54" fill="#8C1229" stroke="#E5A93A" stroke-width="7"/>${drawDotRing(6, 30, 7, '#E5A93A')}<circle r="11" fill="#E5A93A"/>`)}
-    ${drawAt(0, -398, drawEffigyHead(), 1.2)}`;
+    ${SIDE_HEAD_OFFSETS.map(offset => drawAt(offset * 88 + Math.sign(offset) * 30, 4, drawEffigyHead(offset % 2 === 0 ? '#E8823A' : '#F5A35C'), 1.52 - Math.abs(offset) * 0.06))}
+    <path d="M-44 60H44V96L190 126Q250 150 256 260H-256Q-250 150-190 126L-44 96Z" fill="${EFFIGY_COLOR}"/>
+    ${mirrorShape(svg`<path d="M130 112Q230 96 286 130Q250 150 256 196Q170 186 130 112Z" fill="${BRASS}"/><circle cx="212" cy="144" r="13" fill="#B3172F"/>`)}
+    <path d="M-66 102Q0 190 66 102" fill="none" stroke="#E5A93A" stroke-width="20"/><path d="M-104 114Q0 250 104 114" fill="none" stroke="#FFF3C4" stroke-width="12" stroke-dasharray="0 17"/>
+    ${drawAt(0, 0, drawEffigyHead('#F08F45'), 2.1)}`;
+}
+
+/** Rama's arrow, 300 long, whose tip is at the origin and points right. */
+function drawFlamingArrow(): string {
+  return svg`
+    ${drawGlow(130, '#FFE28A', 0.9)}${drawAt(0, 0, drawFlame(), 1.5, -90)}
+    <path d="M-290 0H-40" stroke="#FBD268" stroke-width="9"/><path d="M-290 0l-20-24h60l24 24l-24 24h-60Z" fill="#FFF3C4"/>
+    <path d="M16 0Q-26-8-52-28Q-40 0-52 28Q-26 8 16 0Z" fill="#FFFFFF"/>`;
 }
 
 export const dussehra = defineFestival({
@@ -76,51 +71,37 @@ export const dussehra = defineFestival({
   draw: ({ drawGreeting }) => [
     drawBackground(
       createRadialGradient(
-        ['#FFD24D', ['#F2541B', 0.36], ['#8C1240', 0.66], '#35093A'],
-        0.76,
-        0.46,
-        0.85,
+        ['#FFC53D', ['#E8401B', 0.34], ['#7A0F3C', 0.62], '#2B0733'],
+        0.5,
+        0.52,
+        0.8,
       ),
     ),
-    drawAt(820, 470, drawRays(1100, 22, '#FFE28A', 0.07)),
-    drawAt(1000, 70, drawFirework('#FFE28A'), 0.8),
-    drawAt(730, 50, drawFirework('#FF9CCB'), 0.55),
-    drawStarField([540, 0, 540, 620], 44, '#FFE28A'),
-    drawAt(836, 700, drawEffigy(), 0.94),
-    repeatShape(9, index =>
+    drawAt(540, 520, drawRays(1100, 22, '#FFE28A', 0.07)),
+    drawAt(90, 110, drawFirework('#FFE28A'), 0.9),
+    drawAt(996, 130, drawFirework('#FF9CCB'), 0.9),
+    drawStarField([0, 0, 1080, 380], 50, '#FFE28A', [[170, 0, 740, 290]]),
+    drawAt(580, 508, drawEffigy(), 0.94),
+    repeatShape(11, index =>
       drawAt(
-        630 + index * 52,
-        716,
+        346 + index * 46,
+        724,
         drawFlame(),
-        0.7 + ((index * 7) % 4) * 0.2,
+        0.6 + ((index * 7) % 4) * 0.16,
         (index % 3) * 8 - 8,
       ),
     ),
+    drawAt(330, 640, drawFlamingArrow(), 1, -5),
     drawWaveBand(
-      700,
-      8,
+      704,
+      6,
       760,
       createLinearGradient(['#3D0A2A', ['#22061C', 0.3]]),
     ),
     drawStarField([0, 740, 1080, 340], 50, '#A8401A'),
-    drawAt(
-      220,
-      520,
-      [
-        drawGlow(300, '#FF9F2E', 0.35),
-        drawBowAndArrow(GOLD, '#FFE9A8'),
-        drawAt(226, 0, [
-          drawGlow(110, '#FFE28A', 0.9),
-          drawSparkle(40, '#FFFFFF'),
-        ]),
-      ],
-      0.7,
-      -8,
-    ),
     drawGreeting({
-      box: [50, 34, 490, 280],
+      box: [230, 30, 620, 230],
       font: 'serif',
-      align: 'left',
       fill: GOLD,
       accentFill: '#FFFFFF',
       wishFill: '#FFFFFF',

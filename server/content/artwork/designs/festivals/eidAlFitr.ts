@@ -4,7 +4,6 @@ import {
   drawDome,
   drawOpening,
 } from '../../motifs/architecture.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import {
   drawBackground,
   drawGlow,
@@ -12,7 +11,8 @@ import {
   drawStarField,
 } from '../../motifs/light.js';
 import { getArchPath } from '../../motifs/ornaments.js';
-import { drawCrescent, drawPalm } from '../../motifs/scenery.js';
+import { drawCoconutPalm } from '../../motifs/plants.js';
+import { drawCrescent } from '../../motifs/scenery.js';
 import {
   BRASS,
   createLinearGradient,
@@ -26,6 +26,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 function drawFanous(glassColor: string): string {
   return svg`
@@ -94,7 +95,7 @@ export const eidAlFitr = defineFestival({
       drawStarField([20, 20, 540, 360], 30, '#FFF3C4', [[120, 40, 340, 340]]),
       drawAt(346, 124, drawSparkle(36, '#FFF3C4')),
 
-      drawAt(1020, 710, drawPalm('#0F7A66', '#0F7A66'), 0.3),
+      drawAt(1020, 710, drawCoconutPalm('#0F7A66', '#0F7A66'), 0.22),
       repeatShape(4, index =>
         drawAt(
           640 + index * 96,

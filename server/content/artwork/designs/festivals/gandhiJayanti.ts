@@ -1,5 +1,4 @@
 import { drawSprig } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { SAFFRON } from '../../motifs/india.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawDotRing } from '../../motifs/ornaments.js';
@@ -12,6 +11,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 const INK_COLOR = '#4A2A14';
 

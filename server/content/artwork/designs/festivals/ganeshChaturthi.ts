@@ -3,7 +3,6 @@ import {
   drawMarigoldString,
   drawToran,
 } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawDiya } from '../../motifs/lamps.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawDotRing, drawPetalRing } from '../../motifs/ornaments.js';
@@ -17,6 +16,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 /** A calligraphic emblem of crown, ears and trunk, about 440 wide and 520 high. */
 function drawGaneshaEmblem(): string {

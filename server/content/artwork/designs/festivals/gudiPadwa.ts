@@ -1,7 +1,6 @@
 import { drawRooftops } from '../../motifs/architecture.js';
-import { repeatAlongCord } from '../../motifs/celebration.js';
+import { repeatAlongCord } from '../../motifs/cords.js';
 import { drawMarigoldString, drawSprig } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawDiya } from '../../motifs/lamps.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
 import {
@@ -21,6 +20,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 /** A gudi: a pole with silk, neem, garlands and an upturned pot, whose top is at the origin. */
 function drawGudi(): string {

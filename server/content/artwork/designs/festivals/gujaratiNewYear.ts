@@ -1,5 +1,4 @@
 import { drawDaisy, drawLotus } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawDiya } from '../../motifs/lamps.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
 import {
@@ -19,6 +18,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 const EMBROIDERY_COLORS = ['#D91F3D', '#0B7A4B', '#F29E0C', '#1B3FA0'];
 

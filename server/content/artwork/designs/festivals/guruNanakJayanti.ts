@@ -3,8 +3,7 @@ import {
   drawChhatri,
   drawDome,
 } from '../../motifs/architecture.js';
-import { drawStringLights } from '../../motifs/celebration.js';
-import { defineFestival } from '../../motifs/greeting.js';
+import { drawStringLights } from '../../motifs/cords.js';
 import { drawDiya } from '../../motifs/lamps.js';
 import { drawBackground, drawGlow, drawStarField } from '../../motifs/light.js';
 import { drawRipples, drawWaveBand } from '../../motifs/scenery.js';
@@ -17,6 +16,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 /** A gurdwara with gilded upper storeys, 520 wide and 380 high, whose base is at the origin. */
 function drawGurdwara(): string {

@@ -1,62 +1,54 @@
-import { drawLeaf, drawMarigold } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
+import { repeatAlongCord } from '../../motifs/cords.js';
+import { drawGarland, drawLeaf } from '../../motifs/flowers.js';
 import { drawDiya } from '../../motifs/lamps.js';
-import { drawBackground, drawGlow, drawStarField } from '../../motifs/light.js';
-import { drawPot } from '../../motifs/ritual.js';
+import { drawBackground, drawStarField } from '../../motifs/light.js';
 import {
   drawFullMoon,
-  drawGrassTufts,
+  drawOrnateFloor,
   drawWaveBand,
 } from '../../motifs/scenery.js';
 import {
-  BRASS,
   createLinearGradient,
   drawAt,
+  getCyclicItem,
   mirrorShape,
-  repeatShape,
-  scatterShapes,
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
-function drawBanyan(): string {
+const SILHOUETTE_COLOR = '#24103D';
+
+/** A sage in meditation, 400 high, seated on the origin. */
+function drawSage(): string {
   return svg`
-    <path d="M-110 0Q-40-40-46-220Q-50-330-190-420L-150-440Q-40-380 0-320Q30-400 170-450L196-420Q60-340 56-220Q54-40 130 0Z" fill="#3B1A2E"/>
-    <path d="M-16-20Q-6-160-20-280M22-10Q14-140 28-260" fill="none" stroke="#5E2E42" stroke-width="6"/>
-    ${[-230, -196, -150, 120, 164, 200].map((x, index) => svg`<path d="M${x} -440q12 100 0 ${170 + (index % 3) * 70}" fill="none" stroke="#3B1A2E" stroke-width="5"/>`)}
-    ${['#12483F', '#1B6650', '#2F8A5C'].map((color, layer) =>
-      scatterShapes(
-        {
-          box: [-270 + layer * 20, -690, 540, 270 - layer * 20],
-          count: 18,
-          seed: layer + 2,
-        },
-        (_, random) =>
-          layer < 2
-            ? svg`<circle r="${(64 - layer * 24) * (1 + random() * 0.3)}" fill="${color}"/>`
-            : [0, 40].map(offset =>
-                drawAt(
-                  offset,
-                  offset / 2,
-                  drawLeaf(color),
-                  0.44,
-                  random() * 360,
-                ),
-              ),
-      ),
-    )}`;
+    <g fill="${SILHOUETTE_COLOR}">
+      <ellipse cy="-384" rx="17" ry="15"/><ellipse cy="-360" rx="27" ry="19"/>
+      ${mirrorShape('<path d="M-1-350C30-350 42-326 42-300C44-280 52-262 48-240C70-232 92-230 102-204L130-120L176-82C186-90 200-92 204-84C200-70 190-62 176-58C204-36 196 0 150 0H-1ZM70-176C62-150 58-120 68-92C96-88 120-80 146-70L104-104Z" fill-rule="evenodd"/>')}
+    </g>
+    <path d="M44-238L78-226C50-170 0-120-62-96L-60-132C-20-156 20-196 44-238Z" fill="#F2731A"/>
+    <path d="M-150-22Q-60-70 0-40Q60-70 150-22" fill="none" stroke="#F2731A" stroke-width="5"/>
+    <path d="M-34-240Q-34-160 0-150Q34-160 34-240M-24-346Q0-336 24-346" fill="none" stroke="#F6C453" stroke-width="8" stroke-dasharray="0 11"/>
+    <path d="M-30-288Q0-270 30-288C32-250 16-220 0-200C-16-220-32-250-30-288Z" fill="#E9DDF5"/>
+    <path d="M-22-304q7 6 14 0M8-304q7 6 14 0" fill="none" stroke="#E9DDF5" stroke-width="2.5"/><path d="M0-330V-316" stroke="#F2731A" stroke-width="5"/>`;
 }
 
-/** An open scripture on a folding stand, whose base is at the origin. */
-function drawScripture(): string {
+/** A pupil with joined palms, 210 high, who kneels on the origin and faces right. */
+function drawPupil(): string {
   return svg`
-    ${drawAt(0, -150, drawGlow(260, '#FFE9A8', 0.7))}
-    ${mirrorShape('<path d="M-110 0L160-150L170-130L-66 0Z" fill="#9C4A1A"/>')}
-    ${mirrorShape(svg`
-      <path d="M0-72L168-150L160-164L0-90Z" fill="#B3172F"/>
-      <path d="M0-84Q70-136 158-158L128-246Q50-232 0-176Z" fill="#FFF8E1" stroke="#E0C48A" stroke-width="2"/>
-      ${repeatShape(5, index => svg`<path d="M18 ${-174 + index * 15}q44-38 ${98 + index * 5} ${-52}" fill="none" stroke="#B5541F" stroke-width="3" stroke-dasharray="16 7 9 7"/>`)}`)}
-    <path d="M-5-176H5V-50L0-58L-5-50Z" fill="#E8541A"/>`;
+    <g fill="${SILHOUETTE_COLOR}">
+      <ellipse cx="22" cy="-184" rx="26" ry="29"/><circle cx="-4" cy="-208" r="11"/><path d="M44-190l10 18l-12 4Z"/>
+      <path d="M4-162C-30-150-52-100-56-48C-60-30-50-22-44-18L-78-8V0H58C84-4 80-36 50-48L10-66C22-90 36-120 30-158Z"/>
+    </g>
+    <path d="M4-138L34-92L66-122" fill="none" stroke="${SILHOUETTE_COLOR}" stroke-width="19"/><path d="M58-122Q66-146 82-158Q84-134 72-114Z" fill="${SILHOUETTE_COLOR}"/>
+    <path d="M-54-62Q-20-56 10-66L50-48C70-40 74-24 70-14H-40Q-60-30-54-62Z" fill="#F2731A"/>`;
+}
+
+/** A peepal bough that grows leftwards from the origin. */
+function drawBough(): string {
+  return svg`
+    <path d="M20 0Q-200 70-480 10" fill="none" stroke="${SILHOUETTE_COLOR}" stroke-width="12"/>
+    ${repeatAlongCord([20, 0], [-480, 10], 32, 30, index => drawAt(0, 0, drawLeaf(getCyclicItem(['#1B6650', '#2F8A5C', '#12483F'], index)), 0.7 + (index % 3) * 0.14, index % 2 === 0 ? 24 : 140))}`;
 }
 
 export const guruPurnima = defineFestival({
@@ -70,40 +62,34 @@ export const guruPurnima = defineFestival({
       wish: 'With gratitude to those who show us the way',
     },
     hi: {
-      name: 'गुरु\nपूर्णिमा',
+      name: 'गुरु पूर्णिमा',
       suffix: 'की शुभकामनाएँ',
       wish: 'राह दिखाने वाले\nहर गुरु को सादर नमन',
     },
     gu: {
-      name: 'ગુરુ\nપૂર્ણિમાની',
+      name: 'ગુરુ પૂર્ણિમાની',
       suffix: 'શુભકામનાઓ',
       wish: 'માર્ગ બતાવનાર\nદરેક ગુરુને સાદર વંદન',
     },
   },
   draw: ({ drawGreeting }) => [
     drawBackground(
-      createLinearGradient(['#2E1A66', ['#6B3596', 0.36], ['#F08A6B', 0.62]]),
+      createLinearGradient(['#2E1A66', ['#6B3596', 0.34], ['#FFA56B', 0.62]]),
     ),
     drawStarField([0, 0, 1080, 480], 60, '#FFE9F5', [[40, 40, 480, 470]]),
-    drawAt(690, 380, drawFullMoon(), 1.3),
-    drawWaveBand(610, 24, 760, '#7A3A7A', 40),
-    drawAt(900, 670, drawBanyan()),
-    drawWaveBand(
-      660,
-      12,
-      1300,
-      createLinearGradient(['#3F1D52', ['#22102F', 0.3]]),
-      600,
-    ),
-    drawGrassTufts([0, 720, 1080, 360], 36, '#52286B'),
-    drawAt(690, 700, drawScripture(), 1.02),
-    drawAt(930, 704, drawPot(BRASS, '#8A4B0A'), 0.56),
-    drawAt(440, 664, drawDiya(), 0.62),
-    [546, 820, 1030, 330].map((x, index) =>
-      drawAt(x, 696, drawMarigold(index % 2 ? '#FFC21A' : '#FF8A00'), 0.85),
-    ),
+    drawAt(800, 370, drawFullMoon(), 2.5),
+    drawWaveBand(640, 20, 760, '#D9707A', 40),
+    drawAt(1080, 20, drawBough()),
+    svg`<path d="M580 636H1020V662H1046V700H554V662H580Z" fill="#4A2266"/>`,
+    drawAt(800, 628, drawSage(), 1.06),
+    drawGarland([574, 640], [800, 640], 22),
+    drawGarland([800, 640], [1026, 640], 22),
+    drawAt(450, 700, drawPupil(), 0.9),
+    drawAt(290, 700, drawPupil(), 0.76),
+    drawOrnateFloor(698, SILHOUETTE_COLOR, '#C9A0F5'),
+    drawAt(110, 662, drawDiya(), 0.56),
     drawGreeting({
-      box: [54, 50, 470, 480],
+      box: [54, 40, 460, 440],
       font: 'serif',
       align: 'left',
       fill: '#FFF3C4',

@@ -1,5 +1,4 @@
 import { drawDaisy } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawBackground, drawGlow } from '../../motifs/light.js';
 import { createBandhaniPattern } from '../../motifs/ornaments.js';
 import { drawWaveBand } from '../../motifs/scenery.js';
@@ -17,6 +16,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 const GULAL_COLORS = [
   '#F5197D',

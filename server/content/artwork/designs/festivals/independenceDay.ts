@@ -5,7 +5,6 @@ import {
   drawOpening,
 } from '../../motifs/architecture.js';
 import { drawBalloon } from '../../motifs/celebration.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import {
   CHAKRA_BLUE,
   drawNationalFlag,
@@ -14,13 +13,8 @@ import {
 } from '../../motifs/india.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
 import { getArchPath } from '../../motifs/ornaments.js';
-import {
-  drawBirds,
-  drawCloud,
-  drawGrassTufts,
-  drawRoundTree,
-  drawWaveBand,
-} from '../../motifs/scenery.js';
+import { drawGrassTufts, drawRoundTree } from '../../motifs/plants.js';
+import { drawBirds, drawCloud, drawWaveBand } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
   drawAt,
@@ -30,6 +24,7 @@ import {
   STATUS,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 /** The Lahori Gate of the Red Fort, 1080 wide, with its base at the origin. */
 function drawRedFort(): string {

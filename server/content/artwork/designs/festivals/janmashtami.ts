@@ -1,5 +1,4 @@
 import { drawLilyPad, drawLotus, drawMarigold } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawBackground, drawStarField } from '../../motifs/light.js';
 import { drawMandala } from '../../motifs/ornaments.js';
 import { drawPeacockFeather, drawPot } from '../../motifs/ritual.js';
@@ -15,6 +14,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 function drawButterPot(color: string): string {
   return svg`

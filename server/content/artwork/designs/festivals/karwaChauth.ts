@@ -1,6 +1,5 @@
-import { drawStringLights } from '../../motifs/celebration.js';
+import { drawStringLights } from '../../motifs/cords.js';
 import { drawDaisy } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawDiya } from '../../motifs/lamps.js';
 import { drawBackground, drawStarField } from '../../motifs/light.js';
 import { drawLaddoo, drawPlate, drawPot } from '../../motifs/ritual.js';
@@ -21,6 +20,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 /** A decorated sieve of radius 190. */
 function drawSieve(): string {

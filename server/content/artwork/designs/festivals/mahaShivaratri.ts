@@ -1,5 +1,4 @@
 import { drawLeaf, drawLotus } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawDiya } from '../../motifs/lamps.js';
 import { drawBackground, drawGlow, drawStarField } from '../../motifs/light.js';
 import { drawMandala } from '../../motifs/ornaments.js';
@@ -18,6 +17,7 @@ import {
   STATUS,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 function drawTrishul(): string {
   return svg`
@@ -42,7 +42,7 @@ function drawDamaru(): string {
 }
 
 /** A snow-capped peak 700 wide and 420 high whose base is at the origin. */
-function drawPeak(color: string): string {
+function drawSnowPeak(color: string): string {
   return svg`
     <path d="M-350 0L-180-220L-140-200L0-420L110-270L150-286L350 0Z" fill="${color}"/>
     <path d="M0-420L110-270L150-286L350 0H60L90-120L10-230Z" fill="${darkenColor(color, 0.22)}"/>
@@ -99,9 +99,9 @@ export const mahaShivaratri = defineFestival({
       [drawGlow(220, '#FFFFFF', 0.3), drawCrescent('#FFF8E1')],
       0.66,
     ),
-    drawAt(120, 1290, drawPeak('#4C7FCB'), 1.05),
-    drawAt(970, 1290, drawPeak('#4C7FCB'), 1.12),
-    drawAt(540, 1320, drawPeak('#2B58A8'), 0.7),
+    drawAt(120, 1290, drawSnowPeak('#4C7FCB'), 1.05),
+    drawAt(970, 1290, drawSnowPeak('#4C7FCB'), 1.12),
+    drawAt(540, 1320, drawSnowPeak('#2B58A8'), 0.7),
     drawAt(300, 1320, drawCloud('#DCEEFF', 0.4), 1.4),
     drawAt(860, 1316, drawCloud('#DCEEFF', 0.4), 1.5),
     drawAt(540, 870, drawTrishul()),

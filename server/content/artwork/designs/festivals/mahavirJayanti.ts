@@ -1,6 +1,5 @@
 import { drawShikhara } from '../../motifs/architecture.js';
 import { drawLotus } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawBackground } from '../../motifs/light.js';
 import {
   drawMandala,
@@ -20,6 +19,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 /** The Jain emblem of non-violence: a raised palm with a wheel. */
 function drawAhimsaHand(): string {

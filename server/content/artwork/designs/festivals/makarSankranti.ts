@@ -1,4 +1,3 @@
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawKite } from '../../motifs/kites.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
 import {
@@ -23,6 +22,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 /** A sun in the Madhubani manner, of radius 300. */
 function drawFolkSun(): string {

@@ -1,5 +1,4 @@
-import { drawBunting, drawStringLights } from '../../motifs/celebration.js';
-import { defineFestival } from '../../motifs/greeting.js';
+import { drawBunting, drawStringLights } from '../../motifs/cords.js';
 import { drawDiya } from '../../motifs/lamps.js';
 import { drawBackground, drawGlow, drawRays } from '../../motifs/light.js';
 import { createBandhaniPattern, drawMandala } from '../../motifs/ornaments.js';
@@ -15,6 +14,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 const SKIN_COLOR = '#D9955F';
 const MIRRORWORK_COLORS = ['#FFC21A', '#12B5C9', '#F5197D', '#3DBE3A'];

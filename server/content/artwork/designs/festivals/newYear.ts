@@ -4,7 +4,6 @@ import {
   drawOpening,
 } from '../../motifs/architecture.js';
 import { drawFirework } from '../../motifs/celebration.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawBackground, drawGlow, drawStarField } from '../../motifs/light.js';
 import { drawRipples, drawWaveBand } from '../../motifs/scenery.js';
 import {
@@ -17,6 +16,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 const CLOCK_TOWER_COLOR = '#2B2F86';
 

@@ -1,8 +1,8 @@
 import { drawDaisy, drawMarigold } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawPetalRing } from '../../motifs/ornaments.js';
-import { drawPalm, drawRipples, drawWaveBand } from '../../motifs/scenery.js';
+import { drawCoconutPalm } from '../../motifs/plants.js';
+import { drawRipples, drawWaveBand } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
   drawAt,
@@ -11,6 +11,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 /** A flower carpet of radius 300. */
 function drawPookalam(): string {
@@ -65,9 +66,14 @@ export const onam = defineFestival({
     drawBackground(createLinearGradient(['#FFFBEA', ['#F4F7CF', 0.55]])),
     drawWaveBand(570, 12, 500, '#BFDD8A'),
     [470, 790].map((x, index) =>
-      drawAt(x, 610, drawPalm('#7DB85A', '#8FA85A'), 0.42 + (index % 2) * 0.1),
+      drawAt(
+        x,
+        610,
+        drawCoconutPalm('#7DB85A', '#8FA85A'),
+        0.28 + index * 0.06,
+      ),
     ),
-    drawAt(980, 620, drawPalm('#1F7A36', '#7A4E18'), 0.58, -8),
+    drawAt(980, 620, drawCoconutPalm('#1F7A36', '#7A4E18'), 0.38, -8),
     drawWaveBand(606, 0, 1080, '#3DC1C4'),
     drawAt(140, 150, drawPookalam(), 0.96),
     drawAt(620, 654, drawSnakeBoat(), 1.08),

@@ -1,5 +1,4 @@
 import { drawDaisy } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import {
   drawBackground,
   drawGlow,
@@ -22,6 +21,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 function drawRakhiThread(): string {
   const thread = 'M150 0C260-10 300 70 400 60S540-10 640 20';

@@ -1,6 +1,5 @@
 import { drawConfetti } from '../../motifs/celebration.js';
 import { drawDaisy } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawBell } from '../../motifs/lamps.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
 import {
@@ -20,8 +19,9 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
-function drawWheel(): string {
+function drawChariotWheel(): string {
   return svg`
     <circle r="46" fill="#5B2410" stroke="#FFC21A" stroke-width="13"/>${drawDotRing(16, 46, 2.6, '#B3172F')}
     ${drawPetalRing(12, 6, 40, 6, '#FFF3C4')}<circle r="11" fill="#D92D3F"/>`;
@@ -45,7 +45,7 @@ function drawChariot(stripeColor: string): string {
     <rect x="-196" y="-262" width="392" height="22" rx="6" fill="#0B7A4B"/>
     <rect x="-200" y="-122" width="400" height="70" rx="6" fill="#D91F2E"/>
     ${repeatShape(11, index => drawAt(index * 36 - 180, -102, drawDaisy('#FFF3C4', stripeColor, 6), 0.28))}
-    ${[-150, -50, 50, 150].map(x => drawAt(x, -44, drawWheel(), 0.88))}`;
+    ${[-150, -50, 50, 150].map(x => drawAt(x, -44, drawChariotWheel(), 0.88))}`;
 }
 
 /** A crowd of devotees in silhouette, with their heads at about `y`. */

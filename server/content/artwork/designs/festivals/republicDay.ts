@@ -1,5 +1,4 @@
 import { drawGarland } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import {
   CHAKRA_BLUE,
   drawChakra,
@@ -8,12 +7,8 @@ import {
 } from '../../motifs/india.js';
 import { drawFlame } from '../../motifs/lamps.js';
 import { drawBackground } from '../../motifs/light.js';
-import {
-  drawCloud,
-  drawGrassTufts,
-  drawRoundTree,
-  drawWaveBand,
-} from '../../motifs/scenery.js';
+import { drawGrassTufts, drawRoundTree } from '../../motifs/plants.js';
+import { drawCloud, drawWaveBand } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
   drawAt,
@@ -22,6 +17,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 /** India Gate, 360 wide and 470 high, with its base at the origin. */
 function drawIndiaGate(): string {

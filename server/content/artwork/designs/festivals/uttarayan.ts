@@ -1,5 +1,4 @@
 import { drawRooftops } from '../../motifs/architecture.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawKite, drawSpool } from '../../motifs/kites.js';
 import { drawBackground, drawGlow, drawRays } from '../../motifs/light.js';
 import { createJaliPattern } from '../../motifs/ornaments.js';
@@ -12,6 +11,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 const KITE_STRINGS =
   'M880 210Q800 520 560 660M690 450Q640 580 560 660M990 470Q960 560 880 640M420 470Q380 560 300 630';

@@ -1,7 +1,7 @@
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
 import { getPetalPath } from '../../motifs/ornaments.js';
-import { drawCloud, drawWaveBand } from '../../motifs/scenery.js';
+import { drawPerson, SIKH_MAN } from '../../motifs/people/index.js';
+import { drawWaveBand } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
   createPattern,
@@ -13,6 +13,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 function drawDhol(): string {
   return svg`
@@ -31,6 +32,19 @@ function drawWheat(color: string): string {
     <path d="M0 0V-250" stroke="${darkenColor(color, 0.15)}" stroke-width="4"/>
     ${repeatShape(7, index => mirrorShape(drawAt(1, -170 - index * 17, svg`<path d="${getPetalPath(0, 36, 9)}" fill="${color}" stroke="${darkenColor(color, 0.25)}"/><path d="M0-34L-8-70" stroke="${color}" stroke-width="1.5"/>`, 1, 34 - index * 3)))}`;
 }
+
+const BHANGRA_DANCER = drawPerson({
+  ...SIKH_MAN,
+  outfit: 'nehruJacket',
+  topColor: '#D9126B',
+  accentColor: '#FFFFFF',
+  bottomColor: '#1B3FA0',
+  stance: 'jumping',
+  expression: 'laugh',
+  headTiltDegrees: 8,
+  leftArm: { elbow: [70, -24], wrist: [84, -108], hand: 'pointing' },
+  rightArm: { elbow: [70, -24], wrist: [84, -108], hand: 'pointing' },
+});
 
 export const vaisakhi = defineFestival({
   id: 'vaisakhi',
@@ -55,11 +69,9 @@ export const vaisakhi = defineFestival({
   },
   draw: ({ drawGreeting }) => [
     drawBackground(
-      createLinearGradient(['#067A9E', ['#22B3CF', 0.3], ['#D5F5F0', 0.52]]),
+      createLinearGradient(['#04527A', ['#0A7FA8', 0.3], ['#D5F5F0', 0.54]]),
     ),
     drawAt(540, 560, drawRays(900, 20, '#FFFFFF', 0.1)),
-    drawAt(170, 430, drawCloud('#FFFFFF', 0.7)),
-    drawAt(930, 400, drawCloud('#FFFFFF', 0.7), 0.8),
     drawWaveBand(540, 14, 900, '#8FC24A'),
     drawWaveBand(580, 16, 700, '#F7C531', 260),
     repeatShape(36, index =>
@@ -77,7 +89,7 @@ export const vaisakhi = defineFestival({
           10 + index * 26,
           760,
           drawWheat('#FFD75E'),
-          1.5 - index * 0.12,
+          0.9 - index * 0.06,
           index * 5 - 4,
         ),
       ),
@@ -90,13 +102,14 @@ export const vaisakhi = defineFestival({
       index =>
         svg`<path d="M${index * 40} 704l20-22l20 22l-20 14Z" fill="${getCyclicItem(['#F5197D', '#FFC21A', '#12B5C9'], index)}"/>`,
     ),
-    drawAt(540, 520, drawDhol(), 0.96, -7),
+    mirrorShape(drawAt(140, 716, BHANGRA_DANCER, 0.6, 4), 540),
+    drawAt(540, 550, drawDhol(), 0.84, -7),
     drawGreeting({
-      box: [150, 36, 780, 310],
+      box: [150, 30, 780, 286],
       font: 'festive',
       fill: '#FFE45E',
       accentFill: '#FFFFFF',
-      wishFill: '#06304A',
+      wishFill: '#FFFFFF',
       shadow: { color: '#8F1248', offset: 7 },
     }),
   ],

@@ -1,9 +1,9 @@
 import { drawDaisy, drawLeaf, drawLotus } from '../../motifs/flowers.js';
-import { defineFestival } from '../../motifs/greeting.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawDotRing, drawMandala } from '../../motifs/ornaments.js';
+import { drawGrassTufts } from '../../motifs/plants.js';
 import { drawPeacockFeather } from '../../motifs/ritual.js';
-import { drawGrassTufts, drawWaveBand } from '../../motifs/scenery.js';
+import { drawWaveBand } from '../../motifs/scenery.js';
 import {
   BRASS,
   createLinearGradient,
@@ -14,6 +14,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineFestival } from '../../typography/greeting.js';
 
 /** A veena 760 long, with the centre of its resonator at the origin. */
 function drawVeena(): string {

@@ -4,7 +4,6 @@ import {
   drawRose,
   drawSprig,
 } from '../../motifs/flowers.js';
-import { defineGreeting } from '../../motifs/greeting.js';
 import {
   drawBackground,
   drawGlow,
@@ -26,6 +25,7 @@ import {
   STATUS,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 function drawRings(): string {
   const drawBand = (x: number): string =>

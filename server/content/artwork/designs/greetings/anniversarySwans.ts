@@ -1,11 +1,10 @@
-import { drawHeart } from '../../motifs/celebration.js';
+import { drawHeart } from '../../motifs/emblems.js';
 import {
   drawDaisy,
   drawLeaf,
   drawLilyPad,
   drawLotus,
 } from '../../motifs/flowers.js';
-import { defineGreeting } from '../../motifs/greeting.js';
 import { drawBackground, drawGlow, drawStarField } from '../../motifs/light.js';
 import { getPetalPath } from '../../motifs/ornaments.js';
 import { drawRipples, drawWaveBand } from '../../motifs/scenery.js';
@@ -17,6 +16,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 /** A swan 330 long that faces right, with its waterline at the origin. */
 function drawSwan(): string {

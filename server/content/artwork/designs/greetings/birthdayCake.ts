@@ -1,11 +1,10 @@
 import { drawCake } from '../../motifs/cake.js';
 import {
   drawBalloon,
-  drawBunting,
   drawConfetti,
   drawGift,
 } from '../../motifs/celebration.js';
-import { defineGreeting } from '../../motifs/greeting.js';
+import { drawBunting } from '../../motifs/cords.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
 import {
   createLinearGradient,
@@ -15,6 +14,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 const PARTY_COLORS = ['#F43F5E', '#FFB020', '#8B5CF6', '#14B8A6'];
 

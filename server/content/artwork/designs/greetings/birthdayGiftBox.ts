@@ -2,9 +2,8 @@ import {
   drawBalloon,
   drawConfetti,
   drawGift,
-  drawStringLights,
 } from '../../motifs/celebration.js';
-import { defineGreeting } from '../../motifs/greeting.js';
+import { drawStringLights } from '../../motifs/cords.js';
 import { drawBackground, drawStarField } from '../../motifs/light.js';
 import { createJaliPattern, drawDivider } from '../../motifs/ornaments.js';
 import {
@@ -18,6 +17,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 const METALLIC_COLORS = ['#E5A93A', '#F5EBDD', '#2E4A9E', '#E8927C'];
 

@@ -1,9 +1,5 @@
-import {
-  drawBunting,
-  drawConfetti,
-  drawGift,
-} from '../../motifs/celebration.js';
-import { defineGreeting } from '../../motifs/greeting.js';
+import { drawConfetti, drawGift } from '../../motifs/celebration.js';
+import { drawBunting } from '../../motifs/cords.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawCloud, drawWaveBand } from '../../motifs/scenery.js';
 import {
@@ -15,6 +11,7 @@ import {
   STATUS,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 /** A hot-air balloon 400 wide; the centre of its envelope is at the origin. */
 function drawHotAirBalloon(colors: readonly string[]): string {

@@ -1,6 +1,5 @@
 import { drawConfetti } from '../../motifs/celebration.js';
 import { drawLeaf } from '../../motifs/flowers.js';
-import { defineGreeting } from '../../motifs/greeting.js';
 import {
   drawBackground,
   drawGlow,
@@ -20,6 +19,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 const CONFETTI_COLORS = ['#FFD426', '#FF6B9D', '#5CF0D8', '#FFFFFF'];
 

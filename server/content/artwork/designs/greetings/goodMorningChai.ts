@@ -1,5 +1,4 @@
 import { drawDaisy, drawLeaf, drawSprig } from '../../motifs/flowers.js';
-import { defineGreeting } from '../../motifs/greeting.js';
 import { drawBackground, drawGlow, drawRays } from '../../motifs/light.js';
 import { drawDotRing } from '../../motifs/ornaments.js';
 import { drawBirds, drawRipples, drawWaveBand } from '../../motifs/scenery.js';
@@ -12,6 +11,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 function drawTeacup(): string {
   return svg`

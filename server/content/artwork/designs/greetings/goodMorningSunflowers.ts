@@ -1,5 +1,4 @@
 import { drawLeaf } from '../../motifs/flowers.js';
-import { defineGreeting } from '../../motifs/greeting.js';
 import { drawBackground, drawGlow, drawRays } from '../../motifs/light.js';
 import { drawPetalRing } from '../../motifs/ornaments.js';
 import { drawCloud, drawWaveBand } from '../../motifs/scenery.js';
@@ -13,6 +12,7 @@ import {
   STATUS,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 function drawSunflower(stemLength: number): string {
   return svg`

@@ -1,6 +1,5 @@
-import { drawHeart } from '../../motifs/celebration.js';
+import { drawHeart } from '../../motifs/emblems.js';
 import { drawDaisy, drawRose, drawSprig } from '../../motifs/flowers.js';
-import { defineGreeting } from '../../motifs/greeting.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawDotRing } from '../../motifs/ornaments.js';
 import {
@@ -12,6 +11,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 function drawTulip(color: string): string {
   return svg`

@@ -3,7 +3,6 @@ import {
   drawLotus,
   drawMarigoldString,
 } from '../../motifs/flowers.js';
-import { defineGreeting } from '../../motifs/greeting.js';
 import { drawBell } from '../../motifs/lamps.js';
 import { drawBackground } from '../../motifs/light.js';
 import {
@@ -20,6 +19,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 /** A caparisoned elephant 400 long that faces right with its trunk raised; its feet are at the origin. */
 function drawElephant(): string {

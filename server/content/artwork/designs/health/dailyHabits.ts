@@ -1,4 +1,3 @@
-import { drawHeadline, drawShrub } from '../../motifs/business/index.js';
 import { drawLeaf } from '../../motifs/flowers.js';
 import { drawBackground, drawSparkle } from '../../motifs/light.js';
 import {
@@ -7,6 +6,7 @@ import {
   drawPetalRing,
 } from '../../motifs/ornaments.js';
 import { drawPerson, YOUNG_WOMAN } from '../../motifs/people/index.js';
+import { drawShrub } from '../../motifs/plants.js';
 import {
   createLinearGradient,
   defineDesign,
@@ -16,6 +16,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawHeadline } from '../../typography/headline.js';
 
 const HABITS = [
   {

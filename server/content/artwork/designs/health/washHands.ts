@@ -1,28 +1,33 @@
-import {
-  drawChecklist,
-  drawHeadline,
-  drawVirus,
-} from '../../motifs/business/index.js';
+import { drawVirus } from '../../motifs/emblems.js';
 import { drawBackground } from '../../motifs/light.js';
-import { SKIN_COLORS } from '../../motifs/people/index.js';
+import { createJaliPattern, getArchPath } from '../../motifs/ornaments.js';
+import { type ArmPose, drawPerson, GIRL } from '../../motifs/people/index.js';
+import { drawWaveBand } from '../../motifs/scenery.js';
 import {
-  createPattern,
-  darkenColor,
+  createLinearGradient,
   defineDesign,
   drawAt,
-  flipShape,
   scatterShapes,
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawChecklist, drawHeadline } from '../../typography/headline.js';
 
-function drawSoapyHand(color: string): string {
-  return svg`
-    <g fill="${color}" stroke="${color}"><path d="M-46 240L-52 30Q-72-10-62-70H62Q74 0 46 40L44 240Z"/>
-    <path d="M-48-60L-66-168M-17-60L-22-200M16-60L22-208M47-60L62-180M46 6L112-62" fill="none" stroke-width="33"/></g>
-    <path d="M-36-36Q0-20 40-44M34-20Q10 0 14 30" fill="none" stroke="${darkenColor(color, 0.16)}" stroke-width="4"/>
-    <path d="M-58 130H56V300H-58Z" fill="#F2600C"/><path d="M-52 96H47M-52 112H47" stroke="#F6BE3A" stroke-width="10"/>`;
-}
+const WASHING_ARM: ArmPose = {
+  elbow: [44, 76],
+  wrist: [-12, 104],
+  hand: 'open',
+};
+
+const BASIN = svg`
+  <path d="M-214 0H214C206 90 120 118 60 122L76 240H-76L-60 122C-120 118-206 90-214 0Z" fill="${createLinearGradient(['#FFFFFF', '#C9DDF0'], 'diagonal')}"/>
+  <rect x="-230" y="-14" width="460" height="30" rx="15" fill="#FFFFFF"/>
+  <rect x="140" y="-44" width="74" height="32" rx="14" fill="#FF7BAE"/><path d="M156-34H190" stroke="#FFFFFF" stroke-width="5"/>`;
+
+const TAP = svg`
+  <path d="M108-108V-20" stroke="#8AD8F5" stroke-width="18"/>
+  <path d="M0 0V-110a54 54 0 0 1 108 0" fill="none" stroke="#7C8FB0" stroke-width="24" stroke-linecap="butt"/>
+  <path d="M-4-20V-110a58 58 0 0 1 40-54" fill="none" stroke="#DCE6F5" stroke-width="5"/><path d="M0-50H-40M-40-66V-34" stroke="#7C8FB0" stroke-width="14"/>`;
 
 function drawBubble(radius: number): string {
   return drawAt(
@@ -62,15 +67,49 @@ export const washHands = defineDesign({
       points: ['જમતાં પહેલાં', 'ઘરે આવ્યા પછી', 'ઉધરસ કે છીંક પછી'],
     },
   },
-  draw: context => svg`
-    ${drawBackground('#E6F8FF')}<rect width="560" height="720" fill="#58C4EE"/><rect width="560" height="720" fill="${createPattern(80, 80, '<path d="M0 0H80M0 0V80" stroke="#8AD8F5" stroke-width="6"/>')}"/>
-    <path d="M280 170V420" stroke="#D9F5FF" stroke-width="38"/><path d="M272 190v70M290 240v60" stroke="#FFFFFF" stroke-width="5"/>
-    <path d="M0 100H220Q280 100 280 156" fill="none" stroke="#E3E9F2" stroke-width="52" stroke-linecap="butt"/><path d="M0 88H216" stroke="#FFFFFF" stroke-width="8"/><rect x="246" y="150" width="68" height="24" rx="6" fill="#8A9BB8"/><path d="M130 72V40M96 36H164" stroke="#8A9BB8" stroke-width="18"/>
-    ${drawAt(356, 500, flipShape(drawSoapyHand(SKIN_COLORS.dark)), 1, -24)}${drawAt(204, 510, drawSoapyHand(SKIN_COLORS.medium), 1, 24)}
-    ${scatterShapes({ box: [190, 410, 190, 130], count: 14 }, (_, random) => svg`<circle r="${16 + random() * 20}" fill="#FFFFFF" stroke="#D9F0FA" stroke-width="2"/>`)}
-    ${scatterShapes({ box: [20, 160, 540, 480], count: 20, seed: 4 }, (_, random) => drawBubble(10 + random() * 26))}
-    ${drawAt(470, 170, drawVirus('#8B5CF6'), 0.56)}${drawAt(70, 290, drawVirus('#1F9D62'), 0.42)}
-    <path d="M0 690q68-40 135 0t135 0t135 0t135 0t135 0t135 0t135 0t135 0V1080H0Z" fill="#0A5A94"/><path d="M0 800q90-40 180 0t180 0t180 0t180 0t180 0t180 0V1080H0Z" fill="#084B7E"/>
-    ${drawHeadline(context, { box: [606, 56, 430, 370], font: 'rounded', colors: ['#0A3A63', '#E0520A'] })}
-    ${drawChecklist(context, [606, 456, 440, 180], ['#0A3A63', '#0A82C4'])}`,
+  draw: context => [
+    drawBackground('#E6F8FF'),
+    svg`<path d="${getArchPath([30, 30, 540, 720])}" fill="#3DB4EA"/>`,
+    svg`<path d="${getArchPath([30, 30, 540, 720])}" fill="${createJaliPattern('#FFFFFF', 0.3)}" stroke="#FFFFFF" stroke-width="12"/>`,
+    drawAt(
+      310,
+      860,
+      drawPerson({
+        ...GIRL,
+        topColor: '#FF8A1F',
+        accentColor: '#FFFFFF',
+        expression: 'laugh',
+        headTiltDegrees: -6,
+        leftArm: WASHING_ARM,
+        rightArm: WASHING_ARM,
+      }),
+      1.96,
+    ),
+    scatterShapes(
+      { box: [240, 536, 140, 60], count: 12 },
+      (_, random) =>
+        svg`<circle r="${14 + random() * 16}" fill="#FFFFFF" stroke="#CDEBFA" stroke-width="2"/>`,
+    ),
+    drawAt(130, 610, TAP, 0.86),
+    drawAt(300, 614, BASIN),
+    scatterShapes(
+      {
+        box: [70, 200, 460, 380],
+        count: 18,
+        seed: 4,
+        exclude: [[170, 120, 290, 330]],
+      },
+      (_, random) => drawBubble(12 + random() * 24),
+    ),
+    drawAt(506, 470, drawVirus('#6D28D9'), 0.6),
+    drawAt(96, 350, drawVirus('#0B7A46'), 0.52),
+    drawWaveBand(696, 12, 270, '#0A5A94'),
+    drawWaveBand(800, 20, 360, '#084B7E'),
+    drawHeadline(context, {
+      box: [612, 80, 430, 290],
+      font: 'rounded',
+      colors: ['#0A3A63', '#E0520A'],
+    }),
+    drawChecklist(context, [612, 420, 440, 200], ['#0A3A63', '#0A82C4']),
+  ],
 });

@@ -1,8 +1,4 @@
-import {
-  drawChecklist,
-  drawHeadline,
-  drawVirus,
-} from '../../motifs/business/index.js';
+import { drawVirus } from '../../motifs/emblems.js';
 import { drawBackground } from '../../motifs/light.js';
 import {
   drawCouple,
@@ -19,6 +15,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawChecklist, drawHeadline } from '../../typography/headline.js';
 
 const VIRUS_POSITIONS = [
   [590, 80, 0.6],

@@ -1,12 +1,5 @@
-import {
-  drawBody,
-  drawChecklist,
-  drawCityRow,
-  drawHeadline,
-  drawLabel,
-  drawShop,
-} from '../../motifs/business/index.js';
-import { drawStringLights } from '../../motifs/celebration.js';
+import { drawCityRow, drawShop } from '../../motifs/buildings.js';
+import { drawStringLights } from '../../motifs/cords.js';
 import { drawBackground, drawGlow, drawStarField } from '../../motifs/light.js';
 import { drawPerson, SIKH_MAN } from '../../motifs/people/index.js';
 import {
@@ -17,6 +10,12 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import {
+  drawBody,
+  drawChecklist,
+  drawHeadline,
+  drawLabel,
+} from '../../typography/headline.js';
 
 export const businessLoanShop = defineDesign({
   id: 'business-loan-shop',

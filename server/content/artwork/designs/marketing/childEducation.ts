@@ -1,15 +1,9 @@
-import {
-  drawBody,
-  drawBook,
-  drawCollege,
-  drawFlowerPot,
-  drawHeadline,
-  drawLabel,
-  drawSapling,
-} from '../../motifs/business/index.js';
+import { drawCollege } from '../../motifs/buildings.js';
 import { drawConfetti } from '../../motifs/celebration.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
+import { drawBook } from '../../motifs/objects.js';
 import { drawPerson, GIRL, GRADUATE } from '../../motifs/people/index.js';
+import { drawFlowerPot, drawSapling } from '../../motifs/plants.js';
 import {
   createClipPath,
   createPattern,
@@ -18,6 +12,11 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import {
+  drawBody,
+  drawHeadline,
+  drawLabel,
+} from '../../typography/headline.js';
 
 export const childEducation = defineDesign({
   id: 'child-education',

@@ -1,10 +1,5 @@
-import {
-  drawBody,
-  drawBook,
-  drawHeadline,
-  drawLabel,
-} from '../../motifs/business/index.js';
 import { drawBackground, drawStarField } from '../../motifs/light.js';
+import { drawBook } from '../../motifs/objects.js';
 import { BOY, drawPerson } from '../../motifs/people/index.js';
 import { drawCloud } from '../../motifs/scenery.js';
 import {
@@ -15,6 +10,11 @@ import {
   STATUS,
   svg,
 } from '../../pipeline/index.js';
+import {
+  drawBody,
+  drawHeadline,
+  drawLabel,
+} from '../../typography/headline.js';
 
 function drawRocket(): string {
   return svg`

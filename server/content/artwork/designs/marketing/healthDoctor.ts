@@ -1,16 +1,9 @@
-import {
-  drawBody,
-  drawChecklist,
-  drawClipboard,
-  drawHeadline,
-  drawHospital,
-  drawLabel,
-  drawMedicalCross,
-  drawShield,
-  drawTree,
-} from '../../motifs/business/index.js';
+import { drawHospital } from '../../motifs/buildings.js';
+import { drawMedicalCross, drawShield } from '../../motifs/emblems.js';
 import { drawBackground } from '../../motifs/light.js';
+import { drawClipboard } from '../../motifs/objects.js';
 import { DOCTOR, drawPerson } from '../../motifs/people/index.js';
+import { drawTree } from '../../motifs/plants.js';
 import { drawCloud } from '../../motifs/scenery.js';
 import {
   createPattern,
@@ -19,6 +12,12 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import {
+  drawBody,
+  drawChecklist,
+  drawHeadline,
+  drawLabel,
+} from '../../typography/headline.js';
 
 export const healthDoctor = defineDesign({
   id: 'health-doctor',

@@ -1,12 +1,8 @@
 import {
-  drawBody,
-  drawHeadline,
-  drawLabel,
+  drawHeart,
   drawMedicalCross,
-  drawSapling,
   drawShield,
-} from '../../motifs/business/index.js';
-import { drawHeart } from '../../motifs/celebration.js';
+} from '../../motifs/emblems.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
 import {
   drawCouple,
@@ -17,6 +13,7 @@ import {
   SIKH_MAN,
   YOUNG_WOMAN,
 } from '../../motifs/people/index.js';
+import { drawSapling } from '../../motifs/plants.js';
 import {
   createClipPath,
   defineDesign,
@@ -26,6 +23,11 @@ import {
   STATUS,
   svg,
 } from '../../pipeline/index.js';
+import {
+  drawBody,
+  drawHeadline,
+  drawLabel,
+} from '../../typography/headline.js';
 
 const HEART_CLIP_PATH = createClipPath(drawHeart('#000000'));
 const HEART_SCALE = 9;

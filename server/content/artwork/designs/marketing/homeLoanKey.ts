@@ -1,20 +1,17 @@
-import {
-  drawBody,
-  drawCityRow,
-  drawCoconutPalm,
-  drawHeadline,
-  drawHouse,
-  drawKey,
-  drawLabel,
-  drawShrub,
-} from '../../motifs/business/index.js';
+import { drawCityRow, drawHouse } from '../../motifs/buildings.js';
 import { drawBackground } from '../../motifs/light.js';
+import { drawKey } from '../../motifs/objects.js';
 import {
   drawCouple,
   YOUNG_MAN,
   YOUNG_WOMAN,
 } from '../../motifs/people/index.js';
-import { drawBirds, drawCloud, drawGrassTufts } from '../../motifs/scenery.js';
+import {
+  drawCoconutPalm,
+  drawGrassTufts,
+  drawShrub,
+} from '../../motifs/plants.js';
+import { drawBirds, drawCloud } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
   defineDesign,
@@ -22,6 +19,11 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import {
+  drawBody,
+  drawHeadline,
+  drawLabel,
+} from '../../typography/headline.js';
 
 export const homeLoanKey = defineDesign({
   id: 'home-loan-key',

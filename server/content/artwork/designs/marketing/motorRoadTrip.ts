@@ -1,15 +1,13 @@
-import {
-  drawCar,
-  drawCheckMark,
-  drawGroundShadow,
-  drawHeadline,
-  drawLabel,
-  drawShield,
-  drawTree,
-} from '../../motifs/business/index.js';
+import { drawCheckMark, drawShield } from '../../motifs/emblems.js';
 import { drawBackground } from '../../motifs/light.js';
 import { FATHER, YOUNG_WOMAN } from '../../motifs/people/index.js';
-import { drawBirds, drawCloud } from '../../motifs/scenery.js';
+import { drawTree } from '../../motifs/plants.js';
+import {
+  drawBirds,
+  drawCloud,
+  drawGroundShadow,
+} from '../../motifs/scenery.js';
+import { drawCar } from '../../motifs/vehicles.js';
 import {
   createLinearGradient,
   defineDesign,
@@ -17,6 +15,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawHeadline, drawLabel } from '../../typography/headline.js';
 
 export const motorRoadTrip = defineDesign({
   id: 'motor-road-trip',

@@ -1,15 +1,8 @@
-import {
-  drawAlarmClock,
-  drawBody,
-  drawCalendar,
-  drawCheckMark,
-  drawCoinStack,
-  drawHeadline,
-  drawLabel,
-  drawSapling,
-  drawShield,
-} from '../../motifs/business/index.js';
+import { drawCheckMark, drawShield } from '../../motifs/emblems.js';
 import { drawBackground, drawStarField } from '../../motifs/light.js';
+import { drawCoinStack } from '../../motifs/money.js';
+import { drawAlarmClock, drawCalendar } from '../../motifs/objects.js';
+import { drawSapling } from '../../motifs/plants.js';
 import {
   createPattern,
   defineDesign,
@@ -17,6 +10,11 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import {
+  drawBody,
+  drawHeadline,
+  drawLabel,
+} from '../../typography/headline.js';
 
 export const renewalReminder = defineDesign({
   id: 'renewal-reminder',

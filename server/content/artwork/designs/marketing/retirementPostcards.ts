@@ -1,7 +1,7 @@
-import { drawCoconutPalm, drawHeadline } from '../../motifs/business/index.js';
-import { drawHeart } from '../../motifs/celebration.js';
+import { drawHeart } from '../../motifs/emblems.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawElderCouple } from '../../motifs/people/index.js';
+import { drawCoconutPalm } from '../../motifs/plants.js';
 import {
   createClipPath,
   createLinearGradient,
@@ -11,6 +11,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawHeadline } from '../../typography/headline.js';
 
 function drawSnapshot(scene: string): string {
   return svg`

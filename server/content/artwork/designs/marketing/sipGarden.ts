@@ -1,25 +1,22 @@
-import {
-  drawCityRow,
-  drawHeadline,
-  drawRupeeSign,
-  drawSapling,
-} from '../../motifs/business/index.js';
-import { drawBackground } from '../../motifs/light.js';
-import { createJaliPattern } from '../../motifs/ornaments.js';
+import { drawCityRow } from '../../motifs/buildings.js';
+import { drawDaisy } from '../../motifs/flowers.js';
+import { drawBackground, drawGlow } from '../../motifs/light.js';
+import { drawCoin } from '../../motifs/money.js';
+import { createJaliPattern, drawDotRing } from '../../motifs/ornaments.js';
 import { drawPerson, YOUNG_WOMAN } from '../../motifs/people/index.js';
+import { drawSapling } from '../../motifs/plants.js';
 import {
   createLinearGradient,
-  createPattern,
   defineDesign,
   drawAt,
   getCyclicItem,
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawHeadline } from '../../typography/headline.js';
 
-const MONTH_X_POSITIONS = [420, 590, 760, 930];
-
-const WATER_DROP = svg`<path d="M0-64C20-30 42-12 42 12A42 42 0 0 1-42 12C-42-12-20-30 0-64Z" fill="#2F8FE0"/>${drawAt(0, 10, drawRupeeSign('#FFFFFF'), 0.5)}`;
+const MONTH_X_POSITIONS = [470, 640, 810, 980];
+const FLOWER_COLORS = ['#FF6B9D', '#FFC21A', '#FFFFFF', '#FF8A3D'];
 
 const WATERING_CAN = drawAt(
   40,
@@ -30,6 +27,14 @@ const WATERING_CAN = drawAt(
   1,
   28,
 );
+
+/** Every month's plant has the same size, so that the picture implies no return. */
+function drawPottedFlower(color: string): string {
+  return svg`
+    ${drawAt(0, -96, drawSapling('#3DBE6B', 2), 0.96)}${drawAt(0, -218, drawDaisy(color, '#8A4B0A'), 1.1)}
+    ${drawAt(0, -218, drawCoin(), 0.5)}
+    <path d="M-62-90H62L48 0H-48Z" fill="#C9501F"/><rect x="-70" y="-108" width="140" height="26" rx="7" fill="#F08445"/>`;
+}
 
 export const sipGarden = defineDesign({
   id: 'sip-garden',
@@ -57,19 +62,48 @@ export const sipGarden = defineDesign({
       months: ['જાન્યુ.', 'ફેબ્રુ.', 'માર્ચ', 'એપ્રિલ'],
     },
   },
-  draw: context => svg`
-    ${drawBackground(createLinearGradient(['#F6FBE4', '#D5F0C4']), 640)}
-    <circle cx="170" cy="330" r="200" fill="#FFEBA0"/>${drawAt(0, 560, drawCityRow(1600, '#C3E4B4', '#DDF2CF'), 0.7)}
-    <rect y="500" width="1080" height="140" fill="#F7E9CE"/><rect y="510" width="1080" height="130" fill="${createJaliPattern('#C99B5E', 0.5)}"/><path d="M0 500H1080" stroke="#E2C596" stroke-width="16"/>
-    <rect y="624" width="1080" height="456" fill="#6E2A1A"/><rect y="624" width="1080" height="456" fill="${createPattern(120, 120, '<path d="M0 0H120M0 0V120" stroke="#80351F" stroke-width="8"/>', 45)}"/>
-    ${MONTH_X_POSITIONS.map(
-      (x, index) => svg`
-      ${drawAt(x, 540, drawSapling(getCyclicItem(['#3DAE5B', '#1F8F63'], index), 3), 0.84)}
-      ${index > 0 && drawAt(x, 344, WATER_DROP, 0.62)}
-      <path d="M${x - 62} 548h124l-14 90h-96Z" fill="#C9501F"/><rect x="${x - 70}" y="530" width="140" height="26" rx="7" fill="#E8743B"/>
-      ${context.drawText(getCyclicItem(context.copy.months, index), { box: [x - 48, 570, 96, 48], font: 'sansBold', size: 30, fill: '#FFFFFF' })}`,
-    )}
-    <path d="M356 376q30 10 44 50M350 386q16 20 22 60M362 366q50 0 66 30" fill="none" stroke="#2F8FE0" stroke-width="5" stroke-dasharray="6 13"/>
-    ${drawAt(140, 640, drawPerson({ ...YOUNG_WOMAN, hairStyle: 'braid', topColor: '#7C3AED', bottomColor: '#FFB627', accentColor: '#FFB627', gaze: 1, headTiltDegrees: 6, leftArm: 'hip', rightArm: { elbow: [36, 76], wrist: [92, 50], hand: 'fist' }, rightItem: WATERING_CAN }), 0.8)}
-    ${drawHeadline(context, { box: [380, 100, 650, 172], font: 'serif', colors: ['#3D2A1A', '#11643F'], align: 'center' })}`,
+  draw: context => [
+    drawBackground(createLinearGradient(['#063F3F', '#12917A']), 640),
+    drawAt(180, 380, [
+      drawGlow(380, '#FFE28A', 0.4),
+      '<circle r="220" fill="#FFD45C"/>',
+      drawDotRing(48, 238, 4, '#FFD45C'),
+    ]),
+    drawAt(380, 630, drawCityRow(900, '#0B7565', '#2FA58C'), 0.9),
+    MONTH_X_POSITIONS.map((x, index) => [
+      drawAt(x, 626, drawPottedFlower(getCyclicItem(FLOWER_COLORS, index))),
+      context.drawText(getCyclicItem(context.copy.months, index), {
+        box: [x - 48, 560, 96, 48],
+        font: 'sansBold',
+        size: 30,
+        fill: '#FFFFFF',
+      }),
+    ]),
+    '<path d="M392 470q30 6 44 44M384 482q16 16 20 44M398 458q50-4 74 20" fill="none" stroke="#A8E4FF" stroke-width="6" stroke-dasharray="6 13"/>',
+    drawAt(
+      130,
+      840,
+      drawPerson({
+        ...YOUNG_WOMAN,
+        hairStyle: 'braid',
+        topColor: '#D6336C',
+        bottomColor: '#FFFFFF',
+        accentColor: '#5B2FB0',
+        gaze: 1,
+        headTiltDegrees: 6,
+        leftArm: 'hip',
+        rightArm: { elbow: [30, 76], wrist: [62, 20], hand: 'fist' },
+        rightItem: WATERING_CAN,
+      }),
+      1.08,
+    ),
+    svg`<rect y="624" width="1080" height="456" fill="#FFF1D6"/><rect y="640" width="1080" height="440" fill="${createJaliPattern('#D9A55E', 0.3)}"/>`,
+    '<path d="M0 632H1080" stroke="#E2B56E" stroke-width="18"/>',
+    drawHeadline(context, {
+      box: [410, 108, 630, 190],
+      font: 'serif',
+      colors: ['#FFFFFF', '#FFD45C'],
+      align: 'right',
+    }),
+  ],
 });

@@ -1,11 +1,5 @@
-import {
-  drawBody,
-  drawCoin,
-  drawCoinStack,
-  drawHeadline,
-  drawMoneyPot,
-} from '../../motifs/business/index.js';
 import { drawBackground } from '../../motifs/light.js';
+import { drawCoin, drawCoinStack, drawMoneyPot } from '../../motifs/money.js';
 import {
   createBandhaniPattern,
   createJaliPattern,
@@ -14,6 +8,7 @@ import {
 } from '../../motifs/ornaments.js';
 import { BOY, drawPerson, MOTHER } from '../../motifs/people/index.js';
 import { defineDesign, drawAt, SQUARE, svg } from '../../pipeline/index.js';
+import { drawBody, drawHeadline } from '../../typography/headline.js';
 
 export const sipMoneyPot = defineDesign({
   id: 'sip-money-pot',

@@ -1,12 +1,7 @@
-import {
-  drawBody,
-  drawCalculator,
-  drawClipboard,
-  drawCoin,
-  drawHeadline,
-  drawShrub,
-} from '../../motifs/business/index.js';
 import { drawBackground } from '../../motifs/light.js';
+import { drawCoin } from '../../motifs/money.js';
+import { drawCalculator, drawClipboard } from '../../motifs/objects.js';
+import { drawShrub } from '../../motifs/plants.js';
 import {
   createPattern,
   defineDesign,
@@ -14,6 +9,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawBody, drawHeadline } from '../../typography/headline.js';
 
 export const taxDesk = defineDesign({
   id: 'tax-desk',

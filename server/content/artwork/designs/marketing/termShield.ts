@@ -1,12 +1,4 @@
-import {
-  drawBody,
-  drawCityRow,
-  drawHeadline,
-  drawHouse,
-  drawLabel,
-  drawSapling,
-  drawTree,
-} from '../../motifs/business/index.js';
+import { drawCityRow, drawHouse } from '../../motifs/buildings.js';
 import {
   drawBackground,
   drawGlow,
@@ -14,6 +6,7 @@ import {
   drawStarField,
 } from '../../motifs/light.js';
 import { drawFamily, FATHER, MOTHER } from '../../motifs/people/index.js';
+import { drawSapling, drawTree } from '../../motifs/plants.js';
 import { drawBirds, drawCloud } from '../../motifs/scenery.js';
 import {
   createClipPath,
@@ -25,6 +18,11 @@ import {
   STATUS,
   svg,
 } from '../../pipeline/index.js';
+import {
+  drawBody,
+  drawHeadline,
+  drawLabel,
+} from '../../typography/headline.js';
 
 const SHIELD_PATH =
   'M540 560C650 630 790 660 930 660V940C930 1130 750 1250 540 1330C330 1250 150 1130 150 940V660C290 660 430 630 540 560Z';

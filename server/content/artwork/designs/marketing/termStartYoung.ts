@@ -1,5 +1,6 @@
-import { drawCoinStack, drawHeadline } from '../../motifs/business/index.js';
-import { drawBackground } from '../../motifs/light.js';
+import { drawBackground, drawRays } from '../../motifs/light.js';
+import { drawCoinStack } from '../../motifs/money.js';
+import { createBandhaniPattern } from '../../motifs/ornaments.js';
 import {
   AGENT,
   drawPerson,
@@ -7,31 +8,35 @@ import {
   YOUNG_MAN,
 } from '../../motifs/people/index.js';
 import {
-  createClipPath,
-  createPattern,
+  createLinearGradient,
   defineDesign,
   drawAt,
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawHeadline } from '../../typography/headline.js';
+
+const GROUND_Y = 612;
 
 const AGE_GROUPS = [
   {
     age: '25',
-    color: '#2EC4A0',
-    coinCount: 2,
+    color: '#0B7A66',
+    backdropColor: '#9DEBD6',
+    coinCount: 3,
     person: drawPerson({
       ...YOUNG_MAN,
-      topColor: '#FFFFFF',
-      accentColor: '#2F4F8F',
-      leftArm: 'hip',
+      topColor: '#F2664B',
+      expression: 'laugh',
+      leftArm: 'cheer',
       rightArm: 'present',
     }),
   },
   {
     age: '35',
-    color: '#FFB627',
-    coinCount: 5,
+    color: '#B4590B',
+    backdropColor: '#FFB98A',
+    coinCount: 7,
     person: drawPerson({
       ...FATHER,
       skinColor: YOUNG_MAN.skinColor,
@@ -40,16 +45,18 @@ const AGE_GROUPS = [
   },
   {
     age: '45',
-    color: '#FF7A6B',
-    coinCount: 9,
+    color: '#B91C3C',
+    backdropColor: '#FF9FAE',
+    coinCount: 15,
     person: drawPerson({
       ...AGENT,
       skinColor: YOUNG_MAN.skinColor,
       hairStyle: 'receding',
       hairColor: '#55505C',
       accessories: ['moustache', 'glasses'],
-      expression: 'calm',
-      rightArm: 'present',
+      gaze: 1,
+      leftArm: 'hip',
+      rightArm: 'point',
     }),
   },
 ];
@@ -80,18 +87,33 @@ export const termStartYoung = defineDesign({
       premiumLabel: '{age} વર્ષે પ્રીમિયમ',
     },
   },
-  draw: context => svg`
-    ${drawBackground('#171A2E')}${drawBackground(createPattern(36, 36, '<circle cx="18" cy="18" r="2.4" fill="#2B3052"/>'))}
-    ${AGE_GROUPS.map(({ age, color, coinCount, person }, index) => {
-      const x = 48 + index * 336;
-      const card = svg`<rect x="${x}" y="250" width="312" height="404" rx="28" fill="${color}"/>`;
-      return svg`
-        <g clip-path="${createClipPath(card)}">
-          ${card}<circle cx="${x + 120}" cy="410" r="130" fill="#FFFFFF" opacity=".25"/>
-          ${drawAt(x + 100, 770, person, 0.8)}${drawAt(x + 232, 452, drawCoinStack(coinCount), 0.74)}
-          <rect x="${x}" y="584" width="312" height="70" fill="#FFFFFF"/>
-        </g>
-        ${context.drawText(context.copy.premiumLabel.replace('{age}', age), { box: [x + 20, 594, 272, 50], font: 'sansHeavy', size: 35, fill: '#171A2E' })}`;
-    })}
-    ${drawHeadline(context, { box: [80, 36, 920, 186], font: 'sansHeavy', colors: ['#FFFFFF', '#5BE3C0'], align: 'center' })}`,
+  draw: context => [
+    drawBackground(createLinearGradient(['#FFFAEB', '#FFE3A8']), GROUND_Y),
+    drawAt(540, GROUND_Y, drawRays(900, 22, '#FFFFFF', 0.5)),
+    svg`<rect y="${GROUND_Y}" width="1080" height="468" fill="#14304F"/>`,
+    svg`<rect y="${GROUND_Y}" width="1080" height="468" fill="${createBandhaniPattern('#4F8FE8', 0.18)}"/>`,
+    AGE_GROUPS.map(
+      ({ age, color, backdropColor, coinCount, person }, index) => {
+        const x = 36 + index * 344;
+        return [
+          svg`<path d="M${x} ${GROUND_Y}V400a160 160 0 0 1 320 0V${GROUND_Y}Z" fill="${backdropColor}"/>`,
+          drawAt(x + 100, GROUND_Y - 14, person, 0.56),
+          drawAt(x + 236, GROUND_Y - 24, drawCoinStack(coinCount), 0.84),
+          svg`<rect x="${x}" y="${GROUND_Y - 16}" width="320" height="66" rx="14" fill="${color}"/>`,
+          context.drawText(context.copy.premiumLabel.replace('{age}', age), {
+            box: [x + 20, GROUND_Y - 7, 280, 48],
+            font: 'sansHeavy',
+            size: 35,
+            fill: '#FFFFFF',
+          }),
+        ];
+      },
+    ),
+    drawHeadline(context, {
+      box: [80, 28, 920, 186],
+      align: 'center',
+      font: 'sansHeavy',
+      colors: ['#14304F', '#0B7A66'],
+    }),
+  ],
 });

@@ -1,13 +1,8 @@
-import {
-  drawChecklist,
-  drawCityRow,
-  drawHeadline,
-  drawLabel,
-  drawShrub,
-  drawUmbrella,
-} from '../../motifs/business/index.js';
+import { drawCityRow } from '../../motifs/buildings.js';
+import { drawUmbrella } from '../../motifs/emblems.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawFamily } from '../../motifs/people/index.js';
+import { drawShrub } from '../../motifs/plants.js';
 import { drawCloud } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
@@ -18,6 +13,11 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import {
+  drawChecklist,
+  drawHeadline,
+  drawLabel,
+} from '../../typography/headline.js';
 
 const RAIN = createPattern(
   64,

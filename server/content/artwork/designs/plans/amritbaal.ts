@@ -1,4 +1,3 @@
-import { drawPlanFact, drawPlanTitle, FACT_LABELS } from './planText.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawDotRing } from '../../motifs/ornaments.js';
 import { BOY, drawPerson, GIRL } from '../../motifs/people/index.js';
@@ -13,6 +12,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawPlanFact, drawPlanTitle, FACT_LABELS } from './planText.js';
 
 const BALLOONS = [
   { x: 196, y: 396, color: '#D92662' },

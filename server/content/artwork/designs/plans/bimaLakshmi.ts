@@ -1,4 +1,3 @@
-import { createPlanFacts, drawPlanFact, drawPlanTitle } from './planText.js';
 import { drawBackground } from '../../motifs/light.js';
 import {
   createBandhaniPattern,
@@ -14,6 +13,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { createPlanFacts, drawPlanFact, drawPlanTitle } from './planText.js';
 
 export const bimaLakshmi = defineDesign({
   id: 'plan-bima-lakshmi',

@@ -1,4 +1,3 @@
-import { createPlanFacts, drawPlanFact, drawPlanTitle } from './planText.js';
 import { drawBackground } from '../../motifs/light.js';
 import { createJaliPattern, drawMandala } from '../../motifs/ornaments.js';
 import {
@@ -17,6 +16,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { createPlanFacts, drawPlanFact, drawPlanTitle } from './planText.js';
 
 export const jeevanAnand = defineDesign({
   id: 'plan-new-jeevan-anand',

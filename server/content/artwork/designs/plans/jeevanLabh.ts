@@ -1,14 +1,9 @@
-import { drawPlanFact, drawPlanTitle } from './planText.js';
-import {
-  drawBody,
-  drawCar,
-  drawCollege,
-  drawHouse,
-  drawTree,
-} from '../../motifs/business/index.js';
+import { drawCollege, drawHouse } from '../../motifs/buildings.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
 import { createJaliPattern } from '../../motifs/ornaments.js';
 import { FATHER, MOTHER } from '../../motifs/people/index.js';
+import { drawTree } from '../../motifs/plants.js';
+import { drawCar } from '../../motifs/vehicles.js';
 import {
   createLinearGradient,
   defineDesign,
@@ -17,6 +12,8 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawBody } from '../../typography/headline.js';
+import { drawPlanFact, drawPlanTitle } from './planText.js';
 
 export const jeevanLabh = defineDesign({
   id: 'plan-jeevan-labh',

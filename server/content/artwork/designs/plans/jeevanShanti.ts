@@ -1,13 +1,8 @@
-import { drawPlanFact, drawPlanTitle, FACT_LABELS } from './planText.js';
-import {
-  drawFlowerPot,
-  drawSapling,
-  drawTeaCup,
-  drawTree,
-} from '../../motifs/business/index.js';
 import { drawBackground } from '../../motifs/light.js';
+import { drawTeaCup } from '../../motifs/objects.js';
 import { drawPetalRing, getArchPath } from '../../motifs/ornaments.js';
 import { drawElderCouple } from '../../motifs/people/index.js';
+import { drawFlowerPot, drawSapling, drawTree } from '../../motifs/plants.js';
 import {
   createPattern,
   defineDesign,
@@ -17,6 +12,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawPlanFact, drawPlanTitle, FACT_LABELS } from './planText.js';
 
 export const jeevanShanti = defineDesign({
   id: 'plan-new-jeevan-shanti',

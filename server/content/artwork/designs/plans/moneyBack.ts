@@ -1,31 +1,64 @@
-import {
-  drawBody,
-  drawCoin,
-  drawHeadline,
-  drawHouse,
-  drawShrub,
-  drawTree,
-} from '../../motifs/business/index.js';
+import { drawArcade } from '../../motifs/architecture.js';
 import { drawBackground } from '../../motifs/light.js';
+import { drawCoin } from '../../motifs/money.js';
 import {
-  drawCouple,
-  YOUNG_MAN,
-  YOUNG_WOMAN,
+  BOY,
+  type Character,
+  FATHER,
+  GRANDMOTHER,
+  MOTHER,
+  SIKH_MAN,
 } from '../../motifs/people/index.js';
-import { drawBirds, drawGrassTufts } from '../../motifs/scenery.js';
+import { drawRoundTree } from '../../motifs/plants.js';
+import { drawCloud, drawWaveBand } from '../../motifs/scenery.js';
+import { drawOccupant, drawWheel } from '../../motifs/vehicles.js';
 import {
+  BRASS,
   createLinearGradient,
+  darkenColor,
   defineDesign,
   drawAt,
-  type Point,
+  lightenColor,
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawBody, drawHeadline } from '../../typography/headline.js';
 
-const MILESTONES: Point[] = [
-  [150, 520],
-  [400, 470],
-  [660, 420],
+const RAIL_Y = 596;
+const TRAIN_COLOR = '#1F5FD0';
+
+/** A carriage 270 long whose wheels stand on the origin. */
+function drawCarriage(color: string, passengers: Character[]): string {
+  return svg`
+    <path d="M130-48H170" stroke="#241F33" stroke-width="10"/>
+    <rect x="-135" y="-204" width="270" height="170" rx="12" fill="#FFF1D6"/>
+    ${passengers.map((passenger, index) => {
+      const x = index * 124 - 62;
+      return svg`<rect x="${x - 52}" y="-190" width="104" height="96" rx="14" fill="#A8DDF2"/>${drawAt(x, 90, drawOccupant(passenger, 0), 1.22)}`;
+    })}
+    <path d="M-135-96H135V-34H-135Z" fill="${color}"/><path d="M-135-78H135" stroke="#FFD45C" stroke-width="5" stroke-linecap="butt"/>
+    <path d="M-146-200Q0-236 146-200Z" fill="${darkenColor(color, 0.3)}" stroke="${darkenColor(color, 0.3)}" stroke-width="10"/>
+    ${drawWheel(-84, 26)}${drawWheel(84, 26)}`;
+}
+
+/** A steam engine 330 long that faces right, whose wheels stand on the origin. */
+function drawEngine(): string {
+  return svg`
+    <path d="M74-150L64-226H122L112-150Z" fill="#241F33"/><path d="M60-226H126" stroke="#F6BE3A" stroke-width="12"/>
+    <path d="M-10-150a28 40 0 0 1 56 0Z" fill="${BRASS}"/>
+    <rect x="-60" y="-156" width="212" height="104" rx="40" fill="${createLinearGradient([lightenColor(TRAIN_COLOR, 0.25), darkenColor(TRAIN_COLOR, 0.2)])}"/>
+    <path d="M-4-156V-52M58-156V-52M116-156V-52" stroke="#F6BE3A" stroke-width="6" stroke-linecap="butt"/><circle cx="156" cy="-112" r="15" fill="#FFF1B8"/>
+    <rect x="-156" y="-208" width="122" height="160" fill="${TRAIN_COLOR}"/><rect x="-142" y="-190" width="94" height="90" rx="12" fill="#A8DDF2"/>
+    ${drawAt(-96, 66, drawOccupant(SIKH_MAN, 0), 1.1)}
+    <path d="M-168-212H-22" stroke="#241F33" stroke-width="16"/>
+    <path d="M-160-62H152L190-8H136L128-38H-160Z" fill="#D6284B"/>
+    ${drawWheel(-92, 42)}${drawWheel(6, 32)}${drawWheel(84, 32)}<path d="M-92-30H84" stroke="#F6BE3A" stroke-width="8"/>`;
+}
+
+/** A puff of steam that carries one payout. */
+const PAYOUT = [
+  drawAt(0, 44, drawCloud(), 0.74),
+  drawAt(0, 0, drawCoin(), 0.84),
 ];
 
 export const moneyBack = defineDesign({
@@ -54,17 +87,29 @@ export const moneyBack = defineDesign({
       body: 'નક્કી સમયે વીમા રકમનો હિસ્સો,\nઅને આખી મુદત જીવન વીમો.',
     },
   },
-  draw: context => svg`
-    ${drawBackground(createLinearGradient(['#EFE6FF', '#FFE0EC']), 600)}<circle cx="930" cy="250" r="170" fill="#FFD98A"/>${drawAt(940, 70, drawBirds('#5B3FB0'), 0.6)}
-    <path d="M0 500Q300 440 560 420T1080 330V700H0Z" fill="#B8A2F0"/>
-    ${drawAt(1040, 370, drawTree('#7C5CD6'), 0.4)}${drawAt(920, 380, drawHouse('#FFFFFF', '#E23464', '#5B3FB0'), 0.46)}
-    <path d="M0 540Q300 490 600 440T1080 376V800H0Z" fill="#7C5CD6"/>
-    <path d="M-20 566C300 540 300 500 560 474S820 400 920 382C900 430 800 500 600 540S300 630-20 680Z" fill="#FFF1D6"/>
-    <path d="M0 612C300 580 340 540 580 506S820 430 900 396" fill="none" stroke="#F2A413" stroke-width="6" stroke-dasharray="20 22"/>
-    ${MILESTONES.map(([x, y]) => drawAt(x, y + 40, ['<path d="M0 0C-96-90-64-170 0-170S96-90 0 0Z" fill="#E23464"/>', drawAt(-2, -108, drawCoin(), 0.86)], 0.86))}
-    ${drawAt(860, 660, drawCouple({ ...YOUNG_MAN, topColor: '#FFC533', leftArm: 'point', gaze: -1 }, { ...YOUNG_WOMAN, topColor: '#12B5A5', accentColor: '#FFFFFF', rightArm: 'hip' }), 0.48)}
-    <path d="M0 630Q400 610 700 600T1080 570V1080H0Z" fill="#33206B"/>${drawAt(1030, 610, drawShrub('#4A3194'), 0.7)}${drawAt(660, 622, drawShrub('#4A3194'), 0.4)}
-    ${drawGrassTufts([0, 680, 1080, 330], 18, '#4A3194')}
-    ${drawHeadline(context, { box: [52, 30, 700, 180], font: 'rounded', colors: ['#C4164E', '#33206B'] })}
-    ${drawBody(context, [52, 226, 540, 92], '#33206B')}`,
+  draw: context => [
+    drawBackground(createLinearGradient(['#FFF4DD', '#FFD3B8']), RAIL_Y),
+    '<circle cx="960" cy="330" r="210" fill="#FFC56B" opacity=".6"/>',
+    drawWaveBand(410, 44, 620, '#E9B4C8', 420),
+    drawWaveBand(500, 30, 820, '#B793D6', 80),
+    [20, 330, 640, 1040].map(x =>
+      drawAt(x, RAIL_Y, drawRoundTree('#7C5CD6'), 1.1),
+    ),
+    svg`<rect y="${RAIL_Y}" width="1080" height="484" fill="#3D2780"/>`,
+    drawAt(540, 1080, drawArcade(5, 240, 420, '#251656')),
+    svg`<path d="M0 ${RAIL_Y + 18}H1080" stroke="#6B4FC4" stroke-width="22" stroke-dasharray="26 14" stroke-linecap="butt"/><path d="M0 ${RAIL_Y + 3}H1080" stroke="#FFF1D6" stroke-width="8"/>`,
+    drawAt(178, RAIL_Y, drawCarriage('#0F9B8E', [GRANDMOTHER, BOY])),
+    drawAt(476, RAIL_Y, drawCarriage('#E23464', [MOTHER, FATHER])),
+    drawAt(800, RAIL_Y, drawEngine()),
+    drawAt(896, 346, drawCloud(), 0.3),
+    drawAt(790, 270, PAYOUT, 0.9),
+    drawAt(962, 196, PAYOUT, 0.9),
+    drawAt(858, 76, PAYOUT, 0.9),
+    drawHeadline(context, {
+      box: [52, 30, 690, 176],
+      font: 'rounded',
+      colors: ['#C4164E', '#33206B'],
+    }),
+    drawBody(context, [52, 236, 600, 92], '#33206B', 'left', 34),
+  ],
 });

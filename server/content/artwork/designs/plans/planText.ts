@@ -1,4 +1,3 @@
-import { getDisplayLineHeight } from '../../motifs/business/index.js';
 import {
   type Box,
   type DrawingContext,
@@ -8,6 +7,7 @@ import {
   svg,
   type TextOptions,
 } from '../../pipeline/index.js';
+import { getDisplayLineHeight } from '../../typography/headline.js';
 
 interface PlanFact {
   label: string;

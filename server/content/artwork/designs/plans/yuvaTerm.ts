@@ -1,7 +1,7 @@
-import { createPlanFacts, drawPlanFact, drawPlanTitle } from './planText.js';
-import { drawCityRow, drawScooter } from '../../motifs/business/index.js';
+import { drawCityRow } from '../../motifs/buildings.js';
 import { drawBackground } from '../../motifs/light.js';
 import { YOUNG_WOMAN } from '../../motifs/people/index.js';
+import { drawScooter } from '../../motifs/vehicles.js';
 import {
   createLinearGradient,
   defineDesign,
@@ -9,6 +9,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { createPlanFacts, drawPlanFact, drawPlanTitle } from './planText.js';
 
 export const yuvaTerm = defineDesign({
   id: 'plan-yuva-term',

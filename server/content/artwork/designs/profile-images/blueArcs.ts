@@ -1,6 +1,5 @@
-import { createProfileFormat, drawPhotoSilhouette } from './format.js';
-import { drawCityRow, drawShield } from '../../motifs/business/index.js';
-import { drawHeart } from '../../motifs/celebration.js';
+import { drawCityRow } from '../../motifs/buildings.js';
+import { drawHeart, drawShield } from '../../motifs/emblems.js';
 import { drawBackground } from '../../motifs/light.js';
 import {
   createPattern,
@@ -8,6 +7,7 @@ import {
   drawAt,
   svg,
 } from '../../pipeline/index.js';
+import { createProfileFormat, drawPhotoSilhouette } from './format.js';
 
 const ARCS = [
   { radius: 330, width: 34, color: '#1554D1', dashes: '900 180 520 474' },

@@ -1,4 +1,3 @@
-import { createProfileFormat, drawPhotoSilhouette } from './format.js';
 import { drawLeaf } from '../../motifs/flowers.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
 import { drawDivider, drawDotRing } from '../../motifs/ornaments.js';
@@ -14,6 +13,7 @@ import {
   repeatShape,
   svg,
 } from '../../pipeline/index.js';
+import { createProfileFormat, drawPhotoSilhouette } from './format.js';
 
 const LAUREL = repeatShape(12, index => {
   const angle = 222 + index * 8.6;

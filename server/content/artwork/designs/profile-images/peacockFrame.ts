@@ -1,4 +1,3 @@
-import { createProfileFormat, drawPhotoSilhouette } from './format.js';
 import { drawBackground } from '../../motifs/light.js';
 import { createJaliPattern } from '../../motifs/ornaments.js';
 import { drawPeacockFeather } from '../../motifs/ritual.js';
@@ -9,6 +8,7 @@ import {
   repeatShape,
   svg,
 } from '../../pipeline/index.js';
+import { createProfileFormat, drawPhotoSilhouette } from './format.js';
 
 const FEATHER_COUNT = 13;
 const FEATHER_SPACING_DEGREES = 21;

@@ -1,4 +1,3 @@
-import { createProfileFormat, drawPhotoSilhouette } from './format.js';
 import { drawBackground, drawSparkle } from '../../motifs/light.js';
 import {
   drawDotRing,
@@ -11,6 +10,7 @@ import {
   mirrorShape,
   svg,
 } from '../../pipeline/index.js';
+import { createProfileFormat, drawPhotoSilhouette } from './format.js';
 
 export const rangoliFrame = defineDesign({
   id: 'profile-rangoli',

@@ -1,25 +1,56 @@
-import { createProfileFormat, drawPhotoSilhouette } from './format.js';
-import { CHAKRA_BLUE, INDIA_GREEN, SAFFRON } from '../../motifs/india.js';
+import {
+  drawArcade,
+  drawChhatri,
+  drawOpening,
+} from '../../motifs/architecture.js';
+import {
+  CHAKRA_BLUE,
+  drawChakra,
+  INDIA_GREEN,
+  SAFFRON,
+} from '../../motifs/india.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
-import { drawDotRing } from '../../motifs/ornaments.js';
+import { drawBirds } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
+  darkenColor,
   defineDesign,
   drawAt,
-  lightenColor,
+  mirrorShape,
+  repeatAround,
   svg,
 } from '../../pipeline/index.js';
+import { createProfileFormat, drawPhotoSilhouette } from './format.js';
 
-function drawSweep(color: string): string {
+const PHOTO_CENTER_Y = 440;
+const PHOTO_RADIUS = 270;
+const FLAG_COLORS = [SAFFRON, '#FFFFFF', INDIA_GREEN];
+
+/** A pleated rosette around the origin, with the saffron ring outermost. */
+const ROSETTE = FLAG_COLORS.map((color, index) => {
+  const radius = 392 - index * 38;
   return svg`
-    <path d="M-430 130C-500-220-200-470 130-430C280-410 390-320 440-210C330-350 120-390-40-340C-260-280-400-110-430 130Z" fill="${lightenColor(color, 0.55)}"/>
-    <path d="M-350 110C-420-170-200-400 70-380C230-366 340-260 372-110C290-270 130-310 0-290C-180-270-320-110-350 110Z" fill="${color}"/>`;
+    <circle cy="4" r="${radius + 3}" fill="#00000024"/><circle r="${radius}" fill="${color}"/>
+    ${repeatAround(60, svg`<path d="M0 ${-radius}h${radius / 20}l-2 40H0Z" fill="${darkenColor(color, 0.12)}"/>`)}`;
+});
+
+/** Half of a fort that stands on y = 0, left of the photo. */
+function drawFort(color: string): string {
+  return svg`
+    ${drawAt(64, -150, drawChhatri(color, color), 0.9)}<path d="M26-150H102L112 0H16Z" fill="${color}"/>${drawAt(64, -88, drawOpening(30, 46, '#FFF4E2'))}
+    ${drawAt(164, -70, drawChhatri(color, color), 0.6)}
+    <rect y="-72" width="300" height="120" fill="${color}"/>
+    ${drawAt(140, -6, drawArcade(7, 40, 48, '#FFF4E2'))}`;
+}
+
+function drawRibbonStripe(color: string, index: number): string {
+  return svg`<path d="M-20 ${690 + index * 22}Q540 ${776 + index * 22} 1100 ${690 + index * 22}" fill="none" stroke="${color}" stroke-width="23"/>`;
 }
 
 export const tricolourFrame = defineDesign({
   id: 'profile-tricolour',
   category: 'dp',
-  format: createProfileFormat(466, 270),
+  format: createProfileFormat(PHOTO_CENTER_Y, PHOTO_RADIUS),
   tags: [
     'profile',
     'dp',
@@ -33,10 +64,31 @@ export const tricolourFrame = defineDesign({
     hi: { title: 'तिरंगा फ़्रेम', tagline: 'देश की सेवा में' },
     gu: { title: 'તિરંગા ફ્રેમ', tagline: 'દેશની સેવામાં' },
   },
-  draw: ({ copy, drawText }) => svg`
-    ${drawBackground(createLinearGradient(['#FFEBD6', '#FFFFFF', '#DFF3DC']))}${drawAt(540, 466, drawRays(900, 24, CHAKRA_BLUE, 0.04))}
-    ${drawAt(540, 466, drawSweep(SAFFRON))}${drawAt(540, 466, drawSweep(INDIA_GREEN), 1, 180)}
-    <circle cx="540" cy="466" r="286" fill="#FFFFFF"/>${drawAt(540, 466, drawDotRing(72, 278, 3, CHAKRA_BLUE))}${drawPhotoSilhouette(466, 270, CHAKRA_BLUE)}
-    <rect x="206" y="790" width="668" height="156" rx="30" fill="${CHAKRA_BLUE}" stroke="#FFFFFF" stroke-width="8"/>
-    ${drawText(copy.tagline, { box: [350, 964, 380, 48], font: 'rounded', size: 42, fill: CHAKRA_BLUE })}`,
+  draw: ({ copy, drawText }) => [
+    drawBackground(
+      createLinearGradient(['#4FB0F0', ['#BFE6FF', 0.4], ['#FFF4E2', 0.66]]),
+    ),
+    drawAt(540, PHOTO_CENTER_Y, drawRays(900, 24, '#FFFFFF', 0.2)),
+    mirrorShape(
+      [
+        drawAt(0, 700, drawFort('#D9663A')),
+        drawAt(70, 110, drawBirds('#FFFFFF'), 0.9, -14),
+      ],
+      540,
+    ),
+    drawAt(540, PHOTO_CENTER_Y, [
+      ROSETTE,
+      svg`<circle r="${PHOTO_RADIUS + 10}" fill="#FFFFFF"/>`,
+    ]),
+    drawPhotoSilhouette(PHOTO_CENTER_Y, PHOTO_RADIUS, CHAKRA_BLUE),
+    svg`<path d="M0 730Q540 816 1080 730V1080H0Z" fill="${CHAKRA_BLUE}"/>`,
+    mirrorShape(drawAt(70, 980, drawChakra('#1C3299'), 1.6), 540),
+    FLAG_COLORS.map(drawRibbonStripe),
+    drawText(copy.tagline, {
+      box: [340, 950, 400, 50],
+      font: 'rounded',
+      size: 44,
+      fill: '#FFC680',
+    }),
+  ],
 });

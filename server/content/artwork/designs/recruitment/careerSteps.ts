@@ -1,13 +1,11 @@
-import { drawAgencyTerms } from './terms.js';
+import { drawCityRow } from '../../motifs/buildings.js';
+import { drawConfetti } from '../../motifs/celebration.js';
+import { drawBackground, drawRays } from '../../motifs/light.js';
 import {
   drawBook,
   drawBriefcase,
-  drawCityRow,
   drawClipboard,
-  drawHeadline,
-} from '../../motifs/business/index.js';
-import { drawConfetti } from '../../motifs/celebration.js';
-import { drawBackground, drawRays } from '../../motifs/light.js';
+} from '../../motifs/objects.js';
 import {
   drawPerson,
   YOUNG_MAN,
@@ -23,6 +21,8 @@ import {
   STATUS,
   svg,
 } from '../../pipeline/index.js';
+import { drawHeadline } from '../../typography/headline.js';
+import { drawAgencyTerms } from './terms.js';
 
 const STEP_COLORS = ['#4338CA', '#0B7A75', '#B8124A'];
 

@@ -1,28 +1,75 @@
-import { drawAgencyTerms } from './terms.js';
-import { drawHeadline } from '../../motifs/business/index.js';
-import { drawBackground, drawSparkle } from '../../motifs/light.js';
+import { drawConfetti } from '../../motifs/celebration.js';
+import {
+  drawBackground,
+  drawGlow,
+  drawRays,
+  drawSparkle,
+} from '../../motifs/light.js';
 import {
   AGENT,
   drawPerson,
   MOTHER,
+  type PersonOptions,
   SIKH_MAN,
   YOUNG_WOMAN,
 } from '../../motifs/people/index.js';
 import {
-  createLinearGradient,
   createPattern,
+  createRadialGradient,
   defineDesign,
   drawAt,
+  GOLD,
   mirrorShape,
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawHeadline } from '../../typography/headline.js';
+import { drawAgencyTerms } from './terms.js';
+
+const TABLE_Y = 610;
 
 const VACANT_CHAIR = svg`
-  <path d="M0-130V-30M-84-14L0-36L84-14" fill="none" stroke="#B9C2D9" stroke-width="16"/><path d="M-84-10H90" stroke="#1B1533" stroke-width="24" stroke-dasharray="0 84"/>
-  <rect x="-92" y="-410" width="184" height="250" rx="50" fill="#F2600C"/><rect x="-68" y="-386" width="136" height="200" rx="34" fill="#FF8A3D"/>
-  ${mirrorShape('<path d="M96-150H124V-226H100" fill="none" stroke="#B9C2D9" stroke-width="14"/>')}<rect x="-112" y="-176" width="224" height="52" rx="26" fill="#D94E06"/>
-  ${drawAt(0, -290, drawSparkle(48, '#FFF3C4'))}`;
+  <rect x="-104" y="-280" width="208" height="300" rx="56" fill="#E8540A"/><rect x="-80" y="-256" width="160" height="260" rx="40" fill="#FF8A3D"/>
+  <path d="M-60-80H60M-60-40H60" stroke="#E8540A" stroke-width="5"/>
+  ${mirrorShape('<path d="M108 0H132V-70H110" fill="none" stroke="#E3E7F0" stroke-width="16"/>')}
+  ${drawAt(0, -170, drawSparkle(56, '#FFF3C4'))}`;
+
+const COLLEAGUES: { x: number; person: PersonOptions }[] = [
+  {
+    x: 150,
+    person: { ...SIKH_MAN, topColor: '#FFFFFF', gaze: 1, leftArm: 'wave' },
+  },
+  {
+    x: 934,
+    person: {
+      ...YOUNG_WOMAN,
+      topColor: '#12B5A5',
+      gaze: -1,
+      expression: 'laugh',
+      rightArm: 'wave',
+    },
+  },
+  {
+    x: 290,
+    person: {
+      ...MOTHER,
+      gaze: 1,
+      headTiltDegrees: 5,
+      leftArm: 'chest',
+      rightArm: 'present',
+    },
+  },
+  {
+    x: 792,
+    person: {
+      ...AGENT,
+      topColor: '#4F8FE8',
+      gaze: -1,
+      headTiltDegrees: -4,
+      leftArm: 'present',
+    },
+  },
+];
 
 export const joinTeam = defineDesign({
   id: 'recruitment-join-team',
@@ -34,27 +81,47 @@ export const joinTeam = defineDesign({
       title: 'Join our team of agents',
       lead: 'Join our team of insurance agents',
       accent: 'This seat is yours.',
+      namePlate: 'Your name',
     },
     hi: {
       title: 'हमारी टीम से जुड़ें',
       lead: 'बीमा एजेंटों की हमारी टीम से जुड़ें',
       accent: 'यह कुर्सी आपकी है',
+      namePlate: 'आपका नाम',
     },
     gu: {
       title: 'અમારી ટીમમાં જોડાઓ',
       lead: 'વીમા એજન્ટોની અમારી ટીમમાં જોડાઓ',
       accent: 'આ ખુરશી તમારી છે',
+      namePlate: 'તમારું નામ',
     },
   },
-  draw: context => svg`
-    ${drawBackground('#3B1A78')}<rect width="1080" height="620" fill="${createPattern(90, 90, '<path d="M45 0V90" stroke="#44218A" stroke-width="44"/>')}"/>
-    <rect y="590" width="1080" height="490" fill="#221049"/>
-    <path d="M500 270H580L740 640H340Z" fill="${createLinearGradient(['#FFE9A8CC', '#FFE9A833'])}"/><ellipse cx="540" cy="640" rx="200" ry="28" fill="#FFE9A8"/>
-    <path d="M486 272a54 40 0 0 1 108 0Z" fill="#FFC533"/>${drawAt(540, 646, VACANT_CHAIR, 0.8)}
-    ${drawAt(126, 640, drawPerson({ ...SIKH_MAN, topColor: '#FFFFFF', bottomColor: '#5B6B9C', gaze: 1, leftArm: 'wave' }), 0.64)}
-    ${drawAt(954, 640, drawPerson({ ...YOUNG_WOMAN, topColor: '#12B5A5', gaze: -1, expression: 'laugh', rightArm: 'wave' }), 0.64)}
-    ${drawAt(262, 656, drawPerson({ ...MOTHER, gaze: 1, leftArm: 'chest', rightArm: 'present' }), 0.7)}
-    ${drawAt(812, 656, drawPerson({ ...AGENT, topColor: '#4F8FE8', bottomColor: '#3A6FC0', gaze: -1, leftArm: 'present', rightArm: 'hip' }), 0.7)}
-    ${drawHeadline(context, { box: [70, 36, 940, 180], font: 'rounded', colors: ['#FFFFFF', '#FFD45C'], align: 'center' })}
-    ${drawAgencyTerms(context, [36, 680, 1008, 34], '#E3D9FF', 'center')}`,
+  draw: context => [
+    drawBackground(
+      createRadialGradient(['#7A3FE0', '#2E1466'], 0.5, 0.44, 0.6),
+    ),
+    drawAt(540, 470, [
+      drawRays(900, 18, '#FFFFFF', 0.06),
+      drawGlow(340, '#FFD66B', 0.9),
+    ]),
+    drawConfetti([0, 220, 1080, 300], 44, ['#FFD426', '#FF6B9D', '#5CF0D8']),
+    drawAt(540, TABLE_Y - 20, VACANT_CHAIR, 1.06),
+    COLLEAGUES.map(({ x, person }) => drawAt(x, 812, drawPerson(person), 0.9)),
+    svg`<rect y="${TABLE_Y}" width="1080" height="470" fill="#221049"/><path d="M0 ${TABLE_Y + 14}H1080" stroke="#F3D3A5" stroke-width="32"/>`,
+    svg`<rect y="${TABLE_Y + 30}" width="1080" height="440" fill="${createPattern(60, 60, '<path d="M30 0V60" stroke="#2A1559" stroke-width="28"/>')}"/>`,
+    svg`<path d="M432 ${TABLE_Y + 6}l12-76H636l12 76Z" fill="${GOLD}"/>`,
+    context.drawText(context.copy.namePlate, {
+      box: [460, TABLE_Y - 58, 160, 52],
+      font: 'rounded',
+      size: 44,
+      fill: '#221049',
+    }),
+    drawHeadline(context, {
+      box: [70, 36, 940, 180],
+      font: 'rounded',
+      colors: ['#FFFFFF', '#FFD45C'],
+      align: 'center',
+    }),
+    drawAgencyTerms(context, [36, 660, 1008, 40], '#E3D9FF', 'center'),
+  ],
 });

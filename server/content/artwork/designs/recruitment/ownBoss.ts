@@ -1,10 +1,4 @@
-import { drawAgencyTerms } from './terms.js';
-import {
-  drawChecklist,
-  drawCityRow,
-  drawHeadline,
-  drawLabel,
-} from '../../motifs/business/index.js';
+import { drawCityRow } from '../../motifs/buildings.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
 import { drawDotRing } from '../../motifs/ornaments.js';
 import { AGENT, drawPerson } from '../../motifs/people/index.js';
@@ -15,6 +9,12 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import {
+  drawChecklist,
+  drawHeadline,
+  drawLabel,
+} from '../../typography/headline.js';
+import { drawAgencyTerms } from './terms.js';
 
 export const ownBoss = defineDesign({
   id: 'recruitment-own-boss',

@@ -1,12 +1,5 @@
-import { drawAgencyTerms } from './terms.js';
-import {
-  drawChecklist,
-  drawClipboard,
-  drawHeadline,
-  drawLabel,
-  drawShrub,
-} from '../../motifs/business/index.js';
 import { drawBackground } from '../../motifs/light.js';
+import { drawClipboard } from '../../motifs/objects.js';
 import {
   createBandhaniPattern,
   createJaliPattern,
@@ -14,7 +7,14 @@ import {
   getArchPath,
 } from '../../motifs/ornaments.js';
 import { drawPerson, MOTHER, SKIN_COLORS } from '../../motifs/people/index.js';
+import { drawShrub } from '../../motifs/plants.js';
 import { defineDesign, drawAt, SQUARE, svg } from '../../pipeline/index.js';
+import {
+  drawChecklist,
+  drawHeadline,
+  drawLabel,
+} from '../../typography/headline.js';
+import { drawAgencyTerms } from './terms.js';
 
 export const ownIdentity = defineDesign({
   id: 'recruitment-own-identity',

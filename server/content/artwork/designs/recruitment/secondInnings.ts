@@ -1,11 +1,6 @@
-import { drawAgencyTerms } from './terms.js';
-import {
-  drawBody,
-  drawGroundShadow,
-  drawHeadline,
-} from '../../motifs/business/index.js';
 import { drawBackground, drawGlow } from '../../motifs/light.js';
 import { drawPerson, GRANDFATHER } from '../../motifs/people/index.js';
+import { drawGroundShadow } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
   defineDesign,
@@ -16,6 +11,8 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { drawBody, drawHeadline } from '../../typography/headline.js';
+import { drawAgencyTerms } from './terms.js';
 
 const CRICKET_BAT = drawAt(
   0,

@@ -1,10 +1,6 @@
 import { CAKE_CANDLE_POSITIONS, drawCake } from '../../motifs/cake.js';
-import {
-  drawBalloon,
-  drawBunting,
-  drawGift,
-} from '../../motifs/celebration.js';
-import { defineGreeting } from '../../motifs/greeting.js';
+import { drawBalloon, drawGift } from '../../motifs/celebration.js';
+import { drawBunting } from '../../motifs/cords.js';
 import { drawFlame } from '../../motifs/lamps.js';
 import { drawBackground, drawGlow, drawRays } from '../../motifs/light.js';
 import {
@@ -20,6 +16,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 const PARTY_COLORS = ['#FF5C8A', '#FFC933', '#A78BFA', '#FFFFFF', '#FF8A3D'];
 const BALLOON_COLUMNS = [50, 1030, 130, 950, 40, 1020, 150, 930, 90, 990];

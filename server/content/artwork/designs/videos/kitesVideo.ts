@@ -1,3 +1,8 @@
+import { drawRooftops } from '../../motifs/architecture.js';
+import { drawCord } from '../../motifs/cords.js';
+import { drawKite, drawSpool } from '../../motifs/kites.js';
+import { drawBackground, drawGlow, drawRays } from '../../motifs/light.js';
+import { createJaliPattern } from '../../motifs/ornaments.js';
 import {
   BOY,
   drawPerson,
@@ -5,12 +10,6 @@ import {
   GIRL,
   MOTHER,
 } from '../../motifs/people/index.js';
-import { drawRooftops } from '../../motifs/architecture.js';
-import { drawCord } from '../../motifs/celebration.js';
-import { defineGreeting } from '../../motifs/greeting.js';
-import { drawKite, drawSpool } from '../../motifs/kites.js';
-import { drawBackground, drawGlow, drawRays } from '../../motifs/light.js';
-import { createJaliPattern } from '../../motifs/ornaments.js';
 import { drawCloud } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
@@ -22,6 +21,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 const HAND_POSITION: Point = [330, 400];
 const FLYING_KITES = [

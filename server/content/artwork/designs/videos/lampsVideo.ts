@@ -4,7 +4,6 @@ import {
   drawShikhara,
 } from '../../motifs/architecture.js';
 import { drawFirework } from '../../motifs/celebration.js';
-import { defineGreeting } from '../../motifs/greeting.js';
 import { drawDiya, drawFlame } from '../../motifs/lamps.js';
 import { drawBackground, drawGlow, drawStarField } from '../../motifs/light.js';
 import { drawRipples, drawWaveBand } from '../../motifs/scenery.js';
@@ -19,6 +18,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 const FIREWORKS = [
   { x: 120, y: 130, scale: 1.3, shape: drawFirework('#FF5CA8') },

@@ -1,7 +1,6 @@
-import { drawFamily } from '../../motifs/people/index.js';
 import { drawOpening } from '../../motifs/architecture.js';
-import { defineGreeting } from '../../motifs/greeting.js';
 import { drawBackground, drawGlow } from '../../motifs/light.js';
+import { drawFamily } from '../../motifs/people/index.js';
 import { drawCloud, drawWaveBand } from '../../motifs/scenery.js';
 import {
   createClipPath,
@@ -15,6 +14,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 const LAMP_X = 930;
 const LAMP_Y = 190;

@@ -1,9 +1,9 @@
-import { drawScooter } from '../../motifs/business/index.js';
-import { YOUNG_WOMAN } from '../../motifs/people/index.js';
 import { drawRooftops } from '../../motifs/architecture.js';
-import { defineGreeting } from '../../motifs/greeting.js';
 import { drawBackground, drawRays } from '../../motifs/light.js';
-import { drawCloud, drawRoundTree } from '../../motifs/scenery.js';
+import { YOUNG_WOMAN } from '../../motifs/people/index.js';
+import { drawRoundTree } from '../../motifs/plants.js';
+import { drawCloud } from '../../motifs/scenery.js';
+import { drawScooter } from '../../motifs/vehicles.js';
 import {
   createLinearGradient,
   drawAt,
@@ -15,6 +15,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 const SCOOTER = drawScooter('#0FA3A0', YOUNG_WOMAN);
 const ROADSIDE_TREE = drawRoundTree('#3FA35A');

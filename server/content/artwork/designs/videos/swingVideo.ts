@@ -1,9 +1,9 @@
-import { drawHeart } from '../../motifs/celebration.js';
+import { drawHeart } from '../../motifs/emblems.js';
 import { drawDaisy, drawLeaf, drawRose } from '../../motifs/flowers.js';
-import { defineGreeting } from '../../motifs/greeting.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawMandala, getPetalPath } from '../../motifs/ornaments.js';
-import { drawGrassTufts, drawWaveBand } from '../../motifs/scenery.js';
+import { drawGrassTufts } from '../../motifs/plants.js';
+import { drawWaveBand } from '../../motifs/scenery.js';
 import {
   createLinearGradient,
   darkenColor,
@@ -19,6 +19,7 @@ import {
   SQUARE,
   svg,
 } from '../../pipeline/index.js';
+import { defineGreeting } from '../../typography/greeting.js';
 
 /** A parakeet 200 high that faces right and perches on the origin. */
 function drawParakeet(color: string): string {

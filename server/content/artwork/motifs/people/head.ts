@@ -1,4 +1,5 @@
 import { darkenColor, lightenColor } from '../../pipeline/index.js';
+import { TRIM_GOLD } from './colors.js';
 
 export type HairStyle = keyof typeof HAIR_STYLES;
 export type Accessory = keyof typeof ACCESSORIES;
@@ -13,8 +14,7 @@ export interface HeadOptions {
   gaze?: number;
 }
 
-const INK = '#2A1A1F';
-const GOLD = '#F6BE3A';
+const LINE_COLOR = '#2A1A1F';
 const CENTER_PARTING =
   'M-46 10C-58-44-28-64 0-62C28-64 58-44 46 10C42-6 36-16 24-22C12-28 4-34 0-42C-4-34-12-28-24-22C-36-16-42-6-46 10Z';
 
@@ -66,11 +66,11 @@ const ACCESSORIES = {
   },
   glasses: {
     isOnFace: true,
-    svg: `<g fill="#fff" fill-opacity=".16" stroke="${INK}" stroke-width="2.4"><rect x="-31" y="-8" width="26" height="21" rx="9"/><rect x="5" y="-8" width="26" height="21" rx="9"/><path d="M-5 0q5-4 10 0"/></g>`,
+    svg: `<g fill="#fff" fill-opacity=".16" stroke="${LINE_COLOR}" stroke-width="2.4"><rect x="-31" y="-8" width="26" height="21" rx="9"/><rect x="5" y="-8" width="26" height="21" rx="9"/><path d="M-5 0q5-4 10 0"/></g>`,
   },
   earrings: {
     isOnFace: false,
-    svg: `<g fill="${GOLD}"><circle cx="-43" cy="15" r="3.4"/><circle cx="43" cy="15" r="3.4"/><path d="M-51 30a8 11 0 0 1 16 0ZM35 30a8 11 0 0 1 16 0Z"/></g>`,
+    svg: `<g fill="${TRIM_GOLD}"><circle cx="-43" cy="15" r="3.4"/><circle cx="43" cy="15" r="3.4"/><path d="M-51 30a8 11 0 0 1 16 0ZM35 30a8 11 0 0 1 16 0Z"/></g>`,
   },
   beard: {
     isOnFace: false,
@@ -84,11 +84,11 @@ const ACCESSORIES = {
   mortarboard: {
     isOnFace: false,
     svg: `<path d="M-44-60H44V-28Q0-46-44-28Z" fill="#27305C"/><path d="M0-92L84-66L0-44L-84-66Z" fill="#39457F"/>
-      <path d="M0-68L66-60V-28" fill="none" stroke="${GOLD}" stroke-width="3.5"/><path d="M66-32l-7 26h14Z" fill="${GOLD}"/>`,
+      <path d="M0-68L66-60V-28" fill="none" stroke="${TRIM_GOLD}" stroke-width="3.5"/><path d="M66-32l-7 26h14Z" fill="${TRIM_GOLD}"/>`,
   },
   helmet: {
     isOnFace: false,
-    svg: `<path d="M-42 22Q0 84 42 22" fill="none" stroke="${INK}" stroke-width="4"/>
+    svg: `<path d="M-42 22Q0 84 42 22" fill="none" stroke="${LINE_COLOR}" stroke-width="4"/>
       <path d="M-40 30C-72 20-72-78 0-78C72-78 72 20 40 30L38-12Q36-26 0-26Q-36-26-38-12Z" fill="#FFF7EA"/>
       <path d="M-9-78H9V-34H-9Z" fill="#EF3E4A"/><path d="M-50-24Q0-52 50-24L46-14Q0-34-46-14Z" fill="#27305C"/>`,
   },
@@ -102,8 +102,8 @@ const ACCESSORIES = {
 function drawFace({ skinColor, hairColor, expression }: HeadOptions): string {
   const eyes =
     expression === 'laugh' || expression === 'calm'
-      ? `<path d="M-24 3q7 ${expression === 'calm' ? 7 : -9} 14 0M10 3q7 ${expression === 'calm' ? 7 : -9} 14 0" fill="none" stroke="${INK}" stroke-width="3.2"/>`
-      : `<g fill="${INK}"><ellipse cx="-17" cy="2" rx="4.6" ry="5.8"/><ellipse cx="17" cy="2" rx="4.6" ry="5.8"/></g>
+      ? `<path d="M-24 3q7 ${expression === 'calm' ? 7 : -9} 14 0M10 3q7 ${expression === 'calm' ? 7 : -9} 14 0" fill="none" stroke="${LINE_COLOR}" stroke-width="3.2"/>`
+      : `<g fill="${LINE_COLOR}"><ellipse cx="-17" cy="2" rx="4.6" ry="5.8"/><ellipse cx="17" cy="2" rx="4.6" ry="5.8"/></g>
         <g fill="#fff"><circle cx="-15.6" cy="0" r="1.6"/><circle cx="18.4" cy="0" r="1.6"/></g>`;
   const mouth =
     expression === 'calm'

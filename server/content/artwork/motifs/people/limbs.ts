@@ -1,4 +1,5 @@
 import { darkenColor, type Point } from '../../pipeline/index.js';
+import { TRIM_GOLD } from './colors.js';
 
 /** Joint offsets from the shoulder; positive x points away from the body. */
 export interface ArmJoints {
@@ -103,7 +104,7 @@ export function drawArm(options: ArmOptions): string {
       )
     : '';
   const bangles = options.hasBangles
-    ? '<path d="M-6-10V10M-17-11V11" stroke="#F6BE3A" stroke-width="4"/><path d="M-11.5-10V10" stroke="#C81E3C" stroke-width="4"/>'
+    ? `<path d="M-6-10V10M-17-11V11" stroke="${TRIM_GOLD}" stroke-width="4"/><path d="M-11.5-10V10" stroke="#C81E3C" stroke-width="4"/>`
     : '';
   return `<g transform="translate(${side * shoulder[0]} ${shoulder[1]}) scale(${side} 1)">
     ${drawSegment([origin, elbow], [thickness, elbowRadius], skinColor)}${upperSleeve}

@@ -1,4 +1,5 @@
 import { darkenColor, lightenColor } from '../../pipeline/index.js';
+import { TRIM_GOLD } from './colors.js';
 
 export type Outfit = keyof typeof OUTFITS;
 
@@ -18,8 +19,6 @@ interface OutfitStyle {
   /** `hemY` is the lowest y that a long garment reaches in the current stance. */
   draw: (colors: OutfitColors, hemY: number) => string;
 }
-
-const GOLD = '#F6BE3A';
 
 function drawBroadTorso(color: string, hemY: number, hemWidth = 56): string {
   return `<path d="M-18-466L-52-452Q-64-446-62-420L-53-330L${-hemWidth} ${hemY}Q0 ${hemY + 12} ${hemWidth} ${hemY}L53-330L62-420Q64-446 52-452L18-466Z" fill="${color}"/>
@@ -54,13 +53,13 @@ function drawOpenJacket(colors: OutfitColors, hemY: number): string {
 }
 
 /** Garments for a figure whose feet are at y = 0 and whose neck is at y = -466. */
-export const OUTFITS = {
+const OUTFITS = {
   shirt: {
     hasLongSleeve: true,
     isSlim: false,
     draw: ({ topColor, bottomColor, skinColor }) =>
       `<path d="M-54-300H54V-256H-54Z" fill="${bottomColor}"/>${drawBroadTorso(topColor, -296, 54)}
-      <path d="M-54-294Q0-284 54-294" fill="none" stroke="#3B2620" stroke-linecap="butt" stroke-width="10"/><rect x="-8" y="-295" width="16" height="12" rx="2" fill="${GOLD}"/>
+      <path d="M-54-294Q0-284 54-294" fill="none" stroke="#3B2620" stroke-linecap="butt" stroke-width="10"/><rect x="-8" y="-295" width="16" height="12" rx="2" fill="${TRIM_GOLD}"/>
       ${drawCollar(lightenColor(topColor, 0.45), skinColor)}${drawButtons(darkenColor(topColor, 0.3), 110)}<path d="M18-408h24v22l-12 6l-12-6Z" fill="${darkenColor(topColor, 0.1)}"/>`,
   },
   tShirt: {
@@ -76,7 +75,7 @@ export const OUTFITS = {
     draw: ({ topColor, accentColor }, hemY) =>
       `${drawBroadTorso(accentColor, Math.min(-170, hemY), 64)}${drawBroadTorso(topColor, -268, 59)}
       <path d="M-19-476Q0-466 19-476L21-460Q0-448-21-460Z" fill="${darkenColor(topColor, 0.2)}"/><path d="M0-462V-264" stroke="${darkenColor(topColor, 0.2)}" stroke-width="3"/>
-      ${drawButtons(GOLD, 135)}<path d="M20-402l8-13l5 7l6-6l3 12Z" fill="${accentColor}"/>`,
+      ${drawButtons(TRIM_GOLD, 135)}<path d="M20-402l8-13l5 7l6-6l3 12Z" fill="${accentColor}"/>`,
   },
   blazer: {
     hasLongSleeve: true,
@@ -105,7 +104,7 @@ export const OUTFITS = {
       const hemY = Math.min(-150, longestHemY);
       return `${drawSlimTorso(topColor, hemY, 72)}${drawHemBand(accentColor, hemY, 71)}
         <path d="M-26-330V${hemY - 26}M0-400V${hemY - 20}M-50-250V${hemY - 26}M24-330V${hemY - 26}" stroke="${lightenColor(topColor, 0.55)}" stroke-width="6" stroke-dasharray="0 24"/>
-        ${drawNeckline(skinColor, GOLD)}<path d="M20-464L46-453C50-380 58-300 70 ${hemY - 44}L30 ${hemY - 34}C30-300 22-380 20-464Z" fill="${accentColor}"/>
+        ${drawNeckline(skinColor, TRIM_GOLD)}<path d="M20-464L46-453C50-380 58-300 70 ${hemY - 44}L30 ${hemY - 34}C30-300 22-380 20-464Z" fill="${accentColor}"/>
         <path d="M33-452C34-380 42-300 50 ${hemY - 44}" fill="none" stroke="${darkenColor(accentColor, 0.14)}" stroke-width="3"/>`;
     },
   },
@@ -115,12 +114,12 @@ export const OUTFITS = {
     sleeveColorKey: 'accentColor',
     legColorKey: 'topColor',
     draw: ({ topColor, accentColor, skinColor }, hemY) =>
-      `<path d="M40-450C84-420 84-300 100-210L50-190Z" fill="${darkenColor(topColor, 0.2)}"/><path d="M100-212L50-192" stroke="${GOLD}" stroke-linecap="butt" stroke-width="12"/>
-      ${drawSlimTorso(accentColor, -300, 48)}${drawNeckline(skinColor, GOLD)}
+      `<path d="M40-450C84-420 84-300 100-210L50-190Z" fill="${darkenColor(topColor, 0.2)}"/><path d="M100-212L50-192" stroke="${TRIM_GOLD}" stroke-linecap="butt" stroke-width="12"/>
+      ${drawSlimTorso(accentColor, -300, 48)}${drawNeckline(skinColor, TRIM_GOLD)}
       <path d="M-41-346C-72-290-68-220-74 ${hemY}Q0 ${hemY + 16} 74 ${hemY}C68-220 72-290 41-346Z" fill="${darkenColor(topColor, 0.1)}"/>
-      <path d="M2-280L-28 ${hemY}M6-280L-4 ${hemY}M10-280L22 ${hemY}" stroke="${darkenColor(topColor, 0.26)}" stroke-width="3"/>${drawHemBand(GOLD, hemY, 73)}
+      <path d="M2-280L-28 ${hemY}M6-280L-4 ${hemY}M10-280L22 ${hemY}" stroke="${darkenColor(topColor, 0.26)}" stroke-width="3"/>${drawHemBand(TRIM_GOLD, hemY, 73)}
       <path d="M20-465L48-452C60-410 46-380 46-346C62-300 30-226-66-206C-68-270-58-316-43-350C-34-400 0-424 20-465Z" fill="${topColor}"/>
-      <path d="M22-463C2-424-32-400-42-348M47-344C60-298 30-228-66-208" fill="none" stroke="${GOLD}" stroke-linecap="butt" stroke-width="9"/>
+      <path d="M22-463C2-424-32-400-42-348M47-344C60-298 30-228-66-208" fill="none" stroke="${TRIM_GOLD}" stroke-linecap="butt" stroke-width="9"/>
       <path d="M34-446C24-390-10-340-52-300M40-410C34-340 0-280-56-250" fill="none" stroke="${lightenColor(topColor, 0.55)}" stroke-width="5" stroke-dasharray="0 19"/>`,
   },
   frock: {

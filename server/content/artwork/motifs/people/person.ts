@@ -1,7 +1,7 @@
 import { darkenColor } from '../../pipeline/index.js';
 import { drawHairBack, drawHead, type HeadOptions } from './head.js';
-import { drawLegs, STANCES, type Stance } from './legs.js';
-import { drawArm, type ArmPose } from './limbs.js';
+import { drawLegs, type Stance, STANCES } from './legs.js';
+import { type ArmPose, drawArm } from './limbs.js';
 import { getOutfitStyle, type Outfit, type OutfitColors } from './outfits.js';
 
 export interface Character extends HeadOptions, OutfitColors {

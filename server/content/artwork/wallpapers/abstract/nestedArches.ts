@@ -1,4 +1,4 @@
-import { drawArch } from '../../motifs/business/index.js';
+import { drawArch } from '../../motifs/architecture.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawBirds } from '../../motifs/scenery.js';
 import {

@@ -1,4 +1,4 @@
-import { drawCityRow } from '../../motifs/business/index.js';
+import { drawCityRow } from '../../motifs/buildings.js';
 import { drawKite } from '../../motifs/kites.js';
 import { drawCloud } from '../../motifs/scenery.js';
 import {

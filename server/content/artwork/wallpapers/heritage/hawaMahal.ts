@@ -1,4 +1,4 @@
-import { drawArch } from '../../motifs/business/index.js';
+import { drawArch } from '../../motifs/architecture.js';
 import { drawBirds } from '../../motifs/scenery.js';
 import {
   createLinearGradient,

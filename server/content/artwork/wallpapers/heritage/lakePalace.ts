@@ -1,5 +1,4 @@
-import { drawChhatri, drawDome } from '../../motifs/architecture.js';
-import { drawArch } from '../../motifs/business/index.js';
+import { drawArch, drawChhatri, drawDome } from '../../motifs/architecture.js';
 import { drawDiya } from '../../motifs/lamps.js';
 import { drawBackground } from '../../motifs/light.js';
 import { createJaliPattern, getArchPath } from '../../motifs/ornaments.js';

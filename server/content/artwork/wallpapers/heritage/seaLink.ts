@@ -1,4 +1,4 @@
-import { drawCityRow } from '../../motifs/business/index.js';
+import { drawCityRow } from '../../motifs/buildings.js';
 import { drawGlow, drawStarField } from '../../motifs/light.js';
 import { drawFullMoon, drawRipples } from '../../motifs/scenery.js';
 import {

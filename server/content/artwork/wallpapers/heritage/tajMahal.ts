@@ -1,5 +1,4 @@
-import { drawChhatri } from '../../motifs/architecture.js';
-import { drawArch } from '../../motifs/business/index.js';
+import { drawArch, drawChhatri } from '../../motifs/architecture.js';
 import { drawGlow } from '../../motifs/light.js';
 import { drawBirds, drawRipples } from '../../motifs/scenery.js';
 import {

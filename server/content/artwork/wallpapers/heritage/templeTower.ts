@@ -1,6 +1,7 @@
-import { drawArch, drawCoconutPalm } from '../../motifs/business/index.js';
+import { drawArch } from '../../motifs/architecture.js';
 import { drawGlow, drawStarField } from '../../motifs/light.js';
 import { drawPetalRing } from '../../motifs/ornaments.js';
+import { drawCoconutPalm } from '../../motifs/plants.js';
 import { drawBirds } from '../../motifs/scenery.js';
 import {
   createLinearGradient,

@@ -1,5 +1,8 @@
-import { drawChhatri, drawShikhara } from '../../motifs/architecture.js';
-import { drawArch } from '../../motifs/business/index.js';
+import {
+  drawArch,
+  drawChhatri,
+  drawShikhara,
+} from '../../motifs/architecture.js';
 import { drawDiya } from '../../motifs/lamps.js';
 import { drawStarField } from '../../motifs/light.js';
 import { drawBirds, drawCrescent } from '../../motifs/scenery.js';

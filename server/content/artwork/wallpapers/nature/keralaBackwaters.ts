@@ -1,8 +1,5 @@
-import {
-  drawArch,
-  drawCoconutPalm,
-  drawShrub,
-} from '../../motifs/business/index.js';
+import { drawArch } from '../../motifs/architecture.js';
+import { drawCoconutPalm, drawShrub } from '../../motifs/plants.js';
 import { drawBirds } from '../../motifs/scenery.js';
 import { drawAt, flipShape, repeatShape, svg } from '../../pipeline/index.js';
 import {

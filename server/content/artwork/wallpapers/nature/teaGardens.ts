@@ -1,4 +1,5 @@
-import { drawHouse, drawTree } from '../../motifs/business/index.js';
+import { drawHouse } from '../../motifs/buildings.js';
+import { drawTree } from '../../motifs/plants.js';
 import { drawBirds } from '../../motifs/scenery.js';
 import {
   createClipPath,

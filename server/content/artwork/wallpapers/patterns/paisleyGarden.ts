@@ -1,7 +1,7 @@
-import { drawSapling } from '../../motifs/business/index.js';
 import { drawLeaf } from '../../motifs/flowers.js';
 import { drawBackground } from '../../motifs/light.js';
 import { drawPetalRing } from '../../motifs/ornaments.js';
+import { drawSapling } from '../../motifs/plants.js';
 import {
   drawAt,
   flipShape,

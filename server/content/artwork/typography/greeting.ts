@@ -1,4 +1,3 @@
-import { layoutText } from '../pipeline/text.js';
 import {
   defineDesign,
   type Design,
@@ -12,6 +11,7 @@ import {
   svg,
   type TextOptions,
 } from '../pipeline/index.js';
+import { layoutText } from '../pipeline/text.js';
 
 /** English puts the short line before the name ("Happy Holi"); Hindi and Gujarati often put it after. */
 export interface GreetingCopy {

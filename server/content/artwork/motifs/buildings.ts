@@ -1,23 +1,11 @@
-import { darkenColor, lightenColor } from '../../pipeline/index.js';
-import { drawMedicalCross } from './money.js';
+import { darkenColor, lightenColor } from '../pipeline/index.js';
+import { drawArch } from './architecture.js';
+import { drawMedicalCross } from './emblems.js';
 
-const GLASS = '#FFE08A';
-
-/** Draws a pointed arch that stands on (`x`, `y`). */
-export function drawArch(
-  x: number,
-  y: number,
-  width: number,
-  height: number,
-  attributes: string,
-): string {
-  const half = width / 2;
-  return `<path transform="translate(${x} ${y})" ${attributes}
-    d="M${-half} 0V${half * 1.15 - height}C${-half} ${half * 0.4 - height} ${-half * 0.3} ${half * 0.35 - height} 0 ${-height}C${half * 0.3} ${half * 0.35 - height} ${half} ${half * 0.4 - height} ${half} ${half * 1.15 - height}V0Z"/>`;
-}
+const LIT_WINDOW_COLOR = '#FFE08A';
 
 function drawWindow(x: number, y: number, frameColor: string): string {
-  return `<g transform="translate(${x} ${y})"><rect x="-28" y="-34" width="56" height="68" fill="${GLASS}" stroke="${frameColor}" stroke-width="6"/>
+  return `<g transform="translate(${x} ${y})"><rect x="-28" y="-34" width="56" height="68" fill="${LIT_WINDOW_COLOR}" stroke="${frameColor}" stroke-width="6"/>
     <path d="M0-34V34M-28-6H28" stroke="${frameColor}" stroke-width="4"/><path d="M-42-38L-34-50H34L42-38Z" fill="${frameColor}"/></g>`;
 }
 
@@ -42,7 +30,7 @@ export function drawHouse(
   trimColor: string,
 ): string {
   return `<path d="M-140-350H140V-200H-140Z" fill="${wallColor}"/><path d="M-140-350H140V-332H-140Z" fill="${darkenColor(wallColor, 0.14)}"/>${drawTiledRoof(178, -350, 84, roofColor)}
-    ${[-82, 0, 82].map(x => drawArch(x, -236, 50, 84, `fill="${GLASS}" stroke="${trimColor}" stroke-width="6"`)).join('')}
+    ${[-82, 0, 82].map(x => drawArch(x, -236, 50, 84, `fill="${LIT_WINDOW_COLOR}" stroke="${trimColor}" stroke-width="6"`)).join('')}
     <path d="M-140-262H140" stroke="#fff" stroke-width="6"/><path d="M-138-244H142" stroke="#fff" stroke-linecap="butt" stroke-width="36" stroke-dasharray="5 12"/>
     <path d="M-195-180H195V0H-195Z" fill="${wallColor}"/><path d="M-195-180H195V-160H-195Z" fill="${darkenColor(wallColor, 0.14)}"/>${drawTiledRoof(230, -180, 48, roofColor)}
     ${drawWindow(-122, -86, trimColor)}${drawWindow(122, -86, trimColor)}<path d="M-195-22H195V0H-195Z" fill="${darkenColor(wallColor, 0.22)}"/>

@@ -1,4 +1,4 @@
-import { darkenColor, lightenColor } from '../../pipeline/index.js';
+import { darkenColor } from '../pipeline/index.js';
 
 /** Draws a rupee sign about 100 high, centred on the origin. */
 export function drawRupeeSign(color: string): string {
@@ -32,37 +32,4 @@ export function drawMoneyPot(color: string): string {
     <rect x="-36" y="-184" width="72" height="12" rx="6" fill="${darkenColor(color, 0.7)}"/>
     <g fill="none" stroke="#FFF4DD"><path d="M-117-140Q0-104 117-140M-113-76Q0-36 113-76" stroke-width="5"/>
     <path d="M-110-102l16-16l16 25l19-17l19 24l20-20l20 23l20-23l20 20l19-24l19 17l16-25l16 16" stroke-width="4"/><path d="M-92-50Q0-14 92-50" stroke-width="7" stroke-dasharray="0 18"/></g>`;
-}
-
-/** Draws a shield 200 wide and 240 high around the origin, with `emblem` on it. */
-export function drawShield(
-  color: string,
-  rimColor: string,
-  emblem: string,
-): string {
-  const outline =
-    'M0-120C30-98 66-90 100-90V-6C100 56 56 98 0 122C-56 98-100 56-100-6V-90C-66-90-30-98 0-120Z';
-  return `<path d="${outline}" fill="${rimColor}"/><g transform="scale(.87)"><path d="${outline}" fill="${color}"/>
-    <path d="M0-120C30-98 66-90 100-90V-6C100 56 56 98 0 122Z" fill="${darkenColor(color, 0.12)}"/></g>${emblem}`;
-}
-
-export function drawCheckMark(color: string): string {
-  return `<path d="M-38 0L-11 28L40-30" fill="none" stroke="${color}" stroke-width="20"/>`;
-}
-
-export function drawMedicalCross(color: string): string {
-  return `<path d="M-14-42H14V-14H42V14H14V42H-14V14H-42V-14H-14Z" fill="${color}" stroke="${color}" stroke-width="6"/>`;
-}
-
-/** Draws an umbrella 520 wide; the origin is on the shaft, level with the canopy's rim. */
-export function drawUmbrella(
-  color: string,
-  stripeColor: string,
-  shaftLength: number,
-): string {
-  return `<path d="M0-204V${shaftLength}a20 20 0 0 1-40 0" fill="none" stroke="#F6E7C8" stroke-width="9"/>
-    <path d="M-260 0L-220-44H220L260 0Q0 44-260 0Z" fill="${darkenColor(color, 0.42)}"/><path d="M0-30V30" stroke="#F6E7C8" stroke-linecap="butt" stroke-width="9"/>
-    <path d="M-260 0C-240-120-120-184 0-184C120-184 240-120 260 0Q214-34 166-4Q112-46 58-8Q0-50-58-8Q-112-46-166-4Q-214-34-260 0Z" fill="${color}"/>
-    <path d="M0-184C-90-166-156-100-166-4Q-112-46-58-8C-56-90-34-150 0-184C34-150 56-90 58-8Q112-46 166-4C156-100 90-166 0-184Z" fill="${stripeColor}"/>
-    <path d="M-226-48Q0-100 226-48" fill="none" stroke="${lightenColor(stripeColor, 0.8)}" stroke-width="8" stroke-dasharray="0 22"/>`;
 }

@@ -1,3 +1,4 @@
+import { drawCheckMark } from '../motifs/emblems.js';
 import {
   type Box,
   drawAt,
@@ -6,8 +7,8 @@ import {
   type Point,
   svg,
   type TextOptions,
-} from '../../pipeline/index.js';
-import { drawCheckMark } from './money.js';
+} from '../pipeline/index.js';
+import { layoutText } from '../pipeline/text.js';
 
 type TextContext<Copy> = Pick<
   DrawingContext<Copy>,
@@ -48,6 +49,15 @@ export function getDisplayLineHeight(
   return language === 'en' || font === 'serif' ? 1.04 : 1.2;
 }
 
+/** Capitals, digits, tall Latin letters, and Indic signs that are written above the line. */
+const ASCENDER_PATTERN =
+  /[A-Z\dbdfhijklt]|[\u0901\u0902\u093F\u0940\u0945-\u094C\u0A82\u0ABF\u0AC0\u0AC5-\u0ACC]/;
+
+/** Text is placed by its outlines, so a first line without an ascender needs a wider gap above it. */
+function hasAscender(text: string): boolean {
+  return ASCENDER_PATTERN.test(text.split('\n')[0] ?? '');
+}
+
 interface HeadlineOptions {
   box: Box;
   font: TextOptions['font'];
@@ -72,7 +82,7 @@ export function drawHeadline(
       ? 'rounded'
       : preferredFont;
   const leadHeight = height * (copy.accent.includes('\n') ? 0.24 : 0.36);
-  const gap = height * 0.08;
+  const gap = height * (hasAscender(copy.accent) ? 0.08 : 0.14);
   return (
     drawText(copy.lead, {
       box: [x, y, width, leadHeight],
@@ -93,20 +103,34 @@ export function drawHeadline(
   );
 }
 
-/** Draws `copy.points` as ticked rows that share the height of `box`. */
+/** Draws `copy.points` as ticked rows that share the height of `box` and one font size. */
 export function drawChecklist(
-  { copy, drawText }: TextContext<{ points: string[] }>,
+  { copy, drawText, language }: TextContext<{ points: string[] }>,
   [x, y, width, height]: Box,
   [fill, tickColor]: ColorPair,
 ): string {
   const rowHeight = height / copy.points.length;
   const radius = rowHeight * 0.32;
   const indent = radius * 2 + 16;
+  const getRowOptions = (top: number, size: number): TextOptions => ({
+    box: [x + indent, top + 3, width - indent, rowHeight - 6],
+    font: 'sansBold',
+    size,
+    fill,
+    align: 'left',
+  });
+  const sharedSize = Math.min(
+    ...copy.points.map(
+      point =>
+        layoutText(point, language, getRowOptions(y, rowHeight * 0.54))
+          .fontSize,
+    ),
+  );
   return svg`${copy.points.map((point, index) => {
     const top = y + index * rowHeight;
     return svg`
       ${drawAt(x + radius, top + rowHeight / 2, svg`<circle r="${radius}" fill="${tickColor}"/>${drawAt(0, 0, drawCheckMark('#FFFFFF'), radius / 80)}`)}
-      ${drawText(point, { box: [x + indent, top + 3, width - indent, rowHeight - 6], font: 'sansBold', size: rowHeight * 0.54, fill, align: 'left' })}`;
+      ${drawText(point, getRowOptions(top, sharedSize))}`;
   })}`;
 }
 

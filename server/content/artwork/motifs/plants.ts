@@ -1,5 +1,12 @@
-import { drawLeaf } from '../flowers.js';
-import { darkenColor, lightenColor } from '../../pipeline/index.js';
+import {
+  type Box,
+  darkenColor,
+  drawAt,
+  lightenColor,
+  scatterShapes,
+  svg,
+} from '../pipeline/index.js';
+import { drawLeaf } from './flowers.js';
 
 /** Draws a leafy stem that grows from the origin; each pair of leaves adds 46. */
 export function drawSapling(color: string, pairCount: number): string {
@@ -84,12 +91,21 @@ export function drawCoconutPalm(leafColor: string, trunkColor: string): string {
     <circle cx="-13" cy="16" r="13" fill="${trunkColor}"/><circle cx="12" cy="18" r="13" fill="${trunkColor}"/></g>`;
 }
 
-/** Draws a slatted park bench, 480 wide, standing on the origin. */
-export function drawBench(color: string): string {
-  return `<path d="M-200 0V-300M200 0V-300" stroke="#33232A" stroke-linecap="butt" stroke-width="14"/><path d="M-232-290H232M-232-246H232M-232-202H232" stroke="${color}" stroke-width="32"/>
-    <path d="M-246-146H246" stroke="${darkenColor(color, 0.2)}" stroke-width="30"/>`;
+/** A tree for the far distance, 200 high, whose base is at the origin. */
+export function drawRoundTree(color: string): string {
+  return svg`
+    <path d="M-7 0L-4-90H4L7 0Z" fill="${darkenColor(color, 0.5)}"/>
+    <g fill="${color}"><circle cx="-46" cy="-92" r="42"/><circle cx="46" cy="-94" r="44"/><circle cy="-138" r="58"/><circle cy="-90" r="40"/></g>
+    <g fill="${lightenColor(color, 0.14)}"><circle cx="-14" cy="-156" r="30"/><circle cx="-54" cy="-104" r="22"/><circle cx="40" cy="-108" r="20"/></g>`;
 }
 
-export function drawGroundShadow(x: number, y: number, radius: number): string {
-  return `<ellipse cx="${x}" cy="${y}" rx="${radius}" ry="${Math.min(16, radius / 6)}" fill="#1B0A24" opacity=".18"/>`;
+export function drawGrassTufts(box: Box, count: number, color: string): string {
+  return scatterShapes({ box, count, seed: count }, (_, random) =>
+    drawAt(
+      0,
+      0,
+      svg`<path d="M-8 0L-18-22L-3-6L0-32L5-6L19-24L9 0Z" fill="${color}"/>`,
+      0.7 + random() * 0.6,
+    ),
+  );
 }

@@ -1,16 +1,18 @@
-import { darkenColor, lightenColor } from '../../pipeline/index.js';
-import { drawSegment } from '../people/limbs.js';
-import { drawHairBack, drawHead } from '../people/head.js';
-import type { Character } from '../people/person.js';
+import { darkenColor, lightenColor } from '../pipeline/index.js';
+import { drawHairBack, drawHead } from './people/head.js';
+import { drawSegment } from './people/limbs.js';
+import type { Character } from './people/person.js';
 
-const TYRE = '#241F33';
+const TYRE_COLOR = '#241F33';
 
-function drawWheel(x: number, radius: number): string {
-  return `<g transform="translate(${x} ${-radius})"><circle r="${radius}" fill="${TYRE}"/><circle r="${radius * 0.6}" fill="#E3E7F0"/>
+/** Draws a wheel that stands on (`x`, 0). */
+export function drawWheel(x: number, radius: number): string {
+  return `<g transform="translate(${x} ${-radius})"><circle r="${radius}" fill="${TYRE_COLOR}"/><circle r="${radius * 0.6}" fill="#E3E7F0"/>
     <circle r="${radius * 0.37}" fill="none" stroke="#8A93AB" stroke-linecap="butt" stroke-width="${radius * 0.24}" stroke-dasharray="${radius * 0.2} ${radius * 0.265}"/><circle r="${radius * 0.13}" fill="#8A93AB"/></g>`;
 }
 
-function drawOccupant(character: Character, x: number): string {
+/** Draws the head and shoulders of a passenger who faces right, with the eyes at (`x`, -190). */
+export function drawOccupant(character: Character, x: number): string {
   const head = { ...character, gaze: 1 };
   return `<g transform="translate(${x} -190) scale(.56)">${drawHairBack(head)}<path d="M-56 74Q-50 48 0 48Q50 48 56 74Z" fill="${character.topColor}"/>${drawHead(head)}</g>`;
 }

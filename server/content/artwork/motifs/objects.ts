@@ -1,5 +1,5 @@
-import { darkenColor, lightenColor } from '../../pipeline/index.js';
-import { drawCheckMark } from './money.js';
+import { darkenColor, lightenColor } from '../pipeline/index.js';
+import { drawCheckMark } from './emblems.js';
 
 /** Draws a wall calendar of 340 x 340 around the origin, with one date ringed. */
 export function drawCalendar(color: string): string {
@@ -65,14 +65,13 @@ export function drawTeaCup(): string {
     <path d="M-8-46q-8-10 0-18t0-18M9-46q-8-10 0-18" fill="none" stroke="#fff" stroke-width="4" opacity=".75"/>`;
 }
 
-/** Draws a trophy 200 high that stands on the origin. */
-export function drawTrophy(): string {
-  return `<path d="M-52-176H-86C-88-130-66-114-40-110M52-176H86C88-130 66-114 40-110" fill="none" stroke="#E9A019" stroke-linecap="butt" stroke-width="12"/>
-    <path d="M-10-90H10L16-34H-16Z" fill="#E9A019"/><path d="M-60-200H60C62-120 40-82 0-82C-40-82-62-120-60-200Z" fill="#FFCB3D"/><path d="M26-200H60C62-120 40-82 0-82C24-104 30-150 26-200Z" fill="#F7B11F"/>
-    <path d="M0-174l8 18l20 2l-15 13l5 20l-18-11l-18 11l5-20l-15-13l20-2Z" fill="#FFF6D6"/><rect x="-46" y="-38" width="92" height="38" rx="6" fill="#5B2F27"/><rect x="-24" y="-26" width="48" height="14" rx="3" fill="#FFCB3D"/>`;
-}
-
 /** Draws a key 150 long whose ring is centred on the origin and whose blade points up. */
 export function drawKey(color: string): string {
   return `<g fill="none" stroke="${color}" stroke-width="15"><circle r="25"/><path d="M0-26V-128M0-112H30M0-84H22"/></g>`;
+}
+
+/** Draws a slatted park bench, 480 wide, standing on the origin. */
+export function drawBench(color: string): string {
+  return `<path d="M-200 0V-300M200 0V-300" stroke="#33232A" stroke-linecap="butt" stroke-width="14"/><path d="M-232-290H232M-232-246H232M-232-202H232" stroke="${color}" stroke-width="32"/>
+    <path d="M-246-146H246" stroke="${darkenColor(color, 0.2)}" stroke-width="30"/>`;
 }

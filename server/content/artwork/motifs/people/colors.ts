@@ -1,0 +1,2 @@
+/** Jewellery, buttons and embroidery. */
+export const TRIM_GOLD = '#F6BE3A';
