@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
 
 import type { Dependencies } from './dependencies.js';
+import { createHttpServer } from './http/httpServer.js';
 import { startJobWorker } from './jobs/worker.js';
 
-/** Longer than the usual 60 s of a proxy, so that the proxy closes an idle connection first. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
 
 interface RunningServer {
@@ -31,12 +31,12 @@ async function drainHttpServer(server: Server): Promise<void> {
 
 export async function startServer(
   dependencies: Dependencies,
-  app: RequestListener,
+  app: Express,
 ): Promise<RunningServer> {
   const { config, pool } = dependencies;
   await mkdir(config.MEDIA_DIRECTORY, { recursive: true });
   const jobWorker = await startJobWorker(dependencies);
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const server = createHttpServer(app);
   await once(server.listen(config.PORT, config.HOST), 'listening');
 
   return {

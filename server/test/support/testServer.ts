@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -15,6 +14,7 @@ import {
   createDependencies,
   type Dependencies,
 } from '../../src/dependencies.js';
+import { createHttpServer } from '../../src/http/httpServer.js';
 import { createRunnerOptions } from '../../src/jobs/worker.js';
 import type { Logger } from '../../src/logger.js';
 import { CACHE_DIRECTORY } from '../../src/paths.js';
@@ -55,7 +55,7 @@ export async function startTestServer(
   );
   const dependencies = createDependencies(config, logger);
   const { database } = dependencies;
-  const server = createServer(createApp(dependencies));
+  const server = createHttpServer(createApp(dependencies));
   await once(server.listen(0, config.HOST), 'listening');
   const url = `http://${config.HOST}:${(server.address() as AddressInfo).port}`;
 
