@@ -1,6 +1,6 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { Overlay } from './Overlay';
+import { Overlay, OverlayHost } from './Overlay';
 
 jest.mock('../../theme', () => ({ createStyles: () => () => ({}) }));
 
@@ -26,4 +26,17 @@ it('gives Back to the top overlay after the one beneath it renders again', () =>
   [...listeners].at(-1)?.({ type: 'hardwareBackPress', timeStamp: 0 });
 
   expect(closeDialog).toHaveBeenCalledTimes(1);
+});
+
+it('hides a covered overlay from screen readers', () => {
+  render(
+    <OverlayHost>
+      <Overlay label="Sheet" onClose={jest.fn()} />
+      <Overlay label="Dialog" onClose={jest.fn()} />
+    </OverlayHost>,
+  );
+
+  expect(screen.queryAllByLabelText(/Sheet|Dialog/)).toEqual([
+    screen.getByLabelText('Dialog'),
+  ]);
 });

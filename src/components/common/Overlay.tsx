@@ -1,5 +1,4 @@
 import {
-  Fragment,
   useEffect,
   useEffectEvent,
   useId,
@@ -35,7 +34,7 @@ function setOverlayNode(id: string, node: ReactNode): void {
   useOverlayStore.setState({ nodes });
 }
 
-/** Renders every mounted `Overlay` above `children`, and hides `children` from screen readers meanwhile. */
+/** Renders every mounted `Overlay` above `children`, and hides all but the top layer from screen readers. */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const nodes = useOverlayStore(state => state.nodes);
@@ -48,8 +47,15 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
       >
         {children}
       </View>
-      {[...nodes].map(([id, node]) => (
-        <Fragment key={id}>{node}</Fragment>
+      {[...nodes].map(([id, node], index) => (
+        <View
+          key={id}
+          style={StyleSheet.absoluteFill}
+          aria-hidden={index < nodes.size - 1}
+          collapsable={false}
+        >
+          {node}
+        </View>
       ))}
     </View>
   );
