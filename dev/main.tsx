@@ -9,6 +9,7 @@ import { installFontScale } from './preview/browser/fontScale';
 import { installNetworkSwitch } from './preview/browser/networkSwitch';
 import './preview/browser/phone.css';
 import { storageKeys } from './preview/browser/storageKeys';
+import { flushDatabases } from './preview/browser/wasmSqlDriver';
 import { loadDeviceStore } from './preview/browser/webStorage';
 import { phoneReadyMessage } from './preview/phoneControls';
 import { setSwitches } from './stand-ins/deviceStore';
@@ -31,6 +32,7 @@ export async function mountPhone(container: HTMLElement): Promise<void> {
     pressNotification: platform.pressNotification,
     setSwitches: changes => setSwitches(store, changes),
     navigate: navigateToRoute,
+    flushDatabases,
     getRouteName,
   };
   window.parent.postMessage(phoneReadyMessage, location.origin);

@@ -9,6 +9,7 @@ export interface PhoneControls {
   pressBack(): void;
   pressNotification(link: string): void;
   navigate(routeName: string, params?: object): void;
+  flushDatabases(): Promise<void>;
   /** Undefined until the navigator has mounted. */
   getRouteName(): string | undefined;
 }

@@ -1,3 +1,4 @@
+import type { Page, Route } from '@playwright/test';
 import {
   expect,
   forEachVariant,
@@ -5,6 +6,7 @@ import {
   test,
   waitForTransition,
   type Phone,
+  type TestServer,
 } from '../support/e2e';
 import {
   seedRouteSamples,
@@ -61,6 +63,19 @@ async function captureRoutes(
   }
 }
 
+/** Passes every API request to `handleRoute`, except those that restore the account. */
+async function interceptContentRequests(
+  page: Page,
+  server: TestServer,
+  handleRoute: (route: Route) => unknown,
+): Promise<void> {
+  await page.route(`${server.apiUrl}/**`, route =>
+    /\/(profile|sync)$/.test(route.request().url())
+      ? route.fallback()
+      : handleRoute(route),
+  );
+}
+
 forEachVariant(() => {
   test.slow();
 
@@ -89,7 +104,7 @@ forEachVariant(() => {
   }) => {
     const account = await server.createAccount();
     const samples = await seedRouteSamples(account);
-    await page.route(`${server.apiUrl}/**`, () => undefined);
+    await interceptContentRequests(page, server, () => undefined);
     await phone.open({ account });
     await captureRoutes(phone, samples, 'loading', SERVER_BACKED_ROUTE_NAMES);
   });
@@ -101,10 +116,8 @@ forEachVariant(() => {
   }) => {
     const account = await server.createAccount();
     const samples = await seedRouteSamples(account);
-    await page.route(`${server.apiUrl}/**`, route =>
-      /\/(profile|sync)$/.test(route.request().url())
-        ? route.fallback()
-        : route.fulfill({ status: 500 }),
+    await interceptContentRequests(page, server, route =>
+      route.fulfill({ status: 500 }),
     );
     await phone.open({ account });
     await captureRoutes(phone, samples, 'error', SERVER_BACKED_ROUTE_NAMES);

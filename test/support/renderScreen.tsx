@@ -1,4 +1,4 @@
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { useEffect, type ReactElement } from 'react';
 import {
@@ -94,7 +94,7 @@ export async function renderWithProviders(
 ): Promise<FakePlatform> {
   const platform = await preparePlatform(options);
   const handleMount = jest.fn();
-  render(
+  await renderAsync(
     <AppProviders platform={platform} apiBaseUrl={platform.server.url}>
       {element}
       <MountListener onMount={handleMount} />
@@ -117,10 +117,13 @@ export async function renderScreen<Name extends keyof ParamList>(
   options: RenderOptions & { params?: ParamList[Name] } = {},
 ): Promise<FakePlatform> {
   const platform = await preparePlatform(options);
-  render(<App platform={platform} apiBaseUrl={platform.server.url} />);
+  await renderAsync(
+    <App platform={platform} apiBaseUrl={platform.server.url} />,
+  );
   await waitFor(() => expect(getRouteName()).toBeDefined(), {
     timeout: LAUNCH_TIMEOUT_MS,
   });
-  await act(async () => navigateToRoute(routeName, options.params));
+  act(() => navigateToRoute(routeName, options.params));
+  await waitFor(() => expect(getRouteName()).toBe(routeName));
   return platform;
 }

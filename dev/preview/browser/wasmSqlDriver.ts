@@ -2,9 +2,15 @@ import { createStore, del, get, set } from 'idb-keyval';
 import initSqlJs, { type Database } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { createSerialDatabase } from '../../../src/platform/serialDatabase';
-import type { SqlDriver, SqlValue } from '../../../src/platform/types';
+import type {
+  SqlDatabase,
+  SqlDriver,
+  SqlValue,
+} from '../../../src/platform/types';
 
 const databaseStore = createStore('databases', 'databases');
+
+const openDatabases = new Set<SqlDatabase>();
 
 function runStatement<Row>(
   database: Database,
@@ -39,7 +45,7 @@ export const wasmSqlDriver: SqlDriver = {
     );
     let isInTransaction = false;
 
-    return createSerialDatabase({
+    const serialDatabase: SqlDatabase = await createSerialDatabase({
       async execute<Row>(sql: string, parameters: SqlValue[] = []) {
         if (/^(BEGIN|COMMIT|ROLLBACK$)/.test(sql)) {
           isInTransaction = sql.startsWith('BEGIN');
@@ -50,8 +56,20 @@ export const wasmSqlDriver: SqlDriver = {
         }
         return rows;
       },
-      close: async () => database.close(),
+      async close() {
+        openDatabases.delete(serialDatabase);
+        database.close();
+      },
     });
+    openDatabases.add(serialDatabase);
+    return serialDatabase;
   },
   deleteDatabase: name => del(name, databaseStore),
 };
+
+/** Resolves when every statement that is already queued has been stored. */
+export async function flushDatabases(): Promise<void> {
+  await Promise.allSettled(
+    [...openDatabases].map(database => database.execute('SELECT 1')),
+  );
+}

@@ -13,6 +13,8 @@ import type { PhoneContact } from '../../../src/platform/types';
 import { createStoredValues, type StoredSettings } from '../storedValues';
 import { createTranslator, type Translator } from './translator';
 
+const LAUNCH_TIMEOUT_MS = 60_000;
+
 export interface PhoneSettings extends StoredSettings {
   fontScale: number;
 }
@@ -70,8 +72,17 @@ export class Phone {
         switches: { ...defaultSwitches, ...switches },
       }),
     });
+    // Sign-in ends with the profile stored, so a signed-in test must not start before that.
+    const profileRequest =
+      account &&
+      switches?.isOnline !== false &&
+      this.page.waitForEvent('requestfinished', {
+        predicate: request => request.url() === `${this.apiUrl}/profile`,
+        timeout: LAUNCH_TIMEOUT_MS,
+      });
     await this.page.goto('/');
-    await this.waitForLaunch();
+    await Promise.all([this.waitForLaunch(), profileRequest]);
+    await this.flushDatabases();
     if (route) {
       await this.navigate(route, params);
     }
@@ -79,6 +90,7 @@ export class Phone {
 
   /** Kills and relaunches the app. Storage, switches and pending notifications survive. */
   async restart(): Promise<void> {
+    await this.flushDatabases();
     await this.page.reload();
     await this.waitForLaunch();
   }
@@ -189,6 +201,10 @@ export class Phone {
     );
   }
 
+  private flushDatabases(): Promise<void> {
+    return this.page.evaluate(() => window.phoneControls.flushDatabases());
+  }
+
   private async presetStorage(values: Record<string, string>): Promise<void> {
     await this.page.addInitScript(initialValues => {
       if (location.protocol === 'http:' && localStorage.length === 0) {
@@ -206,7 +222,7 @@ export class Phone {
     await Promise.race([
       this.page
         .locator('#splash')
-        .waitFor({ state: 'detached', timeout: 60_000 }),
+        .waitFor({ state: 'detached', timeout: LAUNCH_TIMEOUT_MS }),
       launchFailure,
     ]);
     this.page.off('pageerror', handleError);
