@@ -165,7 +165,7 @@ test('a book of 2,000 clients renders only the rows near the screen', async ({
     })),
   );
   await phone.open({ account, route: 'Clients' });
-  await expect(page.getByText('2000 people')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText('2,000 people')).toBeVisible({ timeout: 60_000 });
   expect(
     await page.getByRole('button', { name: /^Call Client/ }).count(),
   ).toBeLessThan(60);

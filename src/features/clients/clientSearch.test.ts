@@ -47,6 +47,15 @@ describe('search by name', () => {
     ['mira', 'Meera Shah'],
     ['jose', 'José Dias'],
     ['फरहान', 'फ़रहान'],
+    ['mehta', 'મહેતા'],
+    ['મહેતા', 'Mehta'],
+    ['मेहता', 'મહેતા'],
+    ['rehman', 'રહેમાન'],
+    ['mahesh', 'મહેશ'],
+    ['choudhary', 'ચૌધરી'],
+    ['મિસ્ત્રી', 'Mistry'],
+    ['kapadia', 'કાપડિયા'],
+    ['vyas', 'વ્યાસ'],
   ])('%s finds %s', (query, name) => {
     expect(searchNames([name, 'Rohit Vora'], query)).toEqual([name]);
   });
@@ -97,6 +106,10 @@ describe('search by other fields', () => {
 
   it.each(['00778899', 'p/0077-8899'])('finds the policy number %s', query => {
     expect(searchClients(index, { query })).toEqual([rohit]);
+  });
+
+  it('treats pattern characters in a query as text', () => {
+    expect(searchClients(index, { query: '77[*\\' })).toEqual([]);
   });
 
   it('filters by stage', () => {

@@ -1,23 +1,22 @@
 import type { Client, Policy } from '../../database/records';
-import {
-  compareText,
-  groupItems,
-  memoizeByIdentity,
-} from '../../utils/collections';
+import { compareText, memoizeByIdentity } from '../../utils/collections';
 import { normalizeName } from '../../utils/text';
 import { createPhoneticKey, createPhoneticPattern } from './phoneticKey';
 
 interface SearchEntry {
   client: Client;
   nameKey: string;
-  /** Name, city, phone number and policy numbers. */
+  /** Name, city and phone number. */
   textKey: string;
   /** Name and city. */
   phoneticKey: string;
 }
 
-/** Entries in name order. */
-export type SearchIndex = readonly SearchEntry[];
+export interface SearchIndex {
+  /** In name order. */
+  entries: readonly SearchEntry[];
+  policies: readonly Policy[];
+}
 
 export interface ClientFilter {
   query: string;
@@ -29,70 +28,85 @@ interface SearchTerm {
   word: string;
   wordStart: string;
   phoneticPattern: RegExp | null;
+  policyOwnerIds: Set<string>;
 }
 
 /** From best to worst. */
 const MATCH_RANKS = { nameStart: 0, text: 1, sound: 2, none: 3 };
 
-// An unchanged record keeps its identity, so an edit recomputes the keys of one record.
-
+// An unchanged record or list keeps its identity, so an edit recomputes the keys of one record.
 /** The normalised name after a space, so that a word start is a substring. */
 export const getNameKey = memoizeByIdentity(
   (client: Pick<Client, 'name'>) => ` ${normalizeName(client.name)}`,
 );
 
-const getClientKeys = memoizeByIdentity((client: Client) => {
-  const nameAndCity = `${getNameKey(client)} ${normalizeName(client.city ?? '')}`;
+const getEntry = memoizeByIdentity((client: Client): SearchEntry => {
+  const nameKey = getNameKey(client);
+  const nameAndCity = `${nameKey} ${normalizeName(client.city ?? '')}`;
   // A number may be typed with +91 or with the trunk prefix 0.
   const trunkNumber = client.phone.replace('+91', '0');
   return {
+    client,
+    nameKey,
     textKey: `${nameAndCity} ${client.phone} ${trunkNumber}`,
     phoneticKey: createPhoneticKey(nameAndCity),
   };
 });
 
-const getPolicyKey = memoizeByIdentity((policy: Policy) =>
-  policy.policyNo.toLowerCase().replace(/[\s./_-]/g, ''),
+const getSortedEntries = memoizeByIdentity((clients: readonly Client[]) =>
+  clients
+    .map(getEntry)
+    .sort((first, second) => compareText(first.nameKey, second.nameKey)),
 );
 
 export function createSearchIndex(
   clients: readonly Client[],
   policies: readonly Policy[],
 ): SearchIndex {
-  const policiesByClient = groupItems(policies, policy => policy.clientId);
-  return clients
-    .map(client => {
-      const { textKey, phoneticKey } = getClientKeys(client);
-      const policyKeys =
-        policiesByClient.get(client.id)?.map(getPolicyKey) ?? [];
-      return {
-        client,
-        nameKey: getNameKey(client),
-        textKey: [textKey, ...policyKeys].join(' '),
-        phoneticKey,
-      };
-    })
-    .sort((first, second) => compareText(first.nameKey, second.nameKey));
+  return { entries: getSortedEntries(clients), policies };
 }
 
-function parseQuery(query: string): SearchTerm[] {
+/** Returns the ids of the clients with a policy number that contains `word`, whatever its separators. */
+function findPolicyOwners(
+  word: string,
+  policies: readonly Policy[],
+): Set<string> {
+  const pattern = new RegExp(
+    [...word]
+      .map(character => character.replace(/[\\^$*+?|[\]{}]/, '\\$&'))
+      .join('[\\s./_-]*'),
+    'i',
+  );
+  const clientIds = new Set<string>();
+  for (const { policyNo, clientId } of policies) {
+    if (pattern.test(policyNo)) {
+      clientIds.add(clientId);
+    }
+  }
+  return clientIds;
+}
+
+function parseQuery(query: string, policies: readonly Policy[]): SearchTerm[] {
   // The groups of a phone number form one word.
   const words = normalizeName(query)
     .replace(/(\d) (?=\d)/g, '$1')
     .split(' ')
     .filter(Boolean);
+  // A policy number has digits, so a query without any skips the scan.
+  const hasDigit = words.some(word => /\d/.test(word));
   return words.map(word => ({
     word,
     wordStart: ` ${word}`,
     phoneticPattern: createPhoneticPattern(word),
+    policyOwnerIds: findPolicyOwners(word, hasDigit ? policies : []),
   }));
 }
 
 /** Returns the rank of the term that matches worst. */
 function rankEntry(entry: SearchEntry, terms: SearchTerm[]): number {
   let rank = MATCH_RANKS.nameStart;
-  for (const { word, wordStart, phoneticPattern } of terms) {
-    if (entry.textKey.includes(word)) {
+  for (const { word, wordStart, phoneticPattern, policyOwnerIds } of terms) {
+    if (entry.textKey.includes(word) || policyOwnerIds.has(entry.client.id)) {
       rank = entry.nameKey.includes(wordStart)
         ? rank
         : Math.max(rank, MATCH_RANKS.text);
@@ -110,12 +124,13 @@ function rankEntry(entry: SearchEntry, terms: SearchTerm[]): number {
  * starts with it, then other literal matches, then names and cities that only sound like it.
  */
 export function searchClients(
-  index: SearchIndex,
+  { entries, policies }: SearchIndex,
   { query, stage, tag }: ClientFilter,
 ): Client[] {
-  const terms = parseQuery(query);
+  const terms = parseQuery(query, policies);
+
   const clientsByRank: Client[][] = [[], [], []];
-  for (const entry of index) {
+  for (const entry of entries) {
     const { client } = entry;
     if (
       (!stage || client.pipelineStage === stage) &&

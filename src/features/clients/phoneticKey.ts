@@ -27,6 +27,8 @@ const OTHER_LETTERS = createSoundMap(
 const SPELLING_VARIANTS: [RegExp, string][] = [
   [/ee/g, 'i'],
   [/oo/g, 'u'],
+  [/ou/g, 'au'],
+  [/iy/g, 'i'],
   [/w/g, 'v'],
   [/z/g, 'j'],
   [/f/g, 'p'],
@@ -54,19 +56,38 @@ function transliterateWord(indicWord: string): string {
     .join('');
 }
 
-/** `normalizedText` is the output of `normalizeName`. */
-export function createPhoneticKey(normalizedText: string): string {
+/** Names and cities repeat within a client book, so each word is converted once. */
+const keysByWord = new Map<string, string>();
+
+function getWordKey(word: string): string {
+  const key = keysByWord.get(word) ?? createWordKey(word);
+  keysByWord.set(word, key);
+  return key;
+}
+
+function createWordKey(word: string): string {
   return SPELLING_VARIANTS.reduce(
     (key, [pattern, replacement]) => key.replace(pattern, replacement),
-    normalizedText.replace(/[\u0900-\u097F\u0A80-\u0AFF]+/g, transliterateWord),
+    word.replace(/[\u0900-\u097F\u0A80-\u0AFF]+/g, transliterateWord),
   );
+}
+
+/** `normalizedText` is the output of `normalizeName`. */
+export function createPhoneticKey(normalizedText: string): string {
+  return normalizedText.split(' ').map(getWordKey).join(' ');
 }
 
 function createSoundPattern(sound: string): string {
   if (sound === 'a') {
     return '[aA]';
   }
-  return sound.endsWith(INHERENT_VOWEL) ? `${sound[0]}[aA]?` : `${sound}A?`;
+  // Latin spellings write one sound both ways: Mistry, Mistri.
+  const letter = /[iy]/.test(sound) ? '[iy]' : sound[0];
+  return sound.endsWith(INHERENT_VOWEL) ? `${letter}[aA]?` : `${letter}A?`;
+}
+
+function createKeyPattern(key: string): string {
+  return (key.match(/[a-z]A?/g) ?? []).map(createSoundPattern).join('');
 }
 
 /**
@@ -78,6 +99,11 @@ export function createPhoneticPattern(normalizedWord: string): RegExp | null {
   if (!/^[a-zA]+$/.test(key)) {
     return null;
   }
-  const sounds = key.match(/[a-z]A?/g) ?? [];
-  return new RegExp(`(?:^| )${sounds.map(createSoundPattern).join('')}`);
+  // Gujarati writes "ahe" where Latin and Hindi write "eh": મહેતા, Mehta, मेहता.
+  const keys = new Set([
+    key,
+    key.replace(/eh/g, 'Ahe'),
+    key.replace(/Ahe/g, 'eh'),
+  ]);
+  return new RegExp(`(?:^| )(?:${[...keys].map(createKeyPattern).join('|')})`);
 }

@@ -2,16 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  EmptyState,
-  IconButton,
-  SearchField,
-} from '../../../components/common';
+import { AppText, EmptyState, IconButton } from '../../../components/common';
 import { GroupedList } from '../../../components/records';
 import type { Client } from '../../../database/records';
 import { useListFilter } from '../../../hooks/useDebouncedValue';
 import { SCREEN_GUTTER, spacing, useTheme } from '../../../theme';
+import { formatNumber } from '../../../utils/money';
 import { SyncMarker } from '../../sync';
 import {
   searchClients,
@@ -21,6 +17,7 @@ import {
 import { useCallClient } from '../useCallClient';
 import { ClientFilterChips } from './ClientFilterChips';
 import { ClientRow } from './ClientRow';
+import { ClientSearchField } from './ClientSearchField';
 
 const NO_FILTER: Required<ClientFilter> = { query: '', stage: null, tag: null };
 
@@ -74,7 +71,10 @@ const ClientResults = memo(function ClientResultsContent({
       renderRow={client => <ClientListRow client={client} />}
       header={
         <AppText variant="label" tone="textSecondary" aria-live="polite">
-          {t('count', { count: clients.length })}
+          {t('count', {
+            count: clients.length,
+            number: formatNumber(clients.length),
+          })}
         </AppText>
       }
       emptyState={
@@ -94,7 +94,6 @@ const ClientResults = memo(function ClientResultsContent({
 });
 
 export function ClientList({ index }: { index: SearchIndex }): ReactElement {
-  const { t } = useTranslation('clients');
   const [filter, setFilter] = useState(NO_FILTER);
   const changeFilter = useCallback(
     (change: Partial<ClientFilter>) =>
@@ -106,9 +105,7 @@ export function ClientList({ index }: { index: SearchIndex }): ReactElement {
   return (
     <>
       <View style={styles.controls}>
-        <SearchField
-          label={t('search')}
-          placeholder={t('searchPlaceholder')}
+        <ClientSearchField
           value={filter.query}
           onChangeText={query => changeFilter({ query })}
         />

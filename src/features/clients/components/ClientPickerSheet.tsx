@@ -6,7 +6,6 @@ import {
   ListSkeleton,
   QueryState,
   RowGroup,
-  SearchField,
   Sheet,
 } from '../../../components/common';
 import { createId, type Client } from '../../../database/records';
@@ -18,6 +17,7 @@ import { useAccountGate } from '../../auth';
 import { searchClients, type SearchIndex } from '../clientSearch';
 import { useSearchIndex } from '../useSearchIndex';
 import { ClientRow } from './ClientRow';
+import { ClientSearchField } from './ClientSearchField';
 
 /** The sheet is not virtualised, so it shows the best matches only. */
 const MAX_ROW_COUNT = 15;
@@ -95,12 +95,7 @@ function ClientPicker({
 
   return (
     <>
-      <SearchField
-        label={t('search')}
-        placeholder={t('searchPlaceholder')}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <ClientSearchField value={query} onChangeText={setQuery} />
       <QueryState query={indexQuery} skeleton={<ListSkeleton rowCount={3} />}>
         {renderMatches}
       </QueryState>

@@ -37,7 +37,7 @@ export default function ClientsScreen(): ReactElement {
   const indexQuery = useSearchIndex();
   const isRestoring = useIsRestoring();
   const [isToolSheetOpen, setIsToolSheetOpen] = useState(false);
-  const hasClients = Boolean(indexQuery.data?.length);
+  const hasClients = Boolean(indexQuery.data?.entries.length);
 
   async function openRoute(route: AccountRoute): Promise<void> {
     if (await requireAccount()) {
