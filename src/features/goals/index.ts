@@ -1,1 +1,2 @@
 export { GoalsSection } from './components/GoalsSection';
+export { describeGoalGrowth } from './goalGrowth';

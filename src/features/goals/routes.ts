@@ -1,3 +1,4 @@
+import type { Goal } from '../../database/records';
 import {
   defineModal,
   defineScreen,
@@ -7,8 +8,9 @@ import {
 export type GoalParamList = {
   Goals: undefined;
   GoalDetail: { goalId: string };
-  /** `goalId` edits a goal. `clientId` presets the client of a new one. */
-  GoalForm: { goalId?: string; clientId?: string } | undefined;
+  /** `goalId` edits a goal. `clientId` and `type` preset a new one. */
+  GoalForm:
+    { goalId?: string; clientId?: string; type?: Goal['type'] } | undefined;
 };
 
 export const goalRoutes: RouteTable<GoalParamList> = {

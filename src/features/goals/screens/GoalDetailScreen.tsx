@@ -1,10 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ChartLegend,
-  StackedBarChart,
-  type ChartSeries,
-} from '../../../components/charts';
+import { ChartLegend, StackedBarChart } from '../../../components/charts';
 import {
   AppText,
   Button,
@@ -30,26 +27,18 @@ import { formatRupees } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { GOAL_APPEARANCES } from '../components/goalAppearance';
 import { GoalHero } from '../components/GoalHero';
+import { describeGoalGrowth } from '../goalGrowth';
 
 function GoalDetail({ goal }: { goal: Goal }): ReactElement {
   const { t } = useTranslation('goals');
   const language = useLanguage();
+  const navigation = useNavigation();
   const client = useRecord('client', goal.clientId).data;
   const plan = calculateGoalPlan(goal);
-  const series: ChartSeries[] = [
-    {
-      label: t('invested'),
-      color: 'emerald',
-      values: plan.yearlyGrowth.map(point => point.investedAmount),
-    },
-    {
-      label: t('growth'),
-      color: 'amber',
-      values: plan.yearlyGrowth.map(
-        point => point.value - point.investedAmount,
-      ),
-    },
-  ];
+  const { title, labels, series } = describeGoalGrowth(
+    plan.yearlyGrowth,
+    language,
+  );
   return (
     <>
       <RowGroup>
@@ -60,7 +49,17 @@ function GoalDetail({ goal }: { goal: Goal }): ReactElement {
             goal.clientId ? client?.name : t('own'),
             t('updatedOn', { date: formatDate(goal.updatedAt, language) }),
           ])}
-        />
+          onPress={
+            client
+              ? () =>
+                  navigation.navigate(
+                    'ClientDetail',
+                    { clientId: client.id },
+                    { pop: true },
+                  )
+              : undefined
+          }
+        />{' '}
       </RowGroup>
       <GoalHero goal={goal} />
       <Card title={t('progress')}>
@@ -81,12 +80,10 @@ function GoalDetail({ goal }: { goal: Goal }): ReactElement {
           />
         )}
       </Card>
-      <Card title={t('yearByYear')}>
+      <Card title={title}>
         <ChartLegend items={series} />
         <StackedBarChart
-          labels={plan.yearlyGrowth.map(({ year }) =>
-            year === 1 ? t('year', { year }) : String(year),
-          )}
+          labels={labels}
           series={series}
           accessibilityLabel={t('target', {
             count: goal.years,

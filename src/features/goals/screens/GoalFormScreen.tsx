@@ -8,9 +8,9 @@ export default function GoalFormScreen({
   route,
 }: ScreenProps<'GoalForm'>): ReactElement {
   const { t } = useTranslation('goals');
-  const { goalId, clientId } = route.params ?? {};
+  const { goalId, clientId, type } = route.params ?? {};
   if (!goalId) {
-    return <GoalForm goal={{ clientId }} />;
+    return <GoalForm goal={{ clientId, type }} />;
   }
   return (
     <RecordFormLoader entity="goal" id={goalId} title={t('editTitle')}>

@@ -15,6 +15,32 @@ it('plans a goal without a client', async () => {
   expect(screen.getByText('₹12,282')).toBeVisible();
 });
 
+it('totals the SIPs of the listed goals', async () => {
+  const amounts = { targetToday: 2_500_000, savedNow: 600_000 };
+  await renderScreen('Goals', {
+    isSignedIn: true,
+    records: { goal: [buildGoal(amounts), buildGoal(amounts)] },
+  });
+
+  expect(await screen.findByText('₹24,564')).toBeVisible();
+});
+
+it('starts a new goal with the type of the filter', async () => {
+  await renderScreen('Goals', {
+    isSignedIn: true,
+    records: { goal: [buildGoal()] },
+  });
+  await userEvent.press(
+    await screen.findByRole('radio', { name: 'Retirement' }),
+  );
+
+  await userEvent.press(
+    screen.getAllByRole('button', { name: 'Add goal' })[0]!,
+  );
+
+  expect(await screen.findByLabelText('Years to go')).toHaveDisplayValue('25');
+});
+
 it('needs no SIP when the savings cover the goal', async () => {
   const goal = buildGoal({ savedNow: 5_000_000 });
   await renderScreen('GoalDetail', {

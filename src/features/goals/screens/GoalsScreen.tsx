@@ -17,6 +17,7 @@ import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { sortNewestFirst } from '../../../utils/collections';
 import { useAccountGate } from '../../auth';
 import { GoalRow } from '../components/GoalRow';
+import { GoalsSummary } from '../components/GoalsSummary';
 import { GOAL_TYPES } from '../goalSchema';
 
 export default function GoalsScreen({
@@ -29,20 +30,15 @@ export default function GoalsScreen({
   const [type, setType] = useState<Goal['type'] | null>(null);
   const goals = query.data;
   const hasGoals = Boolean(goals?.length);
-  const groups = useMemo(
-    () => [
-      {
-        items: sortNewestFirst(goals ?? []).filter(
-          goal => !type || goal.type === type,
-        ),
-      },
-    ],
+  const visibleGoals = useMemo(
+    () =>
+      sortNewestFirst(goals ?? []).filter(goal => !type || goal.type === type),
     [goals, type],
   );
 
   async function addGoal(): Promise<void> {
     if (await requireAccount()) {
-      navigation.navigate('GoalForm');
+      navigation.navigate('GoalForm', { type: type ?? undefined });
     }
   }
 
@@ -51,7 +47,7 @@ export default function GoalsScreen({
     <EmptyState
       icon="flag-outline"
       accent="violet"
-      title={t('empty.title')}
+      title={t(hasGoals ? 'noneOfType' : 'empty.title')}
       message={t('empty.message')}
       action={addAction}
     />
@@ -79,7 +75,14 @@ export default function GoalsScreen({
             />
           </View>
           <GroupedList
-            groups={groups}
+            groups={[{ items: visibleGoals }]}
+            header={
+              visibleGoals.length > 0 ? (
+                <View style={styles.summary}>
+                  <GoalsSummary goals={visibleGoals} />
+                </View>
+              ) : undefined
+            }
             getKey={goal => goal.id}
             renderRow={goal => (
               <GoalRow
@@ -102,5 +105,6 @@ export default function GoalsScreen({
 }
 
 const styles = StyleSheet.create({
+  summary: { paddingBottom: spacing.sm },
   filters: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: spacing.sm },
 });
