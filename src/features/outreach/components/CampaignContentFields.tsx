@@ -20,6 +20,7 @@ import { CachedImage } from '../../../services/mediaCache';
 import { radii } from '../../../theme';
 import { useAccountGate } from '../../auth';
 import { pickTemplate } from '../../posters';
+import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import { MessagePickerSheet } from './MessagePickerSheet';
 
 export interface CampaignContent {
@@ -42,15 +43,30 @@ interface CampaignContentFieldsProps {
 }
 
 export function CampaignContentFields({
-  content: { template, messages },
+  content,
   onChange,
 }: CampaignContentFieldsProps): ReactElement {
+  const { template, messages } = content;
   const { t } = useTranslation('outreach');
   const { requireBrand } = useAccountGate();
   const [language, setLanguage] = useState(useLanguage());
   const [isPickingMessage, setIsPickingMessage] = useState(false);
-  const setMessage = (message: string): void =>
+  const [isEdited, setIsEdited] = useState(false);
+  const confirmDiscard = useDiscardConfirmation();
+
+  function setMessage(message: string): void {
+    setIsEdited(true);
     onChange({ messages: { ...messages, [language]: message } });
+  }
+
+  async function replaceMessages(
+    readyMessages: CampaignContent['messages'],
+  ): Promise<void> {
+    if (!isEdited || !hasMessage(content) || (await confirmDiscard())) {
+      setIsEdited(false);
+      onChange({ messages: readyMessages });
+    }
+  }
 
   async function choosePoster(): Promise<void> {
     const pickedTemplate = (await requireBrand()) && (await pickTemplate());
@@ -107,6 +123,7 @@ export function CampaignContentFields({
           value={messages[language]}
           onChangeText={setMessage}
           multiline
+          numberOfLines={4}
         />
         <Button
           variant="text"
@@ -119,7 +136,7 @@ export function CampaignContentFields({
       </View>
       {isPickingMessage && (
         <MessagePickerSheet
-          onSelect={pickedMessages => onChange({ messages: pickedMessages })}
+          onSelect={replaceMessages}
           onClose={() => setIsPickingMessage(false)}
         />
       )}

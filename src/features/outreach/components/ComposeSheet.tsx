@@ -17,6 +17,7 @@ import { getToday } from '../../../utils/dates';
 import { useBrand } from '../../brand';
 import type { AgendaItem } from '../agenda/agenda';
 import { createAgendaMessage } from '../agenda/messages';
+import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import { OutgoingPreview, type Outgoing } from './OutgoingPreview';
 import { SendButtons } from './SendButtons';
 
@@ -55,12 +56,20 @@ function Composer({
       today: getToday(),
     });
   const outgoing = { client, language, template, message };
+  const confirmDiscard = useDiscardConfirmation();
+
+  async function dismissSheet(): Promise<void> {
+    if (editedMessage === null || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
   return (
     <Sheet
       title={t(
         `composer.titles.${item.kind === 'task' ? 'enquiry' : item.kind}`,
       )}
-      onClose={onClose}
+      onClose={dismissSheet}
       footer={
         <SendButtons
           outgoing={outgoing}

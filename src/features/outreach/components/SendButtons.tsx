@@ -68,7 +68,12 @@ export function SendButtons({
   return (
     <>
       {template && (
-        <AppText variant="caption" tone="textSecondary" align="center">
+        <AppText
+          variant="caption"
+          tone="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+        >
           {t('composer.chooseRecipient', { name: client.name })}
         </AppText>
       )}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+
 import {
   Button,
   ErrorState,
@@ -88,15 +88,10 @@ export function TodaySection(): ReactElement {
               accent="amber"
               title={t('today.emptyTitle')}
               subtitle={t('today.emptyMessage')}
-              button={
-                <Button
-                  variant="tinted"
-                  size="small"
-                  {...addTaskAction}
-                  style={styles.addButton}
-                />
-              }
             />
+          )}
+          {items.length === 0 && (
+            <Button variant="text" size="small" icon="add" {...addTaskAction} />
           )}
           {hiddenCount > 0 && (
             <Button
@@ -114,7 +109,3 @@ export function TodaySection(): ReactElement {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  addButton: { flexShrink: 1 },
-});

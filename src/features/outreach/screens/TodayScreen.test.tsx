@@ -1,4 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { pressButton } from '../../../../test/support/pressButton';
 import {
   buildClient,
@@ -44,6 +49,25 @@ it('marks the row as contacted, and undoes that', async () => {
   expect(
     await screen.findByRole('button', { name: 'Remind: Rohit Desai' }),
   ).toBeVisible();
+});
+
+it('asks before closing an edited message', async () => {
+  await renderToday();
+  await pressButton('Remind: Rohit Desai');
+  fireEvent.changeText(
+    await screen.findByPlaceholderText('Message'),
+    'Call me',
+  );
+
+  await pressButton('Close');
+  // The library treats two open modal overlays as hiding each other.
+  fireEvent.press(
+    await screen.findByText('Keep editing', { includeHiddenElements: true }),
+  );
+
+  expect(await screen.findByPlaceholderText('Message')).toHaveDisplayValue(
+    'Call me',
+  );
 });
 
 it('moves a due date to the next one, and undoes that', async () => {
