@@ -50,6 +50,20 @@ test('shows a rejected change with its reason, and discards it on request', asyn
   await expect(page.getByText('Everything is backed up')).toBeVisible();
 });
 
+test('opens the form of a rejected change', async ({ page, phone, server }) => {
+  await corruptPushedPhoneNumbers(page, server.apiUrl);
+  await phone.open({ account: await server.createAccount() });
+  await addClient(phone);
+  await phone.navigate('SyncStatus');
+
+  await pressButton(
+    page,
+    phone.translate('sync:fixLabel', { title: 'Asha Patel' }),
+  );
+
+  await expect(page.getByLabel('Phone number')).toHaveValue('98765 43210');
+});
+
 test('names an unsynced client at sign-out, and signs out only after syncing it', async ({
   page,
   phone,

@@ -95,18 +95,19 @@ const useStyles = createStyles(colors => ({
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: FAB_CLEARANCE },
   header: { paddingBottom: spacing.sm },
   title: { paddingBottom: spacing.sm },
+  // The divider is a row's top border: a bottom one can be covered by the next row when heights are fractional.
   row: {
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
   firstRow: {
-    borderTopWidth: 1,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
   },
   lastRow: {
+    borderBottomWidth: 1,
     marginBottom: spacing.lg,
     borderBottomLeftRadius: radii.lg,
     borderBottomRightRadius: radii.lg,

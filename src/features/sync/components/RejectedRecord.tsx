@@ -7,7 +7,6 @@ import {
   useConfirmation,
 } from '../../../components/common';
 import type { RejectedMutation } from '../../../database/outboxTable';
-import { isOwnedByClient } from '../../../database/recordWriter';
 import { useAccountGetter } from '../../../services/account';
 import { ENTITY_ICONS } from '../entityIcons';
 import { getRecordTitle, getRejectionReason } from '../rejectionDetails';
@@ -19,14 +18,23 @@ function useRecordOpener({
   record,
 }: RejectedMutation): (() => void) | null {
   const navigation = useNavigation();
-  const clientId = entity === 'client' ? record.id : record.clientId;
-  if (clientId && (entity === 'client' || isOwnedByClient(entity))) {
-    return () => navigation.navigate('ClientDetail', { clientId });
+  const { id, clientId } = record;
+  switch (entity) {
+    case 'client':
+      return () => navigation.navigate('ClientForm', { clientId: id });
+    case 'policy':
+      return clientId
+        ? () => navigation.navigate('PolicyForm', { clientId, policyId: id })
+        : null;
+    case 'goal':
+      return () => navigation.navigate('GoalForm', { goalId: id });
+    case 'task':
+      return () => navigation.navigate('TaskForm', { taskId: id });
+    case 'needsAnalysis':
+      return () => navigation.navigate('NeedsAnalysis', { analysisId: id });
+    default:
+      return null;
   }
-  if (entity === 'goal') {
-    return () => navigation.navigate('Goals');
-  }
-  return entity === 'task' ? () => navigation.navigate('Tasks') : null;
 }
 
 export function RejectedRecord({

@@ -12,6 +12,9 @@ const TILES = [
   { group: 'upcoming', accent: 'blue' },
 ] as const;
 
+/** Keeps the tiles on one line. */
+const MAX_FONT_SCALE = 1.4;
+
 export function TaskCounts({
   groups,
 }: {
@@ -27,10 +30,19 @@ export function TaskCounts({
           accessible
           style={[styles.tile, { backgroundColor: getTint(accents[accent]) }]}
         >
-          <AppText variant="heading" weight={800} color={accents[accent]}>
+          <AppText
+            variant="heading"
+            weight={800}
+            color={accents[accent]}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {String(groups[group].length)}
           </AppText>
-          <AppText variant="label" tone="textOnTint">
+          <AppText
+            variant="label"
+            tone="textOnTint"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {t(`groups.${group}`)}
           </AppText>
         </View>

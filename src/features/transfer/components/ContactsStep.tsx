@@ -15,7 +15,12 @@ import {
 import { GroupedList } from '../../../components/records';
 import { useListFilter } from '../../../hooks/useDebouncedValue';
 import type { PhoneContact } from '../../../platform/types';
-import { SCREEN_GUTTER, spacing, useTheme } from '../../../theme';
+import {
+  MIN_TOUCH_SIZE,
+  SCREEN_GUTTER,
+  spacing,
+  useTheme,
+} from '../../../theme';
 import { compareText } from '../../../utils/collections';
 import { formatNumber } from '../../../utils/money';
 import { formatPhoneNumber } from '../../../utils/phoneNumber';
@@ -144,6 +149,7 @@ export function ContactsStep({
       <View style={styles.controls}>
         <SearchField
           label={t('contacts.search')}
+          placeholder={t('contacts.searchPlaceholder')}
           value={query}
           onChangeText={setQuery}
         />
@@ -199,6 +205,10 @@ export function ContactsStep({
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SCREEN_GUTTER, paddingTop: spacing.md },
-  summary: { flexDirection: 'row', alignItems: 'center', minHeight: 48 },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+  },
   count: { flex: 1 },
 });

@@ -111,16 +111,19 @@ export function SourceStep({
 
   return (
     <Screen title={t('importTitle')}>
-      {failure && <FailureNotice failure={failure} />}
       {isRestoring && <Notice message={t('source.restoring')} />}
-      <HeroCard>
-        <AppText variant="title" color={hero.text}>
-          {t('source.heading')}
-        </AppText>
-        <AppText variant="small" color={hero.caption}>
-          {t('source.promise')}
-        </AppText>
-      </HeroCard>
+      {failure ? (
+        <FailureNotice failure={failure} />
+      ) : (
+        <HeroCard>
+          <AppText variant="title" color={hero.text}>
+            {t('source.heading')}
+          </AppText>
+          <AppText variant="small" color={hero.caption}>
+            {t('source.promise')}
+          </AppText>
+        </HeroCard>
+      )}
       <Section title={t('source.choose')}>
         <RowGroup>
           <ListRow
