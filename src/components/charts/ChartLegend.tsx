@@ -72,7 +72,6 @@ export function ChartLegend({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-
     flexShrink: 1,
   },
   item: { flexDirection: 'row', alignItems: 'center' },

@@ -10,7 +10,7 @@ import {
 } from './chartAppearance';
 
 /** Larger text would no longer fit inside a ring or under an axis. */
-const MAX_FONT_SCALE = 1.3;
+export const MAX_CHART_FONT_SCALE = 1.3;
 
 interface ChartTextProps {
   children: string;
@@ -38,7 +38,7 @@ export function ChartText({
   return (
     <Text
       allowFontScaling={!isPosterChart}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
       style={[
         getFontStyle(children, fontSize * scale, weight),
         { color: isEmphasized ? colors.text : colors.textSecondary },

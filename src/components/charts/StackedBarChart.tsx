@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { spacing } from '../../theme';
+import { buildBarPath, PLOT_WIDTH, stackSegments } from './barPaths';
 import {
   useChartColors,
   useChartScale,
@@ -10,7 +12,7 @@ import { ChartText } from './ChartText';
 
 /** Up to this many bars each get a label; more get the first, middle and last. */
 const MAX_LABELLED_BAR_COUNT = 6;
-const MAX_BAR_WIDTH = 56;
+const SPARSE_LABEL_ALIGNMENTS = ['left', 'center', 'right'] as const;
 
 interface StackedBarChartProps {
   /** One per bar. */
@@ -24,18 +26,22 @@ interface StackedBarChartProps {
   accessibilityLabel: string;
 }
 
-function getBarGap(barCount: number): number {
-  return Math.max(1, Math.min(spacing.md, Math.floor(90 / barCount)));
+function AxisLabels({ labels }: { labels: string[] }): ReactElement[] {
+  if (labels.length <= MAX_LABELLED_BAR_COUNT) {
+    return labels.map((label, index) => (
+      <ChartText key={index} style={styles.label}>
+        {label}
+      </ChartText>
+    ));
+  }
+  return SPARSE_LABEL_ALIGNMENTS.map((textAlign, index) => (
+    <ChartText key={textAlign} style={[styles.label, { textAlign }]}>
+      {labels[Math.floor((index * (labels.length - 1)) / 2)] ?? ''}
+    </ChartText>
+  ));
 }
 
-function selectAxisLabels(labels: string[]): string[] {
-  const lastIndex = labels.length - 1;
-  return [0, Math.floor(lastIndex / 2), lastIndex].map(
-    index => labels[index] ?? '',
-  );
-}
-
-/** Built from views: chart-kit rounds every segment of a stack and always pads its plot. */
+/** One SVG path per series. chart-kit's bar chart rounds every segment of a stack and always pads its plot. */
 export function StackedBarChart({
   labels,
   series,
@@ -45,63 +51,57 @@ export function StackedBarChart({
 }: StackedBarChartProps): ReactElement {
   const colors = useChartColors();
   const scale = useChartScale();
-  const barShape = {
-    maxWidth: MAX_BAR_WIDTH * scale,
-    minHeight: 2 * scale,
-    borderTopLeftRadius: 4 * scale,
-    borderTopRightRadius: 4 * scale,
-    backgroundColor: colors.track,
-  };
-  const stacks = labels.map((_, barIndex) =>
-    series.map(({ color, values }) => ({
-      color: colors.series[color],
-      value: Math.max(0, values[barIndex] ?? 0),
-    })),
+  const seriesSegments = stackSegments(
+    series.map(({ values }) => values),
+    height,
   );
-  const maxTotal = Math.max(
-    ...stacks.map(stack => stack.reduce((sum, { value }) => sum + value, 0)),
-  );
-  const getHeight = (value: number): number =>
-    maxTotal > 0 ? (value / maxTotal) * height * scale : 0;
-  const gap = getBarGap(labels.length) * scale;
-  const hasLabelPerBar = labels.length <= MAX_LABELLED_BAR_COUNT;
+  const paths = series.map(({ color }, index) => (
+    <Path
+      key={index}
+      d={buildBarPath(seriesSegments[index] ?? [])}
+      fill={colors.series[color]}
+    />
+  ));
 
   return (
     <View accessible role="img" aria-label={accessibilityLabel}>
-      <View style={[styles.plot, { gap, minHeight: height * scale }]}>
-        {stacks.map((stack, barIndex) => (
-          <View key={barIndex} style={styles.slot}>
-            {valueLabels && (
-              <ChartText weight={700} isEmphasized style={styles.centered}>
-                {valueLabels[barIndex] ?? ''}
-              </ChartText>
-            )}
-            <View style={[styles.bar, barShape]}>
-              {stack.map(({ color, value }, seriesIndex) => (
-                <View
-                  key={seriesIndex}
-                  style={{ height: getHeight(value), backgroundColor: color }}
-                />
-              ))}
-            </View>
-          </View>
-        ))}
-      </View>
-      <View style={[styles.axis, { gap, marginTop: spacing.xs * scale }]}>
-        {(hasLabelPerBar ? labels : selectAxisLabels(labels)).map(
-          (label, index) => (
+      <View style={[styles.plot, { minHeight: height * scale }]}>
+        <View style={[styles.bars, { height: height * scale }]}>
+          <Svg
+            width="100%"
+            height="100%"
+            viewBox={`0 ${-height} ${PLOT_WIDTH} ${height}`}
+            preserveAspectRatio="none"
+          >
+            {paths.reverse()}
+          </Svg>
+        </View>
+        {valueLabels?.map((label, index) => {
+          const barHeight = seriesSegments[0]?.[index]?.barHeight ?? 0;
+          const marginBottom = (barHeight + spacing.xxs) * scale;
+          return (
             <ChartText
               key={index}
-              style={[
-                styles.axisLabel,
-                !hasLabelPerBar && index === 0 && styles.firstLabel,
-                !hasLabelPerBar && index === 2 && styles.lastLabel,
-              ]}
+              weight={700}
+              isEmphasized
+              style={[styles.label, { marginBottom }]}
             >
               {label}
             </ChartText>
-          ),
-        )}
+          );
+        })}
+      </View>
+      <View
+        style={[
+          styles.axis,
+          {
+            paddingTop: spacing.xs * scale,
+            borderTopWidth: scale,
+            borderTopColor: colors.track,
+          },
+        ]}
+      >
+        <AxisLabels labels={labels} />
       </View>
     </View>
   );
@@ -109,15 +109,7 @@ export function StackedBarChart({
 
 const styles = StyleSheet.create({
   plot: { flexDirection: 'row', alignItems: 'flex-end' },
-  slot: { flex: 1, alignItems: 'center' },
-  bar: {
-    width: '100%',
-    flexDirection: 'column-reverse',
-    overflow: 'hidden',
-  },
-  centered: { alignSelf: 'stretch', textAlign: 'center' },
+  bars: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   axis: { flexDirection: 'row' },
-  axisLabel: { flex: 1, textAlign: 'center' },
-  firstLabel: { textAlign: 'left' },
-  lastLabel: { textAlign: 'right' },
+  label: { flex: 1, textAlign: 'center' },
 });

@@ -4,7 +4,7 @@ export {
   type ChartSeries,
 } from './chartAppearance';
 export { ChartLegend } from './ChartLegend';
-export { ChartText } from './ChartText';
+export { ChartText, MAX_CHART_FONT_SCALE } from './ChartText';
 export { Gauge } from './Gauge';
 export { LineChart } from './LineChart';
 export { RingChart } from './RingChart';

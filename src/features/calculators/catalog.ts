@@ -80,32 +80,39 @@ function listWords(text: string): string[] {
     .filter(Boolean);
 }
 
-function matchesAllWords(
-  id: CalculatorId,
-  sections: ('names' | 'descriptions')[],
-  queryWords: string[],
-): boolean {
-  const words = LANGUAGES.flatMap(lng =>
-    sections.flatMap(section =>
+interface SearchEntry {
+  id: CalculatorId;
+  nameWords: string[];
+  /** Of the name and the description. */
+  allWords: string[];
+}
+
+let searchEntries: SearchEntry[] | undefined;
+
+function buildSearchEntry(id: CalculatorId): SearchEntry {
+  const listSectionWords = (section: 'names' | 'descriptions'): string[] =>
+    LANGUAGES.flatMap(lng =>
       listWords(i18n.t(`${section}.${id}`, { ns: 'calculators', lng })),
-    ),
-  );
-  return queryWords.every(queryWord =>
-    words.some(word => word.startsWith(queryWord)),
-  );
+    );
+  const nameWords = listSectionWords('names');
+  return {
+    id,
+    nameWords,
+    allWords: [...nameWords, ...listSectionWords('descriptions')],
+  };
 }
 
 /** Matches word prefixes in all three languages. A match in the name comes before one in the description. */
 export function searchCalculators(query: string): CalculatorId[] {
+  searchEntries ??= CALCULATOR_IDS.map(buildSearchEntry);
   const queryWords = listWords(query);
-  return [
-    ...new Set([
-      ...CALCULATOR_IDS.filter(id =>
-        matchesAllWords(id, ['names'], queryWords),
-      ),
-      ...CALCULATOR_IDS.filter(id =>
-        matchesAllWords(id, ['names', 'descriptions'], queryWords),
-      ),
-    ]),
+  const matchesQuery = (words: string[]): boolean =>
+    queryWords.every(queryWord =>
+      words.some(word => word.startsWith(queryWord)),
+    );
+  const matches = [
+    ...searchEntries.filter(({ nameWords }) => matchesQuery(nameWords)),
+    ...searchEntries.filter(({ allWords }) => matchesQuery(allWords)),
   ];
+  return [...new Set(matches)].map(({ id }) => id);
 }

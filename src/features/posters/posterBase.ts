@@ -50,6 +50,17 @@ function getPictureCanvas(picture: PixelSize): PosterCanvas {
   };
 }
 
+/** False for a profile image and a cover, whose layout is fixed. */
+export function isPoster({ photoZone, category }: PosterCanvas): boolean {
+  return photoZone === null && category !== 'cover';
+}
+
+export function isInsuranceMaterial({
+  regulatoryCategory,
+}: PosterCanvas): boolean {
+  return regulatoryCategory === 'insurance' || regulatoryCategory === 'plan';
+}
+
 export function getCanvas(base: PosterBase): PosterCanvas {
   return base.picture ? getPictureCanvas(base.picture) : base.template;
 }

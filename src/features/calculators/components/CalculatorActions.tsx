@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -9,30 +9,37 @@ import {
 } from '../../../components/common';
 import type { CalcRun, Client } from '../../../database/records';
 import { useSaveRecord } from '../../../hooks/api/useRecords';
+import { useLatest } from '../../../hooks/useLatest';
 import { useAccountGate } from '../../auth';
 import { ClientPickerSheet } from '../../clients';
 import type { CalculatorId } from '../catalog';
+import { useCalculatorForm } from '../hooks/useCalculatorForm';
 import { useSharePoster } from '../hooks/useSharePoster';
 import { buildCalcRunFields } from '../model/calcRun';
 import type { Calculation } from '../model/evaluate';
 
 interface CalculatorActionsProps {
   calculatorId: CalculatorId;
-  /** Null disables both actions. */
-  calculation: Calculation | null;
   /** The client whom the calculator was opened for. */
   client: Client | null;
   /** The saved calculation that was reopened. */
   calcRun: CalcRun | null;
 }
 
-export function CalculatorActions({
+interface ActionButtonsProps extends CalculatorActionsProps {
+  /** A ref, so that a new result does not render the buttons. */
+  calculationRef: RefObject<Calculation | null>;
+  isDisabled: boolean;
+}
+
+const ActionButtons = memo(function ActionButtonsView({
   calculatorId,
-  calculation,
   client,
   calcRun,
-}: CalculatorActionsProps): ReactElement {
-  const { t } = useTranslation(['calculators', 'common']);
+  calculationRef,
+  isDisabled,
+}: ActionButtonsProps): ReactElement {
+  const { t } = useTranslation('calculators');
   const navigation = useNavigation();
   const { requireAccount } = useAccountGate();
   const saveCalcRun = useSaveRecord('calcRun');
@@ -40,6 +47,7 @@ export function CalculatorActions({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function saveToClient({ id: clientId, name }: Client): void {
+    const calculation = calculationRef.current;
     if (!calculation) {
       return;
     }
@@ -85,16 +93,18 @@ export function CalculatorActions({
           label={t(
             calcRun && client ? 'screen.saveChanges' : 'screen.saveToClient',
           )}
-          isDisabled={!calculation}
+          isDisabled={isDisabled}
           isLoading={saveCalcRun.isPending}
           onPress={startSaving}
         />
         <Button
           icon="image"
           label={t('screen.sharePoster')}
-          isDisabled={!calculation}
+          isDisabled={isDisabled}
           isLoading={isExporting}
-          onPress={() => calculation && sharePoster(calculation)}
+          onPress={() =>
+            calculationRef.current && sharePoster(calculationRef.current)
+          }
         />
       </ButtonRow>
       {isPickerOpen && (
@@ -104,5 +114,17 @@ export function CalculatorActions({
         />
       )}
     </>
+  );
+});
+
+export function CalculatorActions(props: CalculatorActionsProps): ReactElement {
+  const { calculation } = useCalculatorForm();
+  const calculationRef = useLatest(calculation);
+  return (
+    <ActionButtons
+      {...props}
+      calculationRef={calculationRef}
+      isDisabled={!calculation}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
@@ -7,6 +7,7 @@ import {
   SearchField,
   Section,
 } from '../../../components/common';
+import { useListFilter } from '../../../hooks/useDebouncedValue';
 import {
   CALCULATOR_IDS,
   CATALOG,
@@ -20,62 +21,76 @@ import { CalculatorGrid } from './CalculatorGrid';
 
 const SHOWN_RECENT_COUNT = 4;
 
+interface CalculatorSearchProps {
+  onSelect: (id: CalculatorId) => void;
+}
+
+const CalculatorGroups = memo(function CalculatorGroupsView({
+  onSelect,
+}: CalculatorSearchProps): ReactElement {
+  const { t } = useTranslation('calculators');
+  const [recentIds] = useRecentCalculators();
+  return (
+    <>
+      {recentIds.length > 0 && (
+        <Section title={t('list.recent')}>
+          <CalculatorGrid
+            ids={recentIds.slice(0, SHOWN_RECENT_COUNT)}
+            onSelect={onSelect}
+          />
+        </Section>
+      )}
+      {GROUP_IDS.map(groupId => (
+        <Section key={groupId} title={t(`groups.${groupId}`)}>
+          <CalculatorGrid
+            ids={CALCULATOR_IDS.filter(id => CATALOG[id].group === groupId)}
+            onSelect={onSelect}
+          />
+        </Section>
+      ))}
+    </>
+  );
+});
+
+const CalculatorMatches = memo(function CalculatorMatchesView({
+  query,
+  setQuery,
+  onSelect,
+}: CalculatorSearchProps & {
+  query: string;
+  setQuery: (query: string) => void;
+}): ReactElement {
+  const { t } = useTranslation('calculators');
+  const ids = searchCalculators(query);
+  return ids.length === 0 ? (
+    <EmptyState
+      icon="search-outline"
+      title={t('list.noMatch')}
+      message={t('list.noMatchMessage')}
+      action={{ label: t('list.showAll'), onPress: () => setQuery('') }}
+    />
+  ) : (
+    <RowGroup>
+      {ids.map(id => (
+        <ListRow
+          key={id}
+          {...getBadge(id)}
+          title={t(`names.${id}`)}
+          subtitle={t(`descriptions.${id}`)}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+    </RowGroup>
+  );
+});
+
 /** A search field above either its matches or the recent calculators and every group. */
 export function CalculatorSearch({
   onSelect,
-}: {
-  onSelect: (id: CalculatorId) => void;
-}): ReactElement {
+}: CalculatorSearchProps): ReactElement {
   const { t } = useTranslation('calculators');
-  const [recentIds] = useRecentCalculators();
   const [query, setQuery] = useState('');
-
-  function renderGroups(): ReactNode {
-    return (
-      <>
-        {recentIds.length > 0 && (
-          <Section title={t('list.recent')}>
-            <CalculatorGrid
-              ids={recentIds.slice(0, SHOWN_RECENT_COUNT)}
-              onSelect={onSelect}
-            />
-          </Section>
-        )}
-        {GROUP_IDS.map(groupId => (
-          <Section key={groupId} title={t(`groups.${groupId}`)}>
-            <CalculatorGrid
-              ids={CALCULATOR_IDS.filter(id => CATALOG[id].group === groupId)}
-              onSelect={onSelect}
-            />
-          </Section>
-        ))}
-      </>
-    );
-  }
-
-  function renderMatches(ids: CalculatorId[]): ReactNode {
-    return ids.length === 0 ? (
-      <EmptyState
-        icon="search-outline"
-        title={t('list.noMatch')}
-        message={t('list.noMatchMessage')}
-        action={{ label: t('list.showAll'), onPress: () => setQuery('') }}
-      />
-    ) : (
-      <RowGroup>
-        {ids.map(id => (
-          <ListRow
-            key={id}
-            {...getBadge(id)}
-            title={t(`names.${id}`)}
-            subtitle={t(`descriptions.${id}`)}
-            onPress={() => onSelect(id)}
-          />
-        ))}
-      </RowGroup>
-    );
-  }
-
+  const appliedQuery = useListFilter(query.trim());
   return (
     <>
       <SearchField
@@ -84,7 +99,15 @@ export function CalculatorSearch({
         value={query}
         onChangeText={setQuery}
       />
-      {query.trim() ? renderMatches(searchCalculators(query)) : renderGroups()}
+      {appliedQuery ? (
+        <CalculatorMatches
+          query={appliedQuery}
+          setQuery={setQuery}
+          onSelect={onSelect}
+        />
+      ) : (
+        <CalculatorGroups onSelect={onSelect} />
+      )}
     </>
   );
 }

@@ -1,26 +1,26 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { IconButton, Notice, Screen } from '../../../components/common';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Screen } from '../../../components/common';
 import type { CalcRun, Client } from '../../../database/records';
 import { usePlatform } from '../../../platform/context';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import type { CalculatorId } from '../catalog';
 import { DEFINITIONS } from '../definitions';
-import { useCalculatorForm } from '../hooks/useCalculatorForm';
+import { useCalculatorContext } from '../hooks/useCalculatorContext';
+import { CalculatorFormProvider } from '../hooks/useCalculatorForm';
 import { useInitialInputs } from '../hooks/useInitialInputs';
-import { useTextFormatter } from '../hooks/useTextFormatter';
 import { CalculatorActions } from './CalculatorActions';
 import { FieldList } from './FieldList';
 import { FinePrint } from './FinePrint';
 import { FundFeedGate } from './FundFeedGate';
-import { HelpSheet } from './HelpSheet';
+import { HelpButton } from './HelpButton';
 import { PinnedResult } from './PinnedResult';
 import { ResultDetails } from './ResultDetails';
 import { ResultSummary } from './ResultSummary';
 
-/** The scroll offset at which the headline of the result card has left the screen. */
+/** The scroll offset at which the headline of the result card has left the screen, at the normal font size. */
 const PINNED_RESULT_OFFSET = 90;
 
 interface CalculatorViewProps {
@@ -36,33 +36,27 @@ export function CalculatorView({
 }: CalculatorViewProps): ReactElement {
   const { t } = useTranslation('calculators');
   const { InputScrollView } = usePlatform().views;
-  const formatText = useTextFormatter();
+  const { fontScale } = useWindowDimensions();
   const definition = DEFINITIONS[calculatorId];
-  const form = useCalculatorForm(definition, useInitialInputs(client, calcRun));
-  const result = form.calculation?.result;
-  // Charts and tables may lag a frame behind a dragged slider; the result card does not.
-  const deferredResult = useDeferredValue(result);
+  const context = useCalculatorContext();
+  const fields = useMemo(
+    () => definition.getFields(context),
+    [definition, context],
+  );
+  const initialInputs = useInitialInputs(client, calcRun);
   const [isResultPinned, setIsResultPinned] = useState(false);
-  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const isFundTool = Object.values(fields).some(({ kind }) => kind === 'fund');
   const name = t(`names.${calculatorId}`);
-  const title = form.hasFundFields ? name : t('screen.title', { name });
-  const assumptions = result?.assumptions ?? [];
+  const title = isFundTool ? name : t('screen.title', { name });
 
   const screen = (
     <Screen
       title={joinDetails([title, client?.name])}
       isScrollable={false}
-      headerActions={
-        <IconButton
-          icon="help-circle-outline"
-          label={t('screen.help')}
-          onPress={() => setIsHelpOpen(true)}
-        />
-      }
+      headerActions={<HelpButton calculatorId={calculatorId} />}
       footer={
         <CalculatorActions
           calculatorId={calculatorId}
-          calculation={form.calculation}
           client={client}
           calcRun={calcRun}
         />
@@ -74,44 +68,33 @@ export function CalculatorView({
         scrollEventThrottle={50}
         onScroll={event =>
           setIsResultPinned(
-            event.nativeEvent.contentOffset.y > PINNED_RESULT_OFFSET,
+            event.nativeEvent.contentOffset.y >
+              PINNED_RESULT_OFFSET * fontScale,
           )
         }
       >
-        <ResultSummary form={form} />
-        <FieldList form={form} />
-        {result?.warnings?.map((warning, index) => (
-          <Notice key={index} tone="warning" message={formatText(warning)} />
-        ))}
-        {result && <ResultDetails result={deferredResult ?? result} />}
-        <FinePrint definition={definition} assumptions={assumptions} />
+        <ResultSummary />
+        <FieldList />
+        <ResultDetails />
+        <FinePrint definition={definition} />
       </InputScrollView>
-      {isResultPinned && result && (
-        <PinnedResult
-          label={formatText(result.headline.label)}
-          value={formatText(result.headline.value)}
-        />
-      )}
-      {isHelpOpen && (
-        <HelpSheet
-          calculatorId={calculatorId}
-          assumptions={assumptions}
-          onReset={form.isEdited ? form.resetInputs : undefined}
-          onClose={() => setIsHelpOpen(false)}
-        />
-      )}
+      {isResultPinned && <PinnedResult />}
     </Screen>
   );
 
-  return form.hasFundFields ? (
-    <FundFeedGate
-      title={title}
-      hasKnownFund={Object.keys(form.fundQueries).length > 0}
+  return (
+    <CalculatorFormProvider
+      definition={definition}
+      context={context}
+      fields={fields}
+      initialInputs={initialInputs}
     >
-      {screen}
-    </FundFeedGate>
-  ) : (
-    screen
+      {isFundTool ? (
+        <FundFeedGate title={title}>{screen}</FundFeedGate>
+      ) : (
+        screen
+      )}
+    </CalculatorFormProvider>
   );
 }
 

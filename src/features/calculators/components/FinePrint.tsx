@@ -5,27 +5,38 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Disclaimer, Notice } from '../../../components/common';
 import { spacing } from '../../../theme';
 import { useBrand } from '../../brand';
+import { useCalculatorForm } from '../hooks/useCalculatorForm';
 import { useTextFormatter } from '../hooks/useTextFormatter';
 import type { CalculatorDefinition } from '../model/definition';
 import type { DisplayText } from '../model/displayText';
 import { listRegulatoryLines } from '../model/finePrint';
 
-interface FinePrintProps {
-  definition: CalculatorDefinition;
-  assumptions: DisplayText[];
+function Paragraph({
+  sentences,
+}: {
+  sentences: DisplayText[];
+}): ReactElement | null {
+  const formatText = useTextFormatter();
+  return sentences.length === 0 ? null : (
+    <AppText variant="caption" tone="textSecondary" align="center">
+      {sentences.map(formatText).join(' ')}
+    </AppText>
+  );
+}
+
+function Assumptions(): ReactElement {
+  const { calculation } = useCalculatorForm();
+  return <Paragraph sentences={calculation?.result.assumptions ?? []} />;
 }
 
 export function FinePrint({
   definition,
-  assumptions,
-}: FinePrintProps): ReactElement {
+}: {
+  definition: CalculatorDefinition;
+}): ReactElement {
   const { t } = useTranslation('calculators');
   const navigation = useNavigation();
-  const formatText = useTextFormatter();
   const brand = useBrand();
-  const paragraphs = [assumptions, listRegulatoryLines(definition)].filter(
-    texts => texts.length > 0,
-  );
   return (
     <View style={styles.finePrint}>
       {definition.isFundMaterial && brand?.arn === '' && (
@@ -37,16 +48,8 @@ export function FinePrint({
           }}
         />
       )}
-      {paragraphs.map((texts, index) => (
-        <AppText
-          key={index}
-          variant="caption"
-          tone="textSecondary"
-          align="center"
-        >
-          {texts.map(formatText).join(' ')}
-        </AppText>
-      ))}
+      <Assumptions />
+      <Paragraph sentences={listRegulatoryLines(definition)} />
       <Disclaimer />
     </View>
   );

@@ -14,9 +14,12 @@ import { formatInputNumber, regroupAmountText } from '../model/inputTexts';
 import { findNearestStopIndex } from '../model/sliderStops';
 
 const MIN_AMOUNT_IN_WORDS = 1000;
-const MIN_BOX_WIDTH = 120;
+/** Holds 9,99,99,999, so that the boxes of a form line up. */
+const MIN_BOX_WIDTH = 140;
 const BOX_PADDING = 48;
-const CHARACTER_WIDTH = 9;
+const CHARACTER_WIDTH = 8.3;
+const MAX_BOX_SCALE = 1.7;
+const MIN_LABEL_WIDTH = 100;
 
 interface NumberInputProps {
   field: NumberField;
@@ -47,7 +50,7 @@ export function NumberInput({
       : hint && formatText(hint, language);
   const boxWidth =
     Math.max(MIN_BOX_WIDTH, BOX_PADDING + text.length * CHARACTER_WIDTH) *
-    Math.min(fontScale, 1.7);
+    Math.min(fontScale, MAX_BOX_SCALE);
 
   const unitText = !isAmount && (
     <AppText tone="textSecondary" style={styles.unit}>
@@ -58,7 +61,9 @@ export function NumberInput({
   return (
     <View>
       <View style={styles.row}>
-        <View style={[styles.labels, { minWidth: 100 * fontScale }]}>
+        <View
+          style={[styles.labels, { minWidth: MIN_LABEL_WIDTH * fontScale }]}
+        >
           <AppText variant="smallStrong">{label}</AppText>
           {!!note && (
             <AppText variant="caption" tone="textSecondary">

@@ -2,12 +2,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common';
 import { createStyles, SCREEN_GUTTER, spacing, useTheme } from '../../../theme';
-import type { FormattedFigure } from '../model/formatText';
+import { useCalculatorForm } from '../hooks/useCalculatorForm';
+import { useTextFormatter } from '../hooks/useTextFormatter';
 
 /** Repeats the headline while the result card is scrolled out of view. */
-export function PinnedResult({ label, value }: FormattedFigure): ReactElement {
+export function PinnedResult(): ReactElement | null {
   const styles = useStyles();
   const { hero } = useTheme().colors;
+  const formatText = useTextFormatter();
+  const headline = useCalculatorForm().calculation?.result.headline;
+  if (!headline) {
+    return null;
+  }
   return (
     <View style={styles.bar} aria-hidden>
       <AppText
@@ -17,7 +23,7 @@ export function PinnedResult({ label, value }: FormattedFigure): ReactElement {
         maxFontSizeMultiplier={1.2}
         style={styles.label}
       >
-        {label}
+        {formatText(headline.label)}
       </AppText>
       <AppText
         variant="subtitle"
@@ -27,7 +33,7 @@ export function PinnedResult({ label, value }: FormattedFigure): ReactElement {
         maxFontSizeMultiplier={1.2}
         style={styles.value}
       >
-        {value}
+        {formatText(headline.value)}
       </AppText>
     </View>
   );

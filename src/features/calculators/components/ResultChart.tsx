@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   ChartLegend,
   ChartText,
   Gauge,
   LineChart,
+  MAX_CHART_FONT_SCALE,
   RingChart,
   StackedBarChart,
   useChartScale,
@@ -133,9 +134,18 @@ function useCenterSummary({ center }: RingChartModel | GaugeModel): string {
   return `${formatText(center.value)} ${formatText(center.label)}`;
 }
 
-function RingPlot({ chart }: PlotProps<RingChartModel>): ReactElement {
+function RingPlot({
+  chart,
+  posterWidth,
+}: PlotProps<RingChartModel>): ReactElement {
   const formatText = useTextFormatter();
   const scale = useChartScale();
+  const { fontScale } = useWindowDimensions();
+  // Larger text moves the legend below the ring.
+  const legendScale =
+    posterWidth === undefined
+      ? Math.min(fontScale, MAX_CHART_FONT_SCALE)
+      : scale;
   return (
     <View style={[styles.ringRow, { gap: spacing.lg * scale }]}>
       <RingChart
@@ -151,7 +161,7 @@ function RingPlot({ chart }: PlotProps<RingChartModel>): ReactElement {
       <View
         style={[
           styles.ringLegend,
-          { minWidth: 160 * scale, maxWidth: 240 * scale },
+          { minWidth: 160 * legendScale, maxWidth: 240 * legendScale },
         ]}
       >
         <ChartLegend
@@ -225,7 +235,9 @@ export function ResultChart({
       {chart.kind === 'line' && (
         <LinePlot chart={chart} posterWidth={posterWidth} />
       )}
-      {chart.kind === 'ring' && <RingPlot chart={chart} />}
+      {chart.kind === 'ring' && (
+        <RingPlot chart={chart} posterWidth={posterWidth} />
+      )}
       {chart.kind === 'gauge' && <GaugePlot chart={chart} />}
     </View>
   );

@@ -2,16 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage, getResponseStatus } from '../../../api/errors';
 import { Card, EmptyState } from '../../../components/common';
-import type { CalculatorForm } from '../hooks/useCalculatorForm';
+import { useCalculatorForm } from '../hooks/useCalculatorForm';
 import { HeroSkeleton } from './CalculatorSkeleton';
 import { ResultHero } from './ResultHero';
 
 /** The result card, or the loading or error state of a chosen fund. */
-export function ResultSummary({
-  form,
-}: {
-  form: CalculatorForm;
-}): ReactElement {
+export function ResultSummary(): ReactElement {
+  const form = useCalculatorForm();
   const { t } = useTranslation(['calculators', 'common']);
   const unloadedQuery = Object.values(form.fundQueries).find(
     query => !query?.data,

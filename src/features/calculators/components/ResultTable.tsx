@@ -6,29 +6,14 @@ import { createStyles, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { useTextFormatter } from '../hooks/useTextFormatter';
 import type { TableModel, TableRow } from '../model/result';
-import { ResultTableRow } from './ResultTableRow';
+import { ResultTableRow, type TableLayout } from './ResultTableRow';
+import {
+  getColumnWidths,
+  isLastColumnVisible,
+  ROW_PADDING,
+} from './tableLayout';
 
 const COLLAPSED_ROW_COUNT = 5;
-/** The mean width of a digit or separator of an amount, at 13 dp. */
-const CHARACTER_WIDTH = 7.4;
-const MIN_COLUMN_LENGTH = 7;
-/** Holds a year number, or its heading. */
-const MIN_FIRST_COLUMN_LENGTH = 5;
-/** Longer text in the first column wraps. */
-const MAX_FIRST_COLUMN_LENGTH = 12;
-
-/** Columns fit their longest value, and the table scrolls sideways when they exceed the screen. */
-function getColumnWidths(rows: string[][], fontScale: number): number[] {
-  return (rows[0] ?? []).map((_, index) => {
-    const length = Math.max(
-      index === 0 ? MIN_FIRST_COLUMN_LENGTH : MIN_COLUMN_LENGTH,
-      ...rows.map(cells => cells[index]?.length ?? 0),
-    );
-    const shownLength =
-      index === 0 ? Math.min(length, MAX_FIRST_COLUMN_LENGTH) : length;
-    return shownLength * CHARACTER_WIDTH * fontScale;
-  });
-}
 
 export function ResultTable({
   table,
@@ -38,7 +23,7 @@ export function ResultTable({
   const { t } = useTranslation('calculators');
   const styles = useStyles();
   const formatText = useTextFormatter();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const [showsAllRows, setShowsAllRows] = useState(false);
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
   const title = formatText(table.title);
@@ -64,10 +49,12 @@ export function ResultTable({
   const childCells = (rows[expandedIndex ?? -1]?.listChildRows?.() ?? []).map(
     formatCells,
   );
-  const widths = getColumnWidths(
-    [...rowCells, ...childCells],
-    Math.min(fontScale, 2),
-  );
+  const columnWidths = getColumnWidths([...rowCells, ...childCells], fontScale);
+  const layout: TableLayout = {
+    headings: table.columns.map(formatText),
+    columnWidths,
+    isStacked: !isLastColumnVisible(columnWidths, width),
+  };
 
   function renderRow(row: TableRow, index: number): ReactElement {
     const cells = rowCells[index] ?? [];
@@ -76,7 +63,7 @@ export function ResultTable({
         <ResultTableRow
           key={index}
           cells={cells}
-          widths={widths}
+          layout={layout}
           kind={row.isTotal ? 'total' : 'body'}
         />
       );
@@ -91,7 +78,7 @@ export function ResultTable({
         >
           <ResultTableRow
             cells={cells}
-            widths={widths}
+            layout={layout}
             kind="body"
             isExpanded={isExpanded}
           />
@@ -101,7 +88,7 @@ export function ResultTable({
             <ResultTableRow
               key={childIndex}
               cells={child}
-              widths={widths}
+              layout={layout}
               kind="child"
             />
           ))}
@@ -119,23 +106,27 @@ export function ResultTable({
       >
         {title}
       </AppText>
-      <ScrollView
-        horizontal
-        tabIndex={0}
-        role="region"
-        aria-label={title}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.grow}
-      >
-        <View style={styles.grow}>
-          <ResultTableRow
-            cells={table.columns.map(formatText)}
-            widths={widths}
-            kind="header"
-          />
-          {rows.map(renderRow)}
-        </View>
-      </ScrollView>
+      {layout.isStacked ? (
+        rows.map(renderRow)
+      ) : (
+        <ScrollView
+          horizontal
+          tabIndex={0}
+          role="region"
+          aria-label={title}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.grow}
+        >
+          <View style={styles.grow}>
+            <ResultTableRow
+              cells={layout.headings}
+              layout={layout}
+              kind="header"
+            />
+            {rows.map(renderRow)}
+          </View>
+        </ScrollView>
+      )}
       {isCollapsible && (
         <View style={styles.footer}>
           <Button
@@ -155,7 +146,7 @@ export function ResultTable({
 }
 
 const useStyles = createStyles(colors => ({
-  title: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  title: { paddingHorizontal: ROW_PADDING, paddingVertical: spacing.md },
   grow: { flexGrow: 1 },
   footer: { borderTopWidth: 1, borderTopColor: colors.cardBorder },
 }));

@@ -8,7 +8,7 @@ import {
   ListSkeleton,
   QueryState,
   Sheet,
-  showToast,
+  showSaveError,
   useConfirmation,
 } from '../../../components/common';
 import { RecordSection } from '../../../components/records';
@@ -45,7 +45,7 @@ function CalcRunRow({ calcRun }: { calcRun: CalcRun }): ReactElement {
     });
     if (isConfirmed) {
       deleteCalcRun.mutate(id, {
-        onError: () => showToast(t('common:errors.unknown'), { tone: 'error' }),
+        onError: showSaveError,
       });
     }
   }

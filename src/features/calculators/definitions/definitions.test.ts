@@ -19,8 +19,9 @@ const fundHistories = [1, 2].map(code =>
 
 function evaluateInputs(id: CalculatorId, changes: InputTexts = {}) {
   const definition = DEFINITIONS[id];
+  const fields = definition.getFields(context);
   const texts = {
-    ...buildInitialTexts(definition.getFields(context), {
+    ...buildInitialTexts(fields, {
       fund: 1,
       sourceFund: 2,
     }),
@@ -29,6 +30,7 @@ function evaluateInputs(id: CalculatorId, changes: InputTexts = {}) {
   return evaluateCalculator({
     definition,
     context,
+    fields,
     texts,
     fundHistories,
     language: 'en',

@@ -166,7 +166,7 @@ export const retirement = defineCalculator({
       ],
       details: [
         ...listFundingDetails(plan),
-        toRupeeFigure('labels.orInvestOnce', plan.requiredLumpSum),
+        toRupeeFigure('labels.lumpSumInstead', plan.requiredLumpSum),
       ],
       charts: [
         buildGrowthChart(plan.yearlyGrowth),

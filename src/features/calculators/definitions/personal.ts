@@ -1,7 +1,12 @@
 import { countDaysBetween } from '../../../utils/dates';
 import { MONTHS_PER_YEAR } from '../../../utils/finance';
 import { calculateAge } from '../formulas/age';
-import { BMI_BANDS, calculateBmi, convertToCentimetres } from '../formulas/bmi';
+import {
+  BMI_BANDS,
+  calculateBmi,
+  convertToCentimetres,
+  convertToFeetAndInches,
+} from '../formulas/bmi';
 import { calculateDoublingTime } from '../formulas/ruleOf72';
 import { defineCalculator } from '../model/definition';
 import {
@@ -141,6 +146,15 @@ function getBmiFraction(value: number): number {
   return (value - BMI_SCALE.min) / (BMI_SCALE.max - BMI_SCALE.min);
 }
 
+function convertHeight(
+  unit: string,
+  { heightCm = 0, feet = 0, inches = 0 }: Record<string, number>,
+): Record<string, number> {
+  return unit === 'metric'
+    ? { heightCm: Math.round(convertToCentimetres(feet, inches)) }
+    : convertToFeetAndInches(heightCm);
+}
+
 export const bmi = defineCalculator({
   getFields: () => ({
     weightKg: createMeasureField('labels.weight', 68, {
@@ -156,7 +170,7 @@ export const bmi = defineCalculator({
         ['imperial', 'options.feetAndInches'],
       ],
       'metric',
-      { isOmittedFromSummary: true },
+      { isOmittedFromSummary: true, convertValues: convertHeight },
     ),
     heightCm: createMeasureField('labels.height', 170, {
       unit: 'centimetres',

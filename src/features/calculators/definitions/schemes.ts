@@ -23,7 +23,13 @@ import {
   type NumberField,
 } from '../model/fields';
 import type { CalculatorResult } from '../model/result';
-import { buildGrowthParts, toPeriodFigure, toRupeeFigure } from './resultParts';
+import {
+  buildGrowthChart,
+  buildGrowthParts,
+  buildYearlyTable,
+  toPeriodFigure,
+  toRupeeFigure,
+} from './resultParts';
 
 const PPF_YEARS = { min: 15, max: 40, extension: 5 };
 const SUKANYA_YEARS = { deposit: 15, maturity: 21, maxOpeningAge: 9 };
@@ -207,13 +213,9 @@ export const monthlyIncomeScheme = defineCalculator({
       annualRatePercent,
       yearCount: MIS_YEAR_COUNT,
     });
-    const yearlyGrowth = listYears(MIS_YEAR_COUNT).map(year => ({
-      year,
-      investedAmount: principal,
-      value: principal + monthlyIncome * MONTHS_PER_YEAR * year,
-    }));
+    const years = listYears(MIS_YEAR_COUNT);
+    const yearlyIncome = monthlyIncome * MONTHS_PER_YEAR;
     return {
-      ...buildGrowthParts(yearlyGrowth, 'labels.interest'),
       headline: toPeriodFigure(
         'headlines.monthlyIncome',
         MIS_YEAR_COUNT * MONTHS_PER_YEAR,
@@ -222,6 +224,28 @@ export const monthlyIncomeScheme = defineCalculator({
       statistics: [
         toRupeeFigure('labels.totalInterest', totalInterest),
         toRupeeFigure('labels.depositReturned', principal),
+      ],
+      charts: [
+        buildGrowthChart(
+          years.map(year => ({
+            year,
+            investedAmount: principal,
+            value: principal + yearlyIncome * year,
+          })),
+          'labels.interest',
+        ),
+      ],
+      tables: [
+        buildYearlyTable([
+          {
+            label: 'labels.yearlyIncome',
+            values: years.map(() => yearlyIncome),
+          },
+          {
+            label: 'labels.receivedSoFar',
+            values: years.map(year => yearlyIncome * year),
+          },
+        ]),
       ],
       assumptions: [
         'notes.monthlyIncome',

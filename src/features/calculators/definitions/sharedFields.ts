@@ -17,6 +17,15 @@ type PeriodFields = Record<PeriodUnit, NumberField> & {
   periodUnit: ChoiceField<PeriodUnit>;
 };
 
+function convertPeriod(
+  unit: string,
+  { years = 0, months = 0 }: Record<string, number>,
+): Record<string, number> {
+  return unit === 'months'
+    ? { months: years * MONTHS_PER_YEAR }
+    : { years: Math.round(months / MONTHS_PER_YEAR) };
+}
+
 /** A tenure that is entered in years or in months. */
 export function createPeriodFields(defaultYears: number): PeriodFields {
   const { min, max } = INPUT_LIMITS.tenureYears;
@@ -40,7 +49,7 @@ export function createPeriodFields(defaultYears: number): PeriodFields {
         ['months', 'options.months'],
       ],
       'years',
-      { isOmittedFromSummary: true },
+      { isOmittedFromSummary: true, convertValues: convertPeriod },
     ),
   };
 }

@@ -16,6 +16,17 @@ export function convertToCentimetres(feet: number, inches: number): number {
   return (feet * INCHES_PER_FOOT + inches) * CENTIMETRES_PER_INCH;
 }
 
+/** To the nearest half inch. */
+export function convertToFeetAndInches(
+  heightCm: number,
+): Record<'feet' | 'inches', number> {
+  const totalInches = Math.round((2 * heightCm) / CENTIMETRES_PER_INCH) / 2;
+  return {
+    feet: Math.floor(totalInches / INCHES_PER_FOOT),
+    inches: totalInches % INCHES_PER_FOOT,
+  };
+}
+
 interface BmiResult {
   /** Rounded to one decimal, so that the number shown agrees with `category`. */
   bmi: number;

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-
 import { useViewExporter } from '../../../components/capture';
-
 import { useLanguage } from '../../../hooks/useLanguage';
 import { usePlatform } from '../../../platform/context';
 import { useAccountGetter } from '../../../services/account';

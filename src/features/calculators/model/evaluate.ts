@@ -16,7 +16,7 @@ import {
   createDateRule,
   createNumberRule,
 } from './fieldRules';
-import type { Field, FieldValue } from './fields';
+import type { Field, Fields, FieldValue } from './fields';
 import { formatText } from './formatText';
 import { listVisibleFields, type InputTexts } from './inputTexts';
 import type { CalculatorResult, Figure } from './result';
@@ -40,6 +40,8 @@ export interface Evaluation {
 interface EvaluationRequest {
   definition: CalculatorDefinition;
   context: CalculatorContext;
+  /** The definition's fields in `context`. */
+  fields: Fields;
   texts: InputTexts;
   /** The chosen funds; undefined for one that has not loaded. */
   fundHistories?: (FundHistory | undefined)[];
@@ -119,8 +121,7 @@ function listLimitWarnings(parsedFields: ParsedField[]): DisplayText[] {
 
 /** Validates and calculates in one synchronous step, so a result never outlives its inputs. */
 export function evaluateCalculator(request: EvaluationRequest): Evaluation {
-  const { definition, context, texts, language } = request;
-  const fields = definition.getFields(context);
+  const { definition, context, fields, texts, language } = request;
   const visibleFields = listVisibleFields(fields, texts);
   const errors: Evaluation['errors'] = {};
   const parsedFields: ParsedField[] = [];

@@ -40,6 +40,11 @@ export interface ChoiceField<Value extends string = string> extends BaseField {
   defaultValue: Value;
   /** For a choice, such as a unit, that adds nothing to a poster or report. */
   isOmittedFromSummary?: boolean;
+  /** For a choice of unit: the values of the number fields that `unit` shows, from those of all number fields. */
+  convertValues?(
+    unit: string,
+    values: Record<string, number>,
+  ): Record<string, number>;
 }
 
 export interface DateField extends BaseField {
@@ -170,7 +175,7 @@ export function createChoiceField<const Value extends string>(
   defaultValue: NoInfer<Value>,
   extraOptions: Pick<
     ChoiceField,
-    'isOmittedFromSummary' | 'optionalGroup'
+    'isOmittedFromSummary' | 'optionalGroup' | 'convertValues'
   > = {},
 ): ChoiceField<Value> {
   return {

@@ -6,6 +6,7 @@ import {
   formatAmountInWords,
   formatNumber,
   formatRupees,
+  formatRupeesInWords,
 } from '../../../utils/money';
 import type { DisplayText, Quantity, TextKey } from './displayText';
 import type { Figure } from './result';
@@ -54,7 +55,7 @@ function formatQuantity(
     case 'rupeesInWords':
       return amount >= LAKH_CRORE
         ? formatLakhCrore(amount, language)
-        : `₹${formatAmountInWords(amount, language)}`;
+        : formatRupeesInWords(amount, language);
     case 'rupeesPerUnit':
       return `₹${formatNumber(amount, 4)}`;
     case 'percent':

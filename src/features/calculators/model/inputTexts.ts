@@ -1,4 +1,5 @@
 import { formatNumber, groupDigits } from '../../../utils/money';
+import { parseNumberText } from './fieldRules';
 import type { Field, Fields } from './fields';
 
 /** What the form holds: the typed or chosen text of each field. */
@@ -49,6 +50,36 @@ export function buildInitialTexts(
     Object.entries(fields).map(([name, field]) => [
       name,
       getInitialText(field, overrides[name]),
+    ]),
+  );
+}
+
+/** The texts that change when the choice `fieldName` switches to another unit. Unreadable text counts as its default. */
+export function convertTexts(
+  fields: Fields,
+  texts: InputTexts,
+  fieldName: string,
+  unit: string,
+): InputTexts {
+  const choice = fields[fieldName];
+  if (
+    choice?.kind !== 'choice' ||
+    !choice.convertValues ||
+    texts[fieldName] === unit
+  ) {
+    return {};
+  }
+  const values: Record<string, number> = {};
+  for (const [name, field] of Object.entries(fields)) {
+    if (field.kind === 'number') {
+      values[name] =
+        parseNumberText(field, texts[name] ?? '') ?? field.defaultValue;
+    }
+  }
+  return Object.fromEntries(
+    Object.entries(choice.convertValues(unit, values)).map(([name, value]) => [
+      name,
+      formatInputNumber(value),
     ]),
   );
 }

@@ -24,7 +24,6 @@ export interface BarChartModel {
 export interface LineChartModel {
   kind: 'line';
   title: DisplayText;
-
   dates: CalendarDate[];
   yUnit: 'rupeesInWords' | 'rupeesPerUnit';
   series: Series[];

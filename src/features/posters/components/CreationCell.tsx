@@ -7,7 +7,7 @@ import {
   ActionSheet,
   Icon,
   Notice,
-  showToast,
+  showSaveError,
   useConfirmation,
   type SheetAction,
 } from '../../../components/common';
@@ -91,7 +91,7 @@ export function CreationCell({
       })
     ) {
       deletion.mutate(creation.id, {
-        onError: () => showToast(t('common:errors.unknown'), { tone: 'error' }),
+        onError: showSaveError,
       });
     }
   }

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Template } from '../../../api/endpoints/templates';
 import { Dropdown, FilterChips, SearchField } from '../../../components/common';
+import { useServerSearch } from '../../../hooks/useDebouncedValue';
 import { LANGUAGE_OPTIONS, type Language } from '../../../i18n/languages';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 
@@ -19,31 +20,46 @@ const CATEGORIES = [
 ] as const;
 
 export interface GalleryFilter {
-  searchText: string;
   language: Language | 'all';
   category: Template['category'] | 'all';
 }
 
-interface GalleryFiltersProps {
-  filter: GalleryFilter;
-  onChange: (filter: GalleryFilter) => void;
+interface GalleryFiltersProps extends GalleryFilter {
+  onChange: (change: Partial<GalleryFilter>) => void;
+  /** Called when typing pauses. */
+  onSearch: (search: string) => void;
 }
 
-export function GalleryFilters({
-  filter,
+/** Holds the typed text itself, so that a keystroke does not render the grid. */
+function GallerySearchField({
+  onSearch,
+}: Pick<GalleryFiltersProps, 'onSearch'>): ReactElement {
+  const { t } = useTranslation('posters');
+  const [text, setText] = useState('');
+  const search = useServerSearch(text);
+  useEffect(() => onSearch(search), [onSearch, search]);
+  return (
+    <SearchField
+      label={t('gallery.search')}
+      placeholder={t('gallery.searchPlaceholder')}
+      value={text}
+      onChangeText={setText}
+      style={styles.search}
+    />
+  );
+}
+
+export const GalleryFilters = memo(function GalleryFiltersView({
+  language,
+  category,
   onChange,
+  onSearch,
 }: GalleryFiltersProps): ReactElement {
   const { t } = useTranslation(['posters', 'common']);
   return (
     <View style={styles.filters}>
       <View style={styles.searchRow}>
-        <SearchField
-          label={t('gallery.search')}
-          placeholder={t('gallery.searchPlaceholder')}
-          value={filter.searchText}
-          onChangeText={searchText => onChange({ ...filter, searchText })}
-          style={styles.search}
-        />
+        <GallerySearchField onSearch={onSearch} />
         <Dropdown<GalleryFilter['language']>
           label={t('language')}
           width={102}
@@ -51,8 +67,8 @@ export function GalleryFilters({
             { value: 'all', label: t('common:all') },
             ...LANGUAGE_OPTIONS,
           ]}
-          value={filter.language}
-          onChange={language => onChange({ ...filter, language })}
+          value={language}
+          onChange={value => onChange({ language: value })}
         />
       </View>
       <FilterChips
@@ -61,12 +77,12 @@ export function GalleryFilters({
           value,
           label: t(`categories.${value}`),
         }))}
-        value={filter.category}
-        onChange={category => onChange({ ...filter, category })}
+        value={category}
+        onChange={value => onChange({ category: value })}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   filters: {

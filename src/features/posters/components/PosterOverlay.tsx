@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { i18n } from '../../../i18n';
 import { BrandStrip, FundIdentityBand, type Brand } from '../../brand';
-import type { PosterCanvas } from '../posterBase';
+import { isInsuranceMaterial, type PosterCanvas } from '../posterBase';
 import { getPosterLayout } from '../posterLayout';
 import type { PosterSettings } from '../posterSettings';
 import { PosterTextBlock } from './PosterTextBlock';
@@ -15,12 +15,6 @@ interface PosterOverlayProps {
   settings: PosterSettings;
   /** Display units per image pixel. */
   scale: number;
-}
-
-export function isInsuranceMaterial({
-  regulatoryCategory,
-}: PosterCanvas): boolean {
-  return regulatoryCategory === 'insurance' || regulatoryCategory === 'plan';
 }
 
 function StripOverlay({

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Template } from '../../../api/endpoints/templates';
@@ -10,7 +10,6 @@ import {
   ErrorState,
 } from '../../../components/common';
 import { useTemplatePages } from '../../../hooks/api/useTemplates';
-import { useServerSearch } from '../../../hooks/useDebouncedValue';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useRefresh } from '../../../hooks/useRefresh';
 import { spacing } from '../../../theme';
@@ -35,15 +34,22 @@ export function TemplateGallery({
 }: TemplateGalleryProps): ReactElement {
   const { t } = useTranslation('posters');
   const appLanguage = useLanguage();
-  // The language filter follows the app's language until the user changes a filter.
-  const [chosenFilter, setChosenFilter] = useState<GalleryFilter>();
-  const filter = chosenFilter ?? {
-    searchText: '',
+  // The language filter follows the app's language until the user changes it.
+  const [chosenFilter, setChosenFilter] = useState<Partial<GalleryFilter>>({});
+  const filter: GalleryFilter = {
     language: appLanguage,
     category: 'all',
+    ...chosenFilter,
   };
+  const changeFilter = useCallback(
+    (change: Partial<GalleryFilter>) =>
+      setChosenFilter(current => ({ ...current, ...change })),
+    [],
+  );
   const [type, setType] = useState(mediaType);
-  const search = useServerSearch(filter.searchText);
+  const [search, setSearch] = useState('');
+  // As the key of the filters, it empties their search field.
+  const [clearCount, setClearCount] = useState(0);
   const templateFilter = {
     category: filter.category === 'all' ? undefined : filter.category,
     language: filter.language === 'all' ? undefined : filter.language,
@@ -54,7 +60,9 @@ export function TemplateGallery({
   const { isRefreshing, onRefresh } = useRefresh(query.refetch);
 
   function clearFilters(): void {
-    setChosenFilter(undefined);
+    setChosenFilter({});
+    setSearch('');
+    setClearCount(clearCount + 1);
     setType(mediaType);
   }
 
@@ -83,7 +91,12 @@ export function TemplateGallery({
 
   return (
     <>
-      <GalleryFilters filter={filter} onChange={setChosenFilter} />
+      <GalleryFilters
+        key={clearCount}
+        {...filter}
+        onChange={changeFilter}
+        onSearch={setSearch}
+      />
       <TemplateGrid
         filterKey={JSON.stringify(templateFilter)}
         items={query.data ?? []}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Template } from '../../../api/endpoints/templates';
 import { LANGUAGE_NAMES } from '../../../i18n/languages';
@@ -15,29 +15,42 @@ interface TemplateGridProps extends Omit<
   onSelect?: (template: Template) => void;
 }
 
+const TemplateCell = memo(function TemplateCellView({
+  template,
+  width,
+  onSelect,
+}: Pick<TemplateGridProps, 'onSelect'> & {
+  template: Template;
+  width: number;
+}): ReactElement {
+  const { t } = useTranslation('posters');
+  const navigation = useNavigation();
+  return (
+    <PosterCell
+      title={template.title}
+      detail={LANGUAGE_NAMES[template.language]}
+      videoLabel={template.mediaType === 'video' ? t('video') : undefined}
+      onPress={() =>
+        onSelect
+          ? onSelect(template)
+          : navigation.navigate('Editor', { template })
+      }
+    >
+      <PosterPreview template={template} width={width} />
+    </PosterCell>
+  );
+});
+
 /** Templates that already show the user's brand. */
 export function TemplateGrid({
   onSelect,
   ...gridProps
 }: TemplateGridProps): ReactElement {
-  const { t } = useTranslation('posters');
-  const navigation = useNavigation();
   return (
     <PosterGrid
       {...gridProps}
       renderCell={(template, width) => (
-        <PosterCell
-          title={template.title}
-          detail={LANGUAGE_NAMES[template.language]}
-          videoLabel={template.mediaType === 'video' ? t('video') : undefined}
-          onPress={() =>
-            onSelect
-              ? onSelect(template)
-              : navigation.navigate('Editor', { template })
-          }
-        >
-          <PosterPreview template={template} width={width} />
-        </PosterCell>
+        <TemplateCell template={template} width={width} onSelect={onSelect} />
       )}
     />
   );

@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { usePreference } from '../../../hooks/usePreference';
 import { DEFAULT_HIDDEN_FIELDS, useBrand } from '../../brand';
-import type { PosterStyle } from '../posterSettings';
+import { pickStyle, type PosterStyle } from '../posterSettings';
 
 interface StoredStyle extends PosterStyle {
   /** The brand kit's color when the style was chosen. A later change to the kit overrides `brandColor`. */
@@ -27,8 +27,7 @@ export function usePosterStyle(): [
     return storedKitColor === kitColor ? style : { ...style, brandColor: null };
   }, [storedStyle, kitColor]);
   const rememberStyle = useCallback(
-    ({ layout, style, brandColor, hiddenFields }: PosterStyle) =>
-      storeStyle({ layout, style, brandColor, hiddenFields, kitColor }),
+    (style: PosterStyle) => storeStyle({ ...pickStyle(style), kitColor }),
     [storeStyle, kitColor],
   );
   return [posterStyle, rememberStyle];

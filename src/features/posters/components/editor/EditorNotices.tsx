@@ -5,7 +5,7 @@ import type { Template } from '../../../../api/endpoints/templates';
 import { Notice } from '../../../../components/common';
 import { useCachedFile } from '../../../../services/mediaCache';
 import type { Brand } from '../../../brand';
-import { isInsuranceMaterial } from '../PosterOverlay';
+import { isInsuranceMaterial } from '../../posterBase';
 
 interface EditorNoticesProps {
   template: Template;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePlatform } from '../../../../platform/context';
@@ -10,8 +10,9 @@ import {
   spacing,
 } from '../../../../theme';
 import { useBrand, useSampleBrand } from '../../../brand';
+import { usePosterText } from '../../hooks/usePosterText';
 import { getCanvas, type PosterBase } from '../../posterBase';
-import type { PosterSettings } from '../../posterSettings';
+import { trimText, type PosterStyle } from '../../posterSettings';
 import { PosterOverlay } from '../PosterOverlay';
 import { TemplateArtwork } from '../TemplateArtwork';
 
@@ -19,12 +20,28 @@ const MAX_HEIGHT_FRACTION = 0.41;
 
 interface EditorPreviewProps {
   base: PosterBase;
-  settings: PosterSettings;
+  posterStyle: PosterStyle;
+}
+
+/** The only part of the preview that a keystroke renders. */
+function TypedTextOverlay({
+  posterStyle,
+  ...overlayProps
+}: Omit<ComponentProps<typeof PosterOverlay>, 'settings'> & {
+  posterStyle: PosterStyle;
+}): ReactElement {
+  const { text } = usePosterText();
+  return (
+    <PosterOverlay
+      {...overlayProps}
+      settings={{ ...posterStyle, ...trimText(text) }}
+    />
+  );
 }
 
 export function EditorPreview({
   base,
-  settings,
+  posterStyle,
 }: EditorPreviewProps): ReactElement {
   const { t } = useTranslation('posters');
   const styles = useStyles();
@@ -57,10 +74,10 @@ export function EditorPreview({
         ) : (
           <TemplateArtwork template={base.template} isFullSize />
         )}
-        <PosterOverlay
+        <TypedTextOverlay
           canvas={canvas}
           brand={brand}
-          settings={settings}
+          posterStyle={posterStyle}
           scale={scale}
         />
       </View>

@@ -10,35 +10,23 @@ import {
 import { RECORD_LIMITS } from '../../../../database/recordLimits';
 import type { Language } from '../../../../i18n/languages';
 import { spacing, useTheme } from '../../../../theme';
-import { countGraphemes } from '../../../../utils/text';
 import { ClientPickerSheet } from '../../../clients';
-import type { PosterText } from '../../posterSettings';
-
-export function isTextTooLong(
-  text: PosterText,
-  field: keyof PosterText,
-): boolean {
-  return (
-    countGraphemes(text[field]?.trim() ?? '') > RECORD_LIMITS.creation[field]
-  );
-}
+import { usePosterText } from '../../hooks/usePosterText';
+import { isTextTooLong, type PosterText } from '../../posterSettings';
 
 interface TextControlsProps {
-  text: PosterText;
-  /** The poster's language, in which a picked client is addressed. */
-  language: Language;
+  /** The language in which a picked client is addressed. It defaults to the client's own. */
+  language?: Language;
   hasMessageField: boolean;
-  onChange: (change: Partial<PosterText>) => void;
 }
 
 export function TextControls({
-  text,
   language,
   hasMessageField,
-  onChange,
 }: TextControlsProps): ReactElement {
   const { t } = useTranslation(['posters', 'common']);
   const { colors } = useTheme();
+  const { text, changeText } = usePosterText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isMessageOpen, setIsMessageOpen] = useState(Boolean(text.message));
 
@@ -48,7 +36,7 @@ export function TextControls({
       label: t(`editor.${field}`),
       placeholder: t(`editor.${field}Placeholder`),
       value: text[field] ?? '',
-      onChangeText: value => onChange({ [field]: value }),
+      onChangeText: value => changeText({ [field]: value }),
       maxLength,
       error: isTextTooLong(text, field)
         ? t('common:validation.maxLength', { maxLength })
@@ -73,9 +61,9 @@ export function TextControls({
       {isPickerOpen && (
         <ClientPickerSheet
           onSelect={client =>
-            onChange({
+            changeText({
               heading: t('editor.dear', {
-                lng: language,
+                lng: language ?? client.language ?? undefined,
                 name: client.salutation || client.name,
               }),
             })

@@ -1,33 +1,30 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
   Card,
   Disclaimer,
+  IconButton,
   ListRow,
   Sheet,
 } from '../../../components/common';
 import { getBadge, type CalculatorId } from '../catalog';
+import { useCalculatorForm } from '../hooks/useCalculatorForm';
 import { useTextFormatter } from '../hooks/useTextFormatter';
-import type { DisplayText } from '../model/displayText';
 
-interface HelpSheetProps {
+interface HelpButtonProps {
   calculatorId: CalculatorId;
-  assumptions: DisplayText[];
-  /** Undefined while there is nothing to reset. */
-  onReset?: () => void;
-  onClose: () => void;
 }
 
-export function HelpSheet({
+function HelpSheet({
   calculatorId,
-  assumptions,
-  onReset,
   onClose,
-}: HelpSheetProps): ReactElement {
+}: HelpButtonProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('calculators');
   const formatText = useTextFormatter();
+  const { calculation, isEdited, resetInputs } = useCalculatorForm();
+  const assumptions = calculation?.result.assumptions ?? [];
   return (
     <Sheet title={t('screen.help')} onClose={onClose}>
       <Card isPadded={false}>
@@ -44,18 +41,39 @@ export function HelpSheet({
           ))}
         </Card>
       )}
-      {onReset && (
+      {isEdited && (
         <Button
           variant="tinted"
           icon="refresh"
           label={t('screen.reset')}
           onPress={() => {
-            onReset();
+            resetInputs();
             onClose();
           }}
         />
       )}
       <Disclaimer />
     </Sheet>
+  );
+}
+
+/** Opens the calculator's description and assumptions. */
+export function HelpButton({ calculatorId }: HelpButtonProps): ReactElement {
+  const { t } = useTranslation('calculators');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="help-circle-outline"
+        label={t('screen.help')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <HelpSheet
+          calculatorId={calculatorId}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
 }
