@@ -12,7 +12,16 @@ const BANKS: Insertable<DB['banks']>[] = [
   {
     id: 'sbi',
     name: 'State Bank of India',
-    aliases: ['SBI', 'भारतीय स्टेट बैंक', 'સ્ટેટ બેંક ઓફ ઇન્ડિયા'],
+    aliases: [
+      'SBI',
+      'भारतीय स्टेट बैंक',
+      'સ્ટેટ બેંક ઓફ ઇન્ડિયા',
+      'State Bank of Bikaner and Jaipur',
+      'State Bank of Hyderabad',
+      'State Bank of Mysore',
+      'State Bank of Patiala',
+      'State Bank of Travancore',
+    ],
     missedCallNo: '09223766666',
     smsFormat: 'BAL',
     smsNumber: '09223766666',

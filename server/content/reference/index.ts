@@ -14,12 +14,7 @@ import { FESTIVAL_MESSAGES } from './messages/festivals.js';
 import { GREETING_MESSAGES } from './messages/greetings.js';
 import { MARKETING_MESSAGES } from './messages/marketing.js';
 import { SERVICE_MESSAGES } from './messages/service.js';
-import { buildGenericPlanRows, buildLicPlanRows } from './plans/definition.js';
-import { GENERIC_PLANS } from './plans/generic.js';
-import { LIC_ENDOWMENT_PLANS } from './plans/licEndowment.js';
-import { LIC_MONEY_BACK_PLANS } from './plans/licMoneyBack.js';
-import { LIC_PENSION_AND_LINKED_PLANS } from './plans/licPensionAndLinked.js';
-import { LIC_TERM_PLANS } from './plans/licTerm.js';
+import { PLAN_ROWS } from './plans/index.js';
 import { REVIEWS } from './reviews.js';
 
 /** The as-of date of a row whose facts have no dated source. */
@@ -28,13 +23,7 @@ const WRITING_DATE = '2027-01-10';
 export const PRINTABLE_FORMS = [...WORKSHEETS, ...CHECKLISTS];
 
 const ROWS: ContentInput[] = [
-  ...[
-    ...LIC_ENDOWMENT_PLANS,
-    ...LIC_MONEY_BACK_PLANS,
-    ...LIC_TERM_PLANS,
-    ...LIC_PENSION_AND_LINKED_PLANS,
-  ].flatMap(buildLicPlanRows),
-  ...GENERIC_PLANS.flatMap(buildGenericPlanRows),
+  ...PLAN_ROWS,
   ...[...PLANNING_CONCEPTS, ...POLICY_CONCEPTS].flatMap(buildConceptRows),
   ...CIRCULARS.map((row): ContentInput => ({
     ...row,

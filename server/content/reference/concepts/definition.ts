@@ -1,4 +1,5 @@
 import type { ContentInput } from '../../../src/modules/content/schemas.js';
+import { type Language, LANGUAGES } from '../../../src/schemas/common.js';
 import { createTranslationKeys } from '../translation.js';
 
 interface ConceptText {
@@ -9,19 +10,18 @@ interface ConceptText {
   tip: string;
 }
 
-export interface ConceptDefinition {
+export interface ConceptDefinition extends Record<Language, ConceptText> {
   id: string;
-  en: ConceptText;
-  hi: ConceptText;
 }
 
 const HEADINGS = {
   en: { example: 'Example', tip: 'With the client' },
   hi: { example: 'उदाहरण', tip: 'ग्राहक से बात करते समय' },
+  gu: { example: 'ઉદાહરણ', tip: 'ગ્રાહક સાથે વાત કરતી વખતે' },
 };
 
 export function buildConceptRows(concept: ConceptDefinition): ContentInput[] {
-  return (['en', 'hi'] as const).map(language => {
+  return LANGUAGES.map(language => {
     const { title, summary, explanation, example, tip } = concept[language];
     return {
       ...createTranslationKeys(concept.id, language),

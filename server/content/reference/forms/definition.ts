@@ -24,19 +24,23 @@ export function getFormPath(form: PrintableForm): string {
   return `forms/${form.itemId}-${form.language}.pdf`;
 }
 
-/** Lists what a section asks for, so that the form can be read and searched without its PDF. */
-function describeSection(section: FormSection): string[] {
-  const heading = `## ${section.heading}`;
+function listSectionLabels(section: FormSection): string[] {
   if ('checklist' in section) {
-    return [heading, ...section.checklist.map(item => `- ${item}`)];
+    return section.checklist;
   }
   if ('rowLabels' in section) {
-    return [heading, section.rowLabels.join(' · ')];
+    return section.rowLabels;
   }
   if ('columns' in section) {
-    return [heading, section.columns.join(' · ')];
+    return section.columns;
   }
-  return 'fields' in section ? [heading, section.fields.join(' · ')] : [];
+  return 'fields' in section ? section.fields : [];
+}
+
+/** Lists what a section asks for, so that the form can be read and searched without its PDF. */
+function describeSection(section: FormSection): string[] {
+  const bullets = listSectionLabels(section).map(label => `- ${label}`);
+  return bullets.length > 0 ? [`## ${section.heading}`, ...bullets] : [];
 }
 
 export function buildFormRow(form: PrintableForm): ContentInput {

@@ -2,6 +2,7 @@ import type {
   ContentInput,
   PlanType,
 } from '../../../src/modules/content/schemas.js';
+import { type Language, LANGUAGES } from '../../../src/schemas/common.js';
 import { createTranslationKeys } from '../translation.js';
 
 const FACT_NAMES = [
@@ -23,10 +24,8 @@ interface PlanText extends Partial<Record<FactName, string>> {
   caution: string;
 }
 
-interface PlanDefinition {
+interface PlanDefinition extends Record<Language, PlanText> {
   planType: PlanType;
-  en: PlanText;
-  hi: PlanText;
 }
 
 export interface LicPlanDefinition extends PlanDefinition {
@@ -34,6 +33,7 @@ export interface LicPlanDefinition extends PlanDefinition {
   uin: string;
 }
 
+/** A product type that most insurers sell, without any insurer's names or limits. */
 export interface GenericPlanDefinition extends PlanDefinition {
   id: string;
 }
@@ -65,12 +65,22 @@ const LABELS = {
       'सीमाएँ चुनी गई अवधि और विकल्प के अनुसार बदल सकती हैं। कोटेशन देने से पहले सेल्स ब्रोशर पढ़ें।',
     licSource: 'LIC की प्लान सूची और सेल्स ब्रोशर (द्वितीयक स्रोतों से)',
   },
+  gu: {
+    entryAge: 'પ્રવેશ ઉંમર',
+    term: 'પોલિસીની મુદત',
+    minimumSumAssured: 'લઘુતમ વીમા રકમ',
+    minimumPremium: 'લઘુતમ પ્રીમિયમ',
+    minimumPurchasePrice: 'લઘુતમ ખરીદ કિંમત',
+    features: 'પ્લાન કેવી રીતે કામ કરે છે',
+    audience: 'કોના માટે યોગ્ય છે',
+    caution: 'ગ્રાહકને જરૂર જણાવો',
+    brochureNote:
+      'મર્યાદાઓ પસંદ કરેલી મુદત અને વિકલ્પ મુજબ બદલાઈ શકે છે. ક્વોટેશન આપતાં પહેલાં સેલ્સ બ્રોશર વાંચો.',
+    licSource: 'LICની પ્લાન યાદી અને સેલ્સ બ્રોશર (ગૌણ સ્રોતોમાંથી)',
+  },
 };
 
-const PLAN_LANGUAGES = ['en', 'hi'] as const;
-type PlanLanguage = (typeof PLAN_LANGUAGES)[number];
-
-function buildBody(text: PlanText, language: PlanLanguage): string {
+function buildBody(text: PlanText, language: Language): string {
   const labels = LABELS[language];
   return [
     `## ${labels.features}`,
@@ -85,7 +95,7 @@ function buildBody(text: PlanText, language: PlanLanguage): string {
 
 function listFacts(
   text: PlanText,
-  language: PlanLanguage,
+  language: Language,
 ): { label: string; value: string }[] {
   return FACT_NAMES.flatMap(name => {
     const value = text[name];
@@ -95,7 +105,7 @@ function listFacts(
 
 export function buildLicPlanRows(plan: LicPlanDefinition): ContentInput[] {
   const { planType, planNumber, uin } = plan;
-  return PLAN_LANGUAGES.map(language => ({
+  return LANGUAGES.map(language => ({
     ...createTranslationKeys(`lic-${planNumber}`, language),
     kind: 'plan',
     title: plan[language].title,
@@ -117,7 +127,7 @@ export function buildLicPlanRows(plan: LicPlanDefinition): ContentInput[] {
 export function buildGenericPlanRows(
   plan: GenericPlanDefinition,
 ): ContentInput[] {
-  return PLAN_LANGUAGES.map(language => ({
+  return LANGUAGES.map(language => ({
     ...createTranslationKeys(plan.id, language),
     kind: 'plan',
     title: plan[language].title,

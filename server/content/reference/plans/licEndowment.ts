@@ -36,6 +36,21 @@ export const LIC_ENDOWMENT_PLANS: LicPlanDefinition[] = [
       caution:
         'भविष्य के बोनस की गारंटी नहीं है। बीच में बंद करने पर अक्सर जमा से कम रकम मिलती है।',
     },
+    gu: {
+      title: 'ન્યૂ એન્ડોમેન્ટ',
+      summary: 'જીવન વીમા સાથે નિયમિત બચત, પાકતી મુદતે એકસામટી રકમ.',
+      entryAge: '8–50 વર્ષ',
+      term: '12–35 વર્ષ',
+      minimumSumAssured: '₹2 લાખ',
+      features: [
+        'પ્રીમિયમ આખી મુદત સુધી ભરવાનું હોય છે.',
+        'પાકતી મુદતે વીમા રકમ અને જાહેર થયેલાં બોનસ મળે છે. તે પહેલાં વીમેદારનું મૃત્યુ થાય તો પરિવારને મૃત્યુ લાભ મળે છે.',
+      ],
+      audience:
+        'પહેલી વાર વીમો લેનારા, જેમને દૂરના લક્ષ્ય માટે સરળ અને નિયમિત બચત જોઈએ છે.',
+      caution:
+        'ભવિષ્યનાં બોનસની ગેરંટી નથી. વચ્ચેથી બંધ કરવાથી મોટે ભાગે ભરેલી રકમ કરતાં ઓછું મળે છે.',
+    },
   },
   {
     planNumber: '715',
@@ -72,6 +87,21 @@ export const LIC_ENDOWMENT_PLANS: LicPlanDefinition[] = [
       caution:
         'भविष्य के बोनस की गारंटी नहीं है। आजीवन कवर के कारण प्रीमियम साधारण एंडोमेंट से अधिक है।',
     },
+    gu: {
+      title: 'ન્યૂ જીવન આનંદ',
+      summary: 'પાકતી મુદતે એકસામટી રકમ, અને તે પછી પણ ચાલુ રહેતો જીવન વીમો.',
+      entryAge: '18–50 વર્ષ',
+      term: '15–35 વર્ષ',
+      minimumSumAssured: '₹2 લાખ',
+      features: [
+        'મુદત પૂરી થતાં વીમા રકમ અને જાહેર થયેલાં બોનસ મળે છે.',
+        'તે પછી મૂળ વીમા રકમનું કવર પ્રીમિયમ ભર્યા વગર આજીવન ચાલુ રહે છે.',
+      ],
+      audience:
+        'જેમને પોતાના લક્ષ્ય માટે બચત કરવી છે અને પરિવાર માટે રકમ પણ મૂકી જવી છે.',
+      caution:
+        'ભવિષ્યનાં બોનસની ગેરંટી નથી. આજીવન કવરને કારણે પ્રીમિયમ સાદા એન્ડોમેન્ટ કરતાં વધારે છે.',
+    },
   },
   {
     planNumber: '717',
@@ -106,6 +136,20 @@ export const LIC_ENDOWMENT_PLANS: LicPlanDefinition[] = [
         'जिनके पास एकमुश्त रकम या मौसमी आय है और लक्ष्य दस साल या उससे अधिक दूर है।',
       caution:
         'बोनस की गारंटी नहीं है। सिंगल प्रीमियम पॉलिसी की मैच्योरिटी राशि पर टैक्स लग सकता है।',
+    },
+    gu: {
+      title: 'સિંગલ પ્રીમિયમ એન્ડોમેન્ટ',
+      summary: 'એક જ વાર ભરો, જીવન વીમો અને પાકતી મુદતે એકસામટી રકમ મેળવો.',
+      entryAge: '30 દિવસ–65 વર્ષ',
+      term: '10–25 વર્ષ',
+      minimumSumAssured: '₹1 લાખ',
+      features: [
+        'પ્રીમિયમ શરૂઆતમાં એક જ વાર ભરવાનું છે, તેથી હપ્તો ચૂકી જવાથી પોલિસી બંધ થતી નથી.',
+        'પાકતી મુદતે વીમા રકમ અને જાહેર થયેલાં બોનસ મળે છે.',
+      ],
+      audience: 'જેમની પાસે એકસામટી રકમ કે મોસમી આવક છે અને લક્ષ્ય દસ કે વધુ વર્ષ દૂર છે.',
+      caution:
+        'બોનસની ગેરંટી નથી. સિંગલ પ્રીમિયમ પોલિસીની પાકતી રકમ પર ટેક્સ લાગી શકે છે.',
     },
   },
   {
@@ -142,6 +186,19 @@ export const LIC_ENDOWMENT_PLANS: LicPlanDefinition[] = [
       caution:
         'मृत्यु के बाद मुख्य राशि तुरंत नहीं, मैच्योरिटी पर मिलती है। बोनस की गारंटी नहीं है।',
     },
+    gu: {
+      title: 'જીવન લક્ષ્ય',
+      summary: 'પરિવારના લક્ષ્ય માટે બચત, જે કમાનાર વાલી ન રહે તો પણ ચાલુ રહે છે.',
+      entryAge: '18–50 વર્ષ',
+      term: '13–25 વર્ષ',
+      minimumSumAssured: '₹2 લાખ',
+      features: [
+        'પાકતી મુદતે વીમા રકમ અને જાહેર થયેલાં બોનસ મળે છે.',
+        'મુદત દરમિયાન મૃત્યુ થાય તો પરિવારને વાર્ષિક આવક, અને પાકતી મુદતની મૂળ તારીખે એકસામટી રકમ મળે છે.',
+      ],
+      audience: 'બાળકના ભણતર કે લગ્ન માટે નક્કી સમયે રકમ ઇચ્છતાં માતા-પિતા.',
+      caution: 'મૃત્યુ પછી મુખ્ય રકમ તરત નહીં, પાકતી મુદતે મળે છે. બોનસની ગેરંટી નથી.',
+    },
   },
   {
     planNumber: '736',
@@ -176,175 +233,18 @@ export const LIC_ENDOWMENT_PLANS: LicPlanDefinition[] = [
         'जो पढ़ाई का खर्च बढ़ने या रिटायर होने से पहले प्रीमियम पूरा करना चाहते हैं।',
       caution: 'किस्तें कम हैं, इसलिए हर किस्त बड़ी है। भविष्य के बोनस की गारंटी नहीं है।',
     },
-  },
-  {
-    planNumber: '774',
-    uin: '512N365V02',
-    planType: 'child',
-    en: {
-      title: 'Amritbaal',
-      summary:
-        'A savings plan on a child’s life, with additions fixed in advance.',
-      entryAge: '30 days–13 years',
-      term: '10–25 years (single premium 5–25)',
-      minimumSumAssured: '₹2 lakh',
+    gu: {
+      title: 'જીવન લાભ',
+      summary: 'મર્યાદિત સમય પ્રીમિયમ ભરો અને પાકતી મુદત સુધી સુરક્ષિત રહો.',
+      entryAge: '8–59 વર્ષ',
+      term: '16, 21 કે 25 વર્ષ',
+      minimumSumAssured: '₹2 લાખ',
       features: [
-        'Premiums are paid once or for a limited period.',
-        'The sum assured and accrued guaranteed additions are paid at maturity. There is no bonus.',
+        'ત્રણ મુદત માટે પ્રીમિયમ અનુક્રમે 10, 15 અને 16 વર્ષ ભરવાનું હોય છે.',
+        'પાકતી મુદતે વીમા રકમ અને જાહેર થયેલાં બોનસ મળે છે. વચ્ચે કોઈ રકમ મળતી નથી.',
       ],
-      audience:
-        'Parents or grandparents who want a known amount for higher education.',
-      caution:
-        'The child is the life assured, so the parent needs separate cover. An addition rate is not a rate of return.',
-    },
-    hi: {
-      title: 'अमृतबाल',
-      summary: 'बच्चे के नाम पर बचत प्लान, जिसमें जुड़ने वाली राशि पहले से तय है।',
-      entryAge: '30 दिन–13 वर्ष',
-      term: '10–25 वर्ष (सिंगल प्रीमियम 5–25)',
-      minimumSumAssured: '₹2 लाख',
-      features: [
-        'प्रीमियम एक बार या सीमित समय तक भरना होता है।',
-        'मैच्योरिटी पर बीमा राशि और जमा गारंटीड एडिशन मिलते हैं। बोनस नहीं मिलता।',
-      ],
-      audience: 'उच्च शिक्षा के लिए तय रकम चाहने वाले माता-पिता या दादा-दादी।',
-      caution:
-        'बीमा बच्चे का होता है, इसलिए माता-पिता को अपना कवर अलग से चाहिए। एडिशन की दर रिटर्न की दर नहीं है।',
-    },
-  },
-  {
-    planNumber: '912',
-    uin: '512N387V02',
-    planType: 'endowment',
-    en: {
-      title: 'Nav Jeevan Shree',
-      summary:
-        'Limited-period saving with life cover and guaranteed additions.',
-      entryAge: '30 days–60 years',
-      term: '10–20 years',
-      minimumSumAssured: '₹5 lakh',
-      features: [
-        'The sum assured and accrued guaranteed additions are paid at maturity.',
-        'One of two levels of death cover is chosen at the start and cannot be changed.',
-      ],
-      audience:
-        'A saver who prefers a known maturity amount to a bonus that varies.',
-      caution:
-        'Additions are calculated on the premium, not the sum assured, and need premiums to be paid on time.',
-    },
-    hi: {
-      title: 'नव जीवन श्री',
-      summary: 'सीमित समय की बचत, जीवन बीमा और गारंटीड एडिशन के साथ।',
-      entryAge: '30 दिन–60 वर्ष',
-      term: '10–20 वर्ष',
-      minimumSumAssured: '₹5 लाख',
-      features: [
-        'मैच्योरिटी पर बीमा राशि और जमा गारंटीड एडिशन मिलते हैं।',
-        'मृत्यु कवर के दो विकल्पों में से एक शुरू में चुनना होता है, जो बाद में नहीं बदलता।',
-      ],
-      audience: 'जिन्हें घटते-बढ़ते बोनस के बजाय तय मैच्योरिटी राशि पसंद है।',
-      caution:
-        'एडिशन बीमा राशि पर नहीं, प्रीमियम पर गिने जाते हैं और इनके लिए प्रीमियम समय पर भरना ज़रूरी है।',
-    },
-  },
-  {
-    planNumber: '881',
-    uin: '512N389V01',
-    planType: 'endowment',
-    en: {
-      title: 'Bima Lakshmi',
-      summary: 'A savings plan for women, with payouts along the way.',
-      entryAge: '18–50 years',
-      term: '25 years',
-      minimumSumAssured: '₹2 lakh',
-      features: [
-        'A survival benefit is paid when premiums end, every two years or every four years, as chosen at the start.',
-        'The sum assured and accrued guaranteed additions are paid at maturity.',
-      ],
-      audience:
-        'A woman who wants long-term savings and cover in her own name.',
-      caution:
-        'The term is fixed at 25 years, and the payout option cannot be changed later.',
-    },
-    hi: {
-      title: 'बीमा लक्ष्मी',
-      summary: 'महिलाओं के लिए बचत प्लान, बीच-बीच में भुगतान के साथ।',
-      entryAge: '18–50 वर्ष',
-      term: '25 वर्ष',
-      minimumSumAssured: '₹2 लाख',
-      features: [
-        'चुने गए विकल्प के अनुसार प्रीमियम पूरे होने पर, हर दो साल या हर चार साल में रकम मिलती है।',
-        'मैच्योरिटी पर बीमा राशि और जमा गारंटीड एडिशन मिलते हैं।',
-      ],
-      audience: 'अपने नाम पर लंबी अवधि की बचत और बीमा चाहने वाली महिलाएँ।',
-      caution: 'अवधि 25 वर्ष तय है और भुगतान का विकल्प बाद में नहीं बदलता।',
-    },
-  },
-  {
-    planNumber: '888',
-    uin: '512N393V01',
-    planType: 'endowment',
-    en: {
-      title: 'New Jeevan Sathi, Single Premium',
-      summary: 'One payment and one policy for a married couple.',
-      entryAge: '18–60 years',
-      term: '10, 15, 20 or 25 years',
-      minimumSumAssured: '₹3 lakh',
-      features: [
-        'Both spouses are covered under one joint-life policy.',
-        'Of the two death benefit options, the higher one has a lower maximum entry age and shorter terms.',
-      ],
-      audience: 'A couple setting aside a lump sum for a shared goal.',
-      caution:
-        'Explain what is paid on the first death, on the second and at maturity. Proceeds can be taxable.',
-    },
-    hi: {
-      title: 'न्यू जीवन साथी, सिंगल प्रीमियम',
-      summary: 'पति-पत्नी के लिए एक भुगतान, एक पॉलिसी।',
-      entryAge: '18–60 वर्ष',
-      term: '10, 15, 20 या 25 वर्ष',
-      minimumSumAssured: '₹3 लाख',
-      features: [
-        'एक ही संयुक्त पॉलिसी में पति और पत्नी दोनों का बीमा होता है।',
-        'मृत्यु लाभ के दो विकल्प हैं। अधिक कवर वाले विकल्प में अधिकतम प्रवेश आयु और अवधि कम है।',
-      ],
-      audience: 'साझा लक्ष्य के लिए एकमुश्त रकम अलग रखने वाले दंपती।',
-      caution:
-        'पहली मृत्यु, दूसरी मृत्यु और मैच्योरिटी पर क्या मिलेगा, यह समझाएँ। राशि पर टैक्स लग सकता है।',
-    },
-  },
-  {
-    planNumber: '890',
-    uin: '512N395V01',
-    planType: 'endowment',
-    en: {
-      title: 'New Bima Jyoti',
-      summary:
-        'Life cover with a maturity amount that is known from the start.',
-      entryAge: '30 days–60 years',
-      term: '15–20 years',
-      minimumSumAssured: '₹1.25 lakh',
-      features: [
-        'Guaranteed additions accrue for the whole term, also after premiums end.',
-        'They are paid with the sum assured at maturity.',
-      ],
-      audience: 'A cautious saver with a modest budget.',
-      caution:
-        'Additions are calculated on premiums paid. Show the benefit illustration instead of quoting the addition rate as a return.',
-    },
-    hi: {
-      title: 'न्यू बीमा ज्योति',
-      summary: 'जीवन बीमा, और मैच्योरिटी राशि शुरू से ही तय।',
-      entryAge: '30 दिन–60 वर्ष',
-      term: '15–20 वर्ष',
-      minimumSumAssured: '₹1.25 लाख',
-      features: [
-        'गारंटीड एडिशन पूरी अवधि तक जुड़ते हैं, प्रीमियम पूरे होने के बाद भी।',
-        'ये मैच्योरिटी पर बीमा राशि के साथ मिलते हैं।',
-      ],
-      audience: 'छोटे बजट में जोखिम से बचकर बचत करने वाले।',
-      caution:
-        'एडिशन भरे गए प्रीमियम पर गिने जाते हैं। इनकी दर को रिटर्न न बताएँ, बेनिफ़िट इलस्ट्रेशन दिखाएँ।',
+      audience: 'જેમને ભણતરનો ખર્ચ વધે કે નિવૃત્તિ આવે તે પહેલાં પ્રીમિયમ પૂરાં કરવાં છે.',
+      caution: 'હપ્તા ઓછા છે, તેથી દરેક હપ્તો મોટો છે. ભવિષ્યનાં બોનસની ગેરંટી નથી.',
     },
   },
 ];

@@ -34,6 +34,20 @@ export const LIC_MONEY_BACK_PLANS: LicPlanDefinition[] = [
       caution:
         'सालाना रकम बीमा राशि का हिस्सा है, प्रीमियम पर ब्याज नहीं। बोनस की गारंटी नहीं है।',
     },
+    gu: {
+      title: 'જીવન ઉમંગ',
+      summary: 'પ્રીમિયમ પૂરાં થયા પછી વાર્ષિક આવક, અને 100 વર્ષની ઉંમર સુધી વીમો.',
+      entryAge: '30 દિવસ–55 વર્ષ',
+      term: '100 વર્ષની ઉંમર સુધી',
+      minimumSumAssured: '₹2 લાખ',
+      features: [
+        'પ્રીમિયમ 15, 20, 25 કે 30 વર્ષ ભરવાનું હોય છે.',
+        'તે પછી દર વર્ષે રકમ મળે છે, અને મૃત્યુ વખતે કે પાકતી મુદતે એકસામટી રકમ.',
+      ],
+      audience: 'જેમને પાછલી ઉંમરે બીજી આવક અને વારસદારો માટે રકમ જોઈએ છે.',
+      caution:
+        'વાર્ષિક રકમ વીમા રકમનો ભાગ છે, પ્રીમિયમ પરનું વ્યાજ નથી. બોનસની ગેરંટી નથી.',
+    },
   },
   {
     planNumber: '771',
@@ -42,7 +56,7 @@ export const LIC_MONEY_BACK_PLANS: LicPlanDefinition[] = [
     en: {
       title: 'Jeevan Utsav',
       summary: 'Pay for a few years for lifelong cover and a yearly income.',
-      entryAge: 'Up to 65 years',
+      entryAge: '30 days–65 years',
       term: 'Whole life',
       minimumSumAssured: '₹5 lakh',
       features: [
@@ -57,7 +71,7 @@ export const LIC_MONEY_BACK_PLANS: LicPlanDefinition[] = [
     hi: {
       title: 'जीवन उत्सव',
       summary: 'कुछ साल प्रीमियम भरें, जीवन भर बीमा और सालाना आय पाएँ।',
-      entryAge: '65 वर्ष तक',
+      entryAge: '30 दिन–65 वर्ष',
       term: 'आजीवन',
       minimumSumAssured: '₹5 लाख',
       features: [
@@ -67,6 +81,20 @@ export const LIC_MONEY_BACK_PLANS: LicPlanDefinition[] = [
       audience: 'अच्छी कमाई के दौर में आगे के लिए तय आय का इंतज़ाम करने वाले।',
       caution:
         'मैच्योरिटी राशि नहीं मिलती, और महँगाई के साथ तय आय की कीमत घटती जाती है।',
+    },
+    gu: {
+      title: 'જીવન ઉત્સવ',
+      summary: 'થોડાં વર્ષ પ્રીમિયમ ભરો, આજીવન વીમો અને વાર્ષિક આવક મેળવો.',
+      entryAge: '30 દિવસ–65 વર્ષ',
+      term: 'આજીવન',
+      minimumSumAssured: '₹5 લાખ',
+      features: [
+        'પ્રીમિયમ 5થી 16 વર્ષ ભરવાનું હોય છે.',
+        'વેઇટિંગ પિરિયડ પછી આવક દર વર્ષે લઈ શકાય છે અથવા જમા રહેવા દઈ શકાય છે.',
+      ],
+      audience: 'સારી કમાણીનાં વર્ષોમાં આગળ માટે નક્કી આવકની ગોઠવણ કરનારા.',
+      caution:
+        'પાકતી રકમ મળતી નથી, અને મોંઘવારી વધે તેમ નક્કી આવકની ખરીદશક્તિ ઘટતી જાય છે.',
     },
   },
   {
@@ -101,6 +129,20 @@ export const LIC_MONEY_BACK_PLANS: LicPlanDefinition[] = [
       audience: 'अधिक आय वाले ग्राहक, जिनके कई बड़े खर्च आसपास के वर्षों में आने हैं।',
       caution: 'मनी बैक से मैच्योरिटी की रकम घटती है। लॉयल्टी एडिशन की गारंटी नहीं है।',
     },
+    gu: {
+      title: 'બીમા શ્રી',
+      summary: 'મોટી વીમા રકમનો મની બેક પ્લાન, ગેરંટીડ એડિશન સાથે.',
+      entryAge: '8–55 વર્ષ',
+      term: '14, 16, 18, 20, 24 કે 28 વર્ષ',
+      minimumSumAssured: '₹10 લાખ',
+      features: [
+        'પ્રીમિયમ પાકતી મુદતનાં ચાર વર્ષ પહેલાં પૂરાં થાય છે.',
+        'પાકતી મુદતનાં ચાર અને બે વર્ષ પહેલાં મની બેક મળે છે. બાકીની વીમા રકમ એડિશન સાથે પાકતી મુદતે મળે છે.',
+      ],
+      audience:
+        'વધુ આવકવાળા ગ્રાહકો, જેમને નજીકનજીકનાં વર્ષોમાં ઘણા મોટા ખર્ચ આવવાના છે.',
+      caution: 'મની બેકથી પાકતી મુદતે મળતી રકમ ઘટે છે. લોયલ્ટી એડિશનની ગેરંટી નથી.',
+    },
   },
   {
     planNumber: '720',
@@ -132,74 +174,17 @@ export const LIC_MONEY_BACK_PLANS: LicPlanDefinition[] = [
       audience: 'जिन परिवारों में हर कुछ साल में बड़ा खर्च आता है।',
       caution: 'पहले निकाली गई रकम आगे नहीं बढ़ती। भविष्य के बोनस की गारंटी नहीं है।',
     },
-  },
-  {
-    planNumber: '732',
-    uin: '512N296V03',
-    planType: 'child',
-    en: {
-      title: 'New Children’s Money Back',
-      summary: 'Payouts in a child’s college years, and the balance at age 25.',
-      entryAge: '0–12 years',
-      term: 'Until the child is 25',
-      minimumSumAssured: '₹2 lakh',
+    gu: {
+      title: 'ન્યૂ મની બેક, 20 વર્ષ',
+      summary: 'દર પાંચ વર્ષે વીમા રકમનો એક ભાગ પાછો મળે છે, અને વીમો ચાલુ રહે છે.',
+      entryAge: '13–50 વર્ષ',
+      term: '20 વર્ષ',
       features: [
-        'Part of the sum assured is paid in instalments from age 18.',
-        'The balance and declared bonuses are paid at maturity.',
+        'પ્રીમિયમ 15 વર્ષ ભરવાનું હોય છે.',
+        'બાકીની વીમા રકમ અને જાહેર થયેલાં બોનસ પાકતી મુદતે મળે છે. અગાઉ મળેલી રકમ મૃત્યુ લાભમાંથી કપાતી નથી.',
       ],
-      audience:
-        'Parents who want money to arrive at each stage of higher education.',
-      caution:
-        'The child is the life assured. Premiums stop on a parent’s death only with the premium waiver rider.',
-    },
-    hi: {
-      title: 'न्यू चिल्ड्रन्स मनी बैक',
-      summary: 'कॉलेज के वर्षों में किस्तों में रकम और 25 की उम्र पर बाकी राशि।',
-      entryAge: '0–12 वर्ष',
-      term: 'बच्चे के 25 वर्ष का होने तक',
-      minimumSumAssured: '₹2 लाख',
-      features: [
-        '18 वर्ष की आयु से बीमा राशि का हिस्सा किस्तों में मिलता है।',
-        'बाकी राशि और घोषित बोनस मैच्योरिटी पर मिलते हैं।',
-      ],
-      audience: 'उच्च शिक्षा के हर पड़ाव पर रकम चाहने वाले माता-पिता।',
-      caution:
-        'बीमा बच्चे का होता है। अभिभावक की मृत्यु पर प्रीमियम तभी माफ़ होता है जब प्रीमियम वेवर राइडर लिया हो।',
-    },
-  },
-  {
-    planNumber: '734',
-    uin: '512N299V03',
-    planType: 'child',
-    en: {
-      title: 'Jeevan Tarun',
-      summary:
-        'A child plan with a choice of yearly payouts from age 20 to 24.',
-      entryAge: '30 days–12 years',
-      term: 'Until the child is 25',
-      minimumSumAssured: '₹2 lakh',
-      features: [
-        'Choose nothing, 5%, 10% or 15% of the sum assured each year from age 20 to 24.',
-        'The remaining 100%, 75%, 50% or 25% is paid at 25, with declared bonuses.',
-      ],
-      audience:
-        'Parents dividing one fund between course fees and a start in life.',
-      caution:
-        'The option is fixed at the start. Payouts begin at 20, after most first-year college fees are due.',
-    },
-    hi: {
-      title: 'जीवन तरुण',
-      summary: 'बच्चों का प्लान, 20 से 24 की उम्र तक सालाना रकम के विकल्प के साथ।',
-      entryAge: '30 दिन–12 वर्ष',
-      term: 'बच्चे के 25 वर्ष का होने तक',
-      minimumSumAssured: '₹2 लाख',
-      features: [
-        '20 से 24 की उम्र तक हर साल बीमा राशि का शून्य, 5%, 10% या 15% चुनें।',
-        'बची 100%, 75%, 50% या 25% राशि घोषित बोनस के साथ 25 की उम्र पर मिलती है।',
-      ],
-      audience: 'एक ही बचत को पढ़ाई और करियर की शुरुआत में बाँटने वाले माता-पिता।',
-      caution:
-        'विकल्प शुरू में ही तय होता है। रकम 20 की उम्र से मिलती है, जबकि कॉलेज की पहली फ़ीस अक्सर पहले लगती है।',
+      audience: 'જે પરિવારોમાં દર થોડાં વર્ષે મોટો ખર્ચ આવે છે.',
+      caution: 'વહેલી લીધેલી રકમ આગળ વધતી નથી. ભવિષ્યનાં બોનસની ગેરંટી નથી.',
     },
   },
 ];

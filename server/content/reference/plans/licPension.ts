@@ -1,6 +1,6 @@
 import type { LicPlanDefinition } from './definition.js';
 
-export const LIC_PENSION_AND_LINKED_PLANS: LicPlanDefinition[] = [
+export const LIC_PENSION_PLANS: LicPlanDefinition[] = [
   {
     planNumber: '857',
     uin: '512N337V07',
@@ -33,6 +33,20 @@ export const LIC_PENSION_AND_LINKED_PLANS: LicPlanDefinition[] = [
       audience: 'ज़रूरी खर्चों के लिए तय आय चाहने वाले सेवानिवृत्त लोग।',
       caution:
         'विकल्प बदला नहीं जा सकता, और कुछ विकल्पों में मृत्यु पर कुछ नहीं मिलता। पेंशन पर टैक्स लगता है।',
+    },
+    gu: {
+      title: 'જીવન અક્ષય-VII',
+      summary: 'એકસામટી રકમમાંથી તરત શરૂ થતું આજીવન પેન્શન.',
+      entryAge: '25–85 વર્ષ (એક વિકલ્પમાં 100)',
+      term: 'આજીવન',
+      minimumPurchasePrice: '₹1 લાખ (30થી ઓછી ઉંમરે ₹10 લાખ)',
+      features: [
+        'પેન્શનનો દર ખરીદીના દિવસે જ નક્કી થઈ જાય છે.',
+        'દસ વિકલ્પ છે, જેમાં સંયુક્ત જીવન અને ખરીદ કિંમત પરત મળવાના વિકલ્પ સામેલ છે.',
+      ],
+      audience: 'જરૂરી ખર્ચ માટે નક્કી આવક ઇચ્છતા નિવૃત્ત લોકો.',
+      caution:
+        'વિકલ્પ બદલી શકાતો નથી, અને કેટલાક વિકલ્પોમાં મૃત્યુ પછી કંઈ મળતું નથી. પેન્શન પર ટેક્સ લાગે છે.',
     },
   },
   {
@@ -67,6 +81,20 @@ export const LIC_PENSION_AND_LINKED_PLANS: LicPlanDefinition[] = [
       audience: 'जो कुछ साल में रिटायर होंगे और पेंशन अभी तय करना चाहते हैं।',
       caution:
         'स्थगन अवधि में आय नहीं मिलती। पेंशन पर टैक्स लगता है और वह महँगाई के साथ नहीं बढ़ती।',
+    },
+    gu: {
+      title: 'ન્યૂ જીવન શાંતિ',
+      summary: 'આજે એક વાર ભરો, પછીથી શરૂ થતું આજીવન પેન્શન મેળવો.',
+      entryAge: '30–79 વર્ષ',
+      term: 'આજીવન',
+      minimumPurchasePrice: '₹1.5 લાખ',
+      features: [
+        'ખરીદી વખતે પસંદ કરેલો મુલતવી સમયગાળો પૂરો થાય પછી પેન્શન શરૂ થાય છે.',
+        'એક કે બે વ્યક્તિના જીવન પર લઈ શકાય છે, અને નોમિનીને મૃત્યુ લાભ મળે છે.',
+      ],
+      audience: 'જેઓ થોડાં વર્ષમાં નિવૃત્ત થશે અને પેન્શન અત્યારે નક્કી કરવા માગે છે.',
+      caution:
+        'મુલતવી સમયગાળામાં આવક મળતી નથી. પેન્શન પર ટેક્સ લાગે છે અને તે મોંઘવારી સાથે વધતું નથી.',
     },
   },
   {
@@ -103,6 +131,20 @@ export const LIC_PENSION_AND_LINKED_PLANS: LicPlanDefinition[] = [
       caution:
         'मूल्य वापसी के कारण पेंशन बिना वापसी वाले विकल्प से कम होती है। पेंशन पर टैक्स लगता है।',
     },
+    gu: {
+      title: 'સરલ પેન્શન',
+      summary: 'આજીવન પેન્શન, અને પછી ખરીદ કિંમત નોમિનીને પરત.',
+      entryAge: '40–80 વર્ષ',
+      term: 'આજીવન',
+      minimumPurchasePrice: 'લઘુતમ પેન્શન મુજબ',
+      features: [
+        'બે વિકલ્પ છે: એક વ્યક્તિનું જીવન, અને જીવનસાથી સાથે સંયુક્ત જીવન.',
+        'બંનેમાં છેલ્લા મૃત્યુ પછી પૂરી ખરીદ કિંમત પરત મળે છે.',
+      ],
+      audience: 'જે નિવૃત્ત લોકોને સરળ વિકલ્પ જોઈએ છે અને મૂડી પરિવાર માટે જાળવવી છે.',
+      caution:
+        'કિંમત પરત મળતી હોવાથી પેન્શન, કિંમત પરત ન મળે તેવા વિકલ્પ કરતાં ઓછું હોય છે. પેન્શન પર ટેક્સ લાગે છે.',
+    },
   },
   {
     planNumber: '879',
@@ -137,113 +179,19 @@ export const LIC_PENSION_AND_LINKED_PLANS: LicPlanDefinition[] = [
       caution:
         'हर अतिरिक्त सुविधा से शुरुआती पेंशन घटती है। दो-तीन विकल्पों के कोटेशन की तुलना करें।',
     },
-  },
-  {
-    planNumber: '867',
-    uin: '512L347V01',
-    planType: 'ulip',
-    en: {
-      title: 'New Pension Plus',
-      summary:
-        'A unit-linked pension plan. The policyholder bears the investment risk.',
-      entryAge: '25–75 years',
-      term: '10–42 years',
-      minimumPremium: '₹30,000 a year, or ₹1 lakh once',
+    gu: {
+      title: 'સ્માર્ટ પેન્શન',
+      summary: 'તરત શરૂ થતું પેન્શન, ઘણા વિકલ્પો સાથે.',
+      entryAge: '18થી; વિકલ્પ મુજબ મહત્તમ 65–100',
+      term: 'આજીવન',
+      minimumPurchasePrice: '₹1 લાખ',
       features: [
-        'Premiums, less charges, buy units in the chosen fund.',
-        'At vesting the fund is used for an annuity, within the rules on lump-sum withdrawal.',
+        'ગેરંટીડ સમયગાળો, વધતું પેન્શન અને સંયુક્ત જીવન જેવા વિકલ્પો છે.',
+        'કેટલાક વિકલ્પોમાં ખરીદ કિંમત મૃત્યુ વખતે કે તે પહેલાં પરત મળે છે.',
       ],
-      audience:
-        'A long-term retirement saver who accepts market ups and downs.',
+      audience: 'જેમને જીવનસાથી કે વધતા ખર્ચને ધ્યાનમાં રાખીને પેન્શન જોઈએ છે.',
       caution:
-        'Unlike a traditional plan, its value can fall. Money is locked in for five years.',
-    },
-    hi: {
-      title: 'न्यू पेंशन प्लस',
-      summary: 'यूनिट-लिंक्ड पेंशन प्लान। निवेश का जोखिम पॉलिसीधारक का होता है।',
-      entryAge: '25–75 वर्ष',
-      term: '10–42 वर्ष',
-      minimumPremium: '₹30,000 सालाना या ₹1 लाख एकमुश्त',
-      features: [
-        'शुल्क काटकर प्रीमियम से चुने गए फंड की यूनिटें खरीदी जाती हैं।',
-        'अवधि पूरी होने पर, एकमुश्त निकासी के नियमों के भीतर, फंड से पेंशन खरीदी जाती है।',
-      ],
-      audience:
-        'रिटायरमेंट के लिए लंबी बचत करने वाले, जिन्हें बाज़ार का उतार-चढ़ाव मंज़ूर है।',
-      caution:
-        'पारंपरिक प्लान के विपरीत इसका मूल्य घट सकता है। पैसा पाँच साल तक नहीं निकलता।',
-    },
-  },
-  {
-    planNumber: '873',
-    uin: '512L354V01',
-    planType: 'ulip',
-    en: {
-      title: 'Index Plus',
-      summary:
-        'Unit-linked life insurance with regular premiums. The policyholder bears the investment risk.',
-      entryAge: '90 days–60 years',
-      term: '10–25 years',
-      minimumPremium: '₹30,000 a year',
-      features: [
-        'Life cover is a multiple of the yearly premium.',
-        'The fund value is paid at maturity. Guaranteed additions are credited in set policy years.',
-      ],
-      audience:
-        'A client who wants life cover with equity exposure for ten years or more.',
-      caution:
-        'Unlike a traditional plan, its value can fall. Charges apply, and money is locked in for five years.',
-    },
-    hi: {
-      title: 'इंडेक्स प्लस',
-      summary:
-        'नियमित प्रीमियम वाला यूनिट-लिंक्ड जीवन बीमा। निवेश का जोखिम पॉलिसीधारक का होता है।',
-      entryAge: '90 दिन–60 वर्ष',
-      term: '10–25 वर्ष',
-      minimumPremium: '₹30,000 सालाना',
-      features: [
-        'बीमा कवर सालाना प्रीमियम का तय गुना होता है।',
-        'मैच्योरिटी पर फंड मूल्य मिलता है। तय वर्षों में गारंटीड एडिशन जुड़ते हैं।',
-      ],
-      audience: 'जो दस साल या अधिक के लिए बीमा के साथ इक्विटी में भागीदारी चाहते हैं।',
-      caution:
-        'पारंपरिक प्लान के विपरीत इसका मूल्य घट सकता है। शुल्क लगते हैं और पैसा पाँच साल तक नहीं निकलता।',
-    },
-  },
-  {
-    planNumber: '749',
-    uin: '512L317V02',
-    planType: 'ulip',
-    en: {
-      title: 'Nivesh Plus',
-      summary:
-        'Unit-linked life insurance for one premium. The policyholder bears the investment risk.',
-      entryAge: '90 days–70 years',
-      term: '10–25 years',
-      minimumPremium: '₹1.25 lakh, once',
-      features: [
-        'Life cover is 1.25 or 10 times the premium. The higher option is open up to age 35.',
-        'The fund value is paid at maturity.',
-      ],
-      audience:
-        'A client with a lump sum that they will not need for many years.',
-      caution:
-        'Unlike a traditional plan, its value can fall. Money is locked in for five years, and the cover option affects tax.',
-    },
-    hi: {
-      title: 'निवेश प्लस',
-      summary:
-        'सिंगल प्रीमियम यूनिट-लिंक्ड जीवन बीमा। निवेश का जोखिम पॉलिसीधारक का होता है।',
-      entryAge: '90 दिन–70 वर्ष',
-      term: '10–25 वर्ष',
-      minimumPremium: '₹1.25 लाख, एक बार',
-      features: [
-        'बीमा कवर प्रीमियम का 1.25 या 10 गुना होता है। 10 गुना विकल्प 35 की उम्र तक मिलता है।',
-        'मैच्योरिटी पर फंड मूल्य मिलता है।',
-      ],
-      audience: 'जिनके पास ऐसी एकमुश्त रकम है जिसकी कई साल ज़रूरत नहीं पड़ेगी।',
-      caution:
-        'पारंपरिक प्लान के विपरीत इसका मूल्य घट सकता है। पैसा पाँच साल तक नहीं निकलता, और कवर के विकल्प का असर टैक्स पर पड़ता है।',
+        'દરેક વધારાની સુવિધાથી શરૂઆતનું પેન્શન ઘટે છે. બે-ત્રણ વિકલ્પનાં ક્વોટેશન સરખાવો.',
     },
   },
 ];

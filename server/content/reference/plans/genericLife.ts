@@ -1,7 +1,6 @@
 import type { GenericPlanDefinition } from './definition.js';
 
-/** Product types that most insurers sell, without any insurer's names or limits. */
-export const GENERIC_PLANS: GenericPlanDefinition[] = [
+export const GENERIC_LIFE_PLANS: GenericPlanDefinition[] = [
   {
     id: 'term-plan',
     planType: 'term',
@@ -28,6 +27,18 @@ export const GENERIC_PLANS: GenericPlanDefinition[] = [
       audience: 'हर वह व्यक्ति जिसकी आय पर परिवार निर्भर है या जिस पर कर्ज़ है।',
       caution:
         'साधारण टर्म प्लान में अवधि पूरी होने पर कुछ नहीं मिलता। प्रीमियम वापसी वाला विकल्प महँगा है और उसमें ब्याज नहीं मिलता।',
+    },
+    gu: {
+      title: 'ટર્મ વીમો',
+      summary:
+        'પ્રીમિયમના પ્રમાણમાં સૌથી મોટો જીવન વીમો, જેથી પરિવારની આવક ટકી રહે.',
+      features: [
+        'મુદત દરમિયાન મૃત્યુ થાય તો નોમિનીને વીમા રકમ એકસામટી કે આવક રૂપે મળે છે.',
+        'રાઇડરથી અકસ્માત, વિકલાંગતા કે ગંભીર બીમારીનું કવર ઉમેરી શકાય છે.',
+      ],
+      audience: 'એવી દરેક વ્યક્તિ, જેની આવક પર પરિવાર નિર્ભર છે અથવા જેના પર લોન છે.',
+      caution:
+        'સાદા ટર્મ પ્લાનમાં મુદત પૂરી થતાં કંઈ મળતું નથી. પ્રીમિયમ પરત આપતો વિકલ્પ મોંઘો છે અને તેમાં વ્યાજ મળતું નથી.',
     },
   },
   {
@@ -56,6 +67,17 @@ export const GENERIC_PLANS: GenericPlanDefinition[] = [
       caution:
         'गारंटी के लिए सभी प्रीमियम भरना ज़रूरी है। प्रीमियम के प्रतिशत में बताई गई आय सालाना रिटर्न नहीं है।',
     },
+    gu: {
+      title: 'ગેરંટીડ ઇન્કમ પ્લાન',
+      summary: 'જીવન વીમા સાથે, ખરીદતી વખતે જ નક્કી થતી ચુકવણી. શરતો લાગુ.',
+      features: [
+        'પ્રીમિયમ મર્યાદિત સમય સુધી ભરવાનું હોય છે; આવક મોટે ભાગે થોડા ગાળા પછી શરૂ થાય છે.',
+        'આ નોન-પાર્ટિસિપેટિંગ પ્લાન છે: લાભ પોલિસીમાં લખેલા હોય છે અને બોનસ મળતું નથી.',
+      ],
+      audience: 'જેમને માટે વૃદ્ધિ કરતાં નિશ્ચિતતા વધુ મહત્ત્વની છે.',
+      caution:
+        'ગેરંટી માટે બધાં પ્રીમિયમ ભરવાં જરૂરી છે. પ્રીમિયમના ટકામાં બતાવેલી આવક એ વાર્ષિક વળતર નથી.',
+    },
   },
   {
     id: 'participating-plan',
@@ -82,6 +104,17 @@ export const GENERIC_PLANS: GenericPlanDefinition[] = [
       audience: 'लंबी बचत करने वाले, जो बाज़ार पर नज़र नहीं रखना चाहते।',
       caution:
         'भविष्य के बोनस की गारंटी नहीं है। बेनिफ़िट इलस्ट्रेशन के 4% और 8% अनुमान हैं, वादा नहीं।',
+    },
+    gu: {
+      title: 'બોનસવાળો બચત પ્લાન',
+      summary: 'જીવન વીમો અને લાંબા ગાળાની બચત, કંપનીની પુરાંતમાં ભાગ સાથે.',
+      features: [
+        'પાકતી રકમમાં એક ભાગ ગેરંટીડ હોય છે અને એક ભાગ બોનસનો.',
+        'બોનસ પોલિસીમાં ઉમેરાય છે અથવા કેટલાક પ્લાનમાં રોકડમાં મળે છે.',
+      ],
+      audience: 'લાંબા ગાળાની બચત કરનારા, જેમને બજાર પર નજર રાખવી નથી.',
+      caution:
+        'ભવિષ્યનાં બોનસની ગેરંટી નથી. બેનિફિટ ઇલસ્ટ્રેશનના 4% અને 8% ધારણા છે, વચન નથી.',
     },
   },
   {
@@ -112,6 +145,18 @@ export const GENERIC_PLANS: GenericPlanDefinition[] = [
       caution:
         'यह पारंपरिक प्लान से अलग है: मूल्य घट सकता है। बेनिफ़िट इलस्ट्रेशन का हर शुल्क समझाएँ।',
     },
+    gu: {
+      title: 'યુનિટ-લિંક્ડ વીમો (યુલિપ)',
+      summary:
+        'બજાર સાથે જોડાયેલા ફંડવાળો જીવન વીમો. રોકાણનું જોખમ પોલિસીધારકનું હોય છે.',
+      features: [
+        'ચાર્જ કાપ્યા પછી પ્રીમિયમમાંથી ઇક્વિટી, ડેટ કે બેલેન્સ્ડ ફંડનાં યુનિટ ખરીદાય છે.',
+        'ફંડ બદલી શકાય છે, અને પાંચ વર્ષના લોક-ઇન પછી આંશિક ઉપાડ કરી શકાય છે.',
+      ],
+      audience: 'જેમની પાસે પૂરતો ટર્મ વીમો છે અને જેઓ દસ કે વધુ વર્ષ ટકી શકે છે.',
+      caution:
+        'આ પરંપરાગત પ્લાનથી અલગ છે: મૂલ્ય ઘટી શકે છે. બેનિફિટ ઇલસ્ટ્રેશનનો દરેક ચાર્જ સમજાવો.',
+    },
   },
   {
     id: 'child-plan',
@@ -139,6 +184,17 @@ export const GENERIC_PLANS: GenericPlanDefinition[] = [
       caution:
         'देखें कि बीमा किसका है और वेवर शामिल है या नहीं। रकम आज की नहीं, भविष्य की फ़ीस से तय करें।',
     },
+    gu: {
+      title: 'બાળકના શિક્ષણનો પ્લાન',
+      summary: 'બાળકના ભવિષ્ય માટે બચત, જે વાલી ન રહે તો પણ ચાલુ રહી શકે છે.',
+      features: [
+        'ચુકવણી કોલેજ કે લગ્નના સમય પ્રમાણે ગોઠવાય છે.',
+        'પ્રીમિયમ વેવર હોય તો વાલીના મૃત્યુ પછી બાકીનાં પ્રીમિયમ કંપની ભરે છે.',
+      ],
+      audience: 'નાનાં બાળકોનાં માતા-પિતા, જેમનું લક્ષ્ય દસ કે વધુ વર્ષ દૂર છે.',
+      caution:
+        'વીમો કોનો છે અને વેવર સામેલ છે કે નહીં તે જુઓ. રકમ આજની નહીં, ભવિષ્યની ફી પ્રમાણે નક્કી કરો.',
+    },
   },
   {
     id: 'annuity-plan',
@@ -165,59 +221,16 @@ export const GENERIC_PLANS: GenericPlanDefinition[] = [
       caution:
         'यह फ़ैसला लगभग स्थायी है और आय पर टैक्स लगता है। आपात खर्च का पैसा अलग रखें।',
     },
-  },
-  {
-    id: 'family-health-plan',
-    planType: 'health',
-    en: {
-      title: 'Family health insurance',
-      summary: 'Pays hospital bills for the whole family from one sum insured.',
+    gu: {
+      title: 'એન્યુઇટી (પેન્શન) પ્લાન',
+      summary: 'જીવો ત્યાં સુધી નિયમિત આવક.',
       features: [
-        'Treatment is cashless at network hospitals, or reimbursed afterwards.',
-        'The sum insured is shared, and renews each policy year.',
+        'તાત્કાલિક એન્યુઇટી તરત શરૂ થાય છે અને મુલતવી એન્યુઇટી પસંદ કરેલી તારીખથી.',
+        'જીવનસાથીને આવક ચાલુ રહે કે નોમિનીને મૂળ રકમ પરત મળે તેવા વિકલ્પો હોય છે.',
       ],
-      audience: 'Every family, including one with cover from an employer.',
+      audience: 'નિવૃત્ત થયેલા કે થનારા લોકો, જેમને બીજી કોઈ ખાતરીની આવક નથી.',
       caution:
-        'Explain waiting periods, room limits, co-payment and exclusions. Declare every existing illness.',
-    },
-    hi: {
-      title: 'परिवार का स्वास्थ्य बीमा',
-      summary: 'एक ही बीमा राशि से पूरे परिवार का अस्पताल खर्च।',
-      features: [
-        'नेटवर्क अस्पताल में इलाज कैशलेस होता है, या खर्च बाद में लौटाया जाता है।',
-        'बीमा राशि सब सदस्यों में साझा होती है और हर पॉलिसी वर्ष में नई मिलती है।',
-      ],
-      audience: 'हर परिवार, चाहे नौकरी से बीमा मिला हो।',
-      caution:
-        'प्रतीक्षा अवधि, कमरे की सीमा, को-पेमेंट और अपवाद समझाएँ। हर मौजूदा बीमारी बताना ज़रूरी है।',
-    },
-  },
-  {
-    id: 'critical-illness-plan',
-    planType: 'health',
-    en: {
-      title: 'Critical illness cover',
-      summary: 'A lump sum on diagnosis of a listed serious illness.',
-      features: [
-        'The amount is fixed and does not depend on hospital bills.',
-        'It can replace income or pay EMIs during recovery.',
-      ],
-      audience:
-        'An earner, especially a self-employed one, who already has hospital cover.',
-      caution:
-        'Only listed illnesses of the defined severity are paid, after the waiting and survival periods.',
-    },
-    hi: {
-      title: 'गंभीर बीमारी बीमा',
-      summary: 'सूची में शामिल गंभीर बीमारी का पता चलने पर एकमुश्त राशि।',
-      features: [
-        'राशि तय होती है, अस्पताल के बिल पर निर्भर नहीं।',
-        'इलाज के दौरान इससे घर का खर्च या EMI चल सकती है।',
-      ],
-      audience:
-        'कमाने वाले, खासकर अपना काम करने वाले, जिनके पास अस्पताल का बीमा पहले से है।',
-      caution:
-        'भुगतान केवल सूचीबद्ध बीमारी और तय गंभीरता पर, प्रतीक्षा और सर्वाइवल अवधि के बाद होता है।',
+        'આ નિર્ણય લગભગ કાયમી છે અને આવક પર ટેક્સ લાગે છે. અણધાર્યા ખર્ચના પૈસા અલગ રાખો.',
     },
   },
 ];
