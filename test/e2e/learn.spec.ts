@@ -95,11 +95,18 @@ test('an editor’s changes reach the app and leave an old attempt’s review as
   server,
 }) => {
   const id = `editor-${createPhoneNumber()}`;
-  const chapterRow = getButton(page, new RegExp(`^${id}`));
-  async function reopenExam() {
-    await phone.navigate('Home');
-    await phone.navigate('Exam', { exam: 'banking' });
-  }
+  const getChapterRow = (title: string) =>
+    getButton(page, new RegExp(`^${title}`));
+  /** Retries, because an exam that opens during an earlier request gets that request's response. */
+  const reopenExamUntilListed = (chapterTitle: string, rowCount: number) =>
+    expect(async () => {
+      await phone.navigate('Home');
+      await phone.navigate('Exam', { exam: 'banking' });
+      await expect(getButton(page, 'Start mock test')).toBeVisible();
+      await expect(getChapterRow(chapterTitle)).toHaveCount(rowCount, {
+        timeout: 5000,
+      });
+    }).toPass();
   await phone.open({
     account: await server.createAccount(),
     route: 'Exam',
@@ -115,28 +122,27 @@ test('an editor’s changes reach the app and leave an old attempt’s review as
     `insert into questions values ($1, 'banking', $1, 'What is the limit?', array['One', 'Two', 'Three', 'Four'], 0, 'It is one.')`,
     [id],
   );
-  await reopenExam();
-  await chapterRow.click();
+  await reopenExamUntilListed(id, 1);
+  await getChapterRow(id).click();
   await page.getByRole('radio', { name: 'One' }).click();
 
   await server.runSql(
     `update questions set text = 'What is the new limit?', answer = 1 where id = $1`,
     [id],
   );
-  const refreshed = page.waitForResponse(response =>
-    response.url().includes('/questions'),
-  );
-  await reopenExam();
-  await (await refreshed).finished();
-  await chapterRow.click();
+  const editedTitle = `${id} edited`;
+  await server.runSql('update exam_chapters set title_en = $2 where id = $1', [
+    id,
+    editedTitle,
+  ]);
+  await reopenExamUntilListed(editedTitle, 1);
+  await getChapterRow(editedTitle).click();
   await expect(page.getByText('What is the new limit?')).toBeVisible();
 
   await server.runSql('update questions set is_hidden = true where id = $1', [
     id,
   ]);
-  await reopenExam();
-  await expect(getButton(page, 'Start mock test')).toBeVisible();
-  await expect(chapterRow).toHaveCount(0);
+  await reopenExamUntilListed(id, 0);
 
   await getButton(page, /^Practice · Banking/).click();
   await getButton(page, 'Review answers').click();

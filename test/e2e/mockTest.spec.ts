@@ -26,6 +26,8 @@ async function lockPhone(page: Page, lockTime: string, unlockTime: string) {
   await setVisibility(page, 'hidden');
   await page.clock.setSystemTime(parseTime(unlockTime));
   await setVisibility(page, 'visible');
+  // A query notifies its components from a zero-delay timer.
+  await page.clock.runFor(1);
 }
 
 test.describe('a mock test started at 10:00', () => {
@@ -94,6 +96,19 @@ test.describe('a mock test started at 10:00', () => {
     await lockPhone(page, '10:10', '10:40');
 
     await expect(page.getByRole('timer')).toContainText('20:00');
+  });
+
+  test('gains no time when the clock is set back at 10:40', async ({
+    page,
+    phone,
+    server,
+  }) => {
+    await startAndAnswer(phone, server);
+
+    await lockPhone(page, '10:40', '10:05');
+    await lockPhone(page, '10:06', '10:10');
+
+    await expect(page.getByRole('timer')).toContainText('15:00');
   });
 
   test('is submitted once, finished at 11:00, when the phone is unlocked at 11:05', async ({

@@ -21,6 +21,8 @@ export interface MockSession {
   currentIndex: number;
   startTime: number;
   deadline: number;
+  /** The latest reading of the phone's clock. */
+  clockTime: number;
 }
 
 export function createMockSession(
@@ -37,28 +39,31 @@ export function createMockSession(
     currentIndex: 0,
     startTime: now,
     deadline: now + MOCK_DURATION_MS,
+    clockTime: now,
   };
 }
 
-/** The phone's clock can be anywhere after a restart or a manual change. */
-function clampToSession(
-  { startTime, deadline }: MockSession,
-  time: number,
-): number {
-  return Math.min(Math.max(time, startTime), deadline);
+/** When the clock was set back, the start and the deadline move back with it, so the time left never grows. */
+export function setClockTime(session: MockSession, now: number): MockSession {
+  const rewindMs = Math.max(session.clockTime - now, 0);
+  return {
+    ...session,
+    startTime: session.startTime - rewindMs,
+    deadline: session.deadline - rewindMs,
+    clockTime: now,
+  };
 }
 
-export function getRemainingMs(session: MockSession, now: number): number {
-  return session.deadline - clampToSession(session, now);
+export function getRemainingMs({ deadline, clockTime }: MockSession): number {
+  return Math.max(deadline - clockTime, 0);
 }
 
 /** Ignores an answer given at or after the deadline. */
 export function answerCurrentQuestion(
   session: MockSession,
   answer: number,
-  now: number,
 ): MockSession {
-  if (getRemainingMs(session, now) === 0) {
+  if (getRemainingMs(session) === 0) {
     return session;
   }
   return {
@@ -70,10 +75,7 @@ export function answerCurrentQuestion(
 }
 
 /** A session submitted after its deadline is recorded as finished at the deadline. */
-export function finishMockSession(
-  session: MockSession,
-  now: number,
-): ScoredAttempt {
+export function finishMockSession(session: MockSession): ScoredAttempt {
   return scoreAttempt({
     id: session.attemptId,
     exam: session.exam,
@@ -81,7 +83,9 @@ export function finishMockSession(
     questions: session.questions,
     answers: session.answers,
     startedAt: new Date(session.startTime).toISOString(),
-    finishedAt: new Date(clampToSession(session, now)).toISOString(),
+    finishedAt: new Date(
+      Math.min(session.clockTime, session.deadline),
+    ).toISOString(),
   });
 }
 

@@ -21,21 +21,20 @@ export function AttemptRow({
   const language = useLanguage();
   const { id, exam, mode, score, total, finishedAt } = attempt;
   const isPassed = hasPassed(attempt);
+  const verdict = t(isPassed ? 'result.passed' : 'result.failed');
   return (
     <ListRow
       icon={mode === 'mock' ? 'timer-outline' : 'book-outline'}
       accent={EXAM_DEFINITIONS[exam].accent}
       title={joinDetails([t(`modes.${mode}`), t(`exams.${exam}.title`)])}
       subtitle={formatDate(finishedAt, language, 'dateTime')}
+      childrenLabel={mode === 'mock' ? verdict : undefined}
       value={`${score}/${total}`}
       onPress={() => navigation.navigate('AttemptResult', { attemptId: id })}
     >
       {mode === 'mock' && (
         <View style={styles.tags}>
-          <Tag
-            label={t(isPassed ? 'result.passed' : 'result.failed')}
-            accent={isPassed ? 'emerald' : 'red'}
-          />
+          <Tag label={verdict} accent={isPassed ? 'emerald' : 'red'} />
           <SyncMarker entity="attempt" id={id} />
         </View>
       )}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useChartColors } from '../../../components/charts/chartAppearance';
 import { AppText, Card, ProgressBar } from '../../../components/common';
-import { spacing, useTheme, type AccentName } from '../../../theme';
+import { spacing, useTheme } from '../../../theme';
 import {
   getScorePercent,
   listChapterScores,
@@ -20,9 +21,10 @@ export function ChapterBreakdown({
 }): ReactElement | null {
   const { t } = useTranslation('learn');
   const { accents } = useTheme().colors;
+  const { series } = useChartColors();
   const chapterScores = listChapterScores(attempt);
 
-  function getAccent(chapterScore: ChapterScore): AccentName {
+  function getAccent(chapterScore: ChapterScore): 'emerald' | 'amber' | 'red' {
     const percent = getScorePercent(chapterScore);
     if (percent >= STRONG_PERCENT) {
       return 'emerald';
@@ -41,7 +43,7 @@ export function ChapterBreakdown({
     >
       {chapterScores.map(chapterScore => {
         const { title, score, total } = chapterScore;
-        const color = accents[getAccent(chapterScore)];
+        const accent = getAccent(chapterScore);
         return (
           <View key={title} style={styles.chapter}>
             <View style={styles.labels}>
@@ -50,10 +52,14 @@ export function ChapterBreakdown({
               </AppText>
               <AppText
                 variant="smallStrong"
-                color={color}
+                color={accents[accent]}
               >{`${score}/${total}`}</AppText>
             </View>
-            <ProgressBar fraction={score / total} label={title} color={color} />
+            <ProgressBar
+              fraction={score / total}
+              label={title}
+              color={series[accent]}
+            />
           </View>
         );
       })}

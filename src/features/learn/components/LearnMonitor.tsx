@@ -4,9 +4,12 @@ import { i18n } from '../../../i18n';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { useAccount } from '../../../services/account';
 import { useMoveVisitorAttempts } from '../hooks/useAttempts';
-import { useMockSession, useSubmitMockSession } from '../hooks/useMockSession';
-import { useRemainingMs } from '../hooks/useRemainingMs';
-import type { MockSession } from '../mockSession';
+import {
+  useMockSession,
+  useMockSessionClock,
+  useSubmitMockSession,
+} from '../hooks/useMockSession';
+import { getRemainingMs, type MockSession } from '../mockSession';
 
 /** Links to the test from elsewhere in the app. After submission that route shows the result. */
 function showTestToast(attemptId: string, state: 'running' | 'timedOut'): void {
@@ -28,9 +31,11 @@ function DeadlineMonitor({
   launchTime: number;
 }): null {
   const { attemptId } = session;
-  const isExpired = useRemainingMs(session) === 0;
-  const isRestored = session.startTime < launchTime;
+  const isExpired = getRemainingMs(session) === 0;
+  // `setClockTime` can move `startTime` before `launchTime`, so only the first render counts.
+  const [isRestored] = useState(session.startTime < launchTime);
   const { mutateAsync: submitSession } = useSubmitMockSession();
+  useMockSessionClock();
 
   useEffect(() => {
     if (isExpired) {

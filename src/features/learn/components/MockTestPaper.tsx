@@ -12,7 +12,11 @@ import { spacing, useTheme } from '../../../theme';
 import { toggleItem } from '../../../utils/toggleItem';
 import { countUnanswered, UNANSWERED } from '../attempts';
 import { useUpdateMockSession } from '../hooks/useMockSession';
-import { answerCurrentQuestion, type MockSession } from '../mockSession';
+import {
+  answerCurrentQuestion,
+  getRemainingMs,
+  type MockSession,
+} from '../mockSession';
 import { CountdownClock } from './CountdownClock';
 import { LeaveTestGuard } from './LeaveTestGuard';
 import { QuestionHeading } from './QuestionHeading';
@@ -20,15 +24,11 @@ import { QuestionPalette } from './QuestionPalette';
 import { QuestionView } from './QuestionView';
 import { SubmitTestDialog } from './SubmitTestDialog';
 
-interface MockTestPaperProps {
-  session: MockSession;
-  remainingMs: number;
-}
-
 export function MockTestPaper({
   session,
-  remainingMs,
-}: MockTestPaperProps): ReactElement {
+}: {
+  session: MockSession;
+}): ReactElement {
   const { t } = useTranslation('learn');
   const { colors } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
@@ -47,9 +47,7 @@ export function MockTestPaper({
   }
 
   function setAnswer(newAnswer: number): void {
-    updateSession(current =>
-      answerCurrentQuestion(current, newAnswer, Date.now()),
-    );
+    updateSession(current => answerCurrentQuestion(current, newAnswer));
   }
 
   function toggleMark(): void {
@@ -63,7 +61,7 @@ export function MockTestPaper({
     <Screen
       title={t('modes.mock')}
       kind="modal"
-      headerActions={<CountdownClock remainingMs={remainingMs} />}
+      headerActions={<CountdownClock remainingMs={getRemainingMs(session)} />}
       scrollRef={scrollRef}
       footer={
         <View style={styles.footer}>

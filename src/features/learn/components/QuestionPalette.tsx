@@ -6,7 +6,6 @@ import {
   Button,
   Icon,
   Sheet,
-  Tag,
   Touchable,
 } from '../../../components/common';
 import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
@@ -18,8 +17,9 @@ import {
   useTheme,
 } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
-import { countUnanswered, UNANSWERED } from '../attempts';
+import { UNANSWERED } from '../attempts';
 import type { MockSession } from '../mockSession';
+import { AnswerCounts } from './AnswerCounts';
 
 const CELL_GAP = spacing.xs;
 
@@ -41,7 +41,6 @@ export function QuestionPalette({
   const { colors } = useTheme();
   const [gridWidth, handleLayout] = useLayoutWidth();
   const { answers, markedIndexes, currentIndex } = session;
-  const unansweredCount = countUnanswered(answers);
   const columnCount = Math.max(
     Math.floor((gridWidth + CELL_GAP) / (MIN_TOUCH_SIZE + CELL_GAP)),
     1,
@@ -85,33 +84,20 @@ export function QuestionPalette({
   }
 
   return (
-    <Sheet title={t('palette.title')} onClose={onClose}>
-      <View style={styles.legend}>
-        <Tag
-          accent="blue"
-          icon="square"
-          label={`${t('palette.answered')} ${answers.length - unansweredCount}`}
-        />
-        <Tag
-          icon="square-outline"
-          label={`${t('palette.unanswered')} ${unansweredCount}`}
-        />
-        <Tag
-          accent="amber"
-          icon="flag"
-          label={`${t('palette.marked')} ${markedIndexes.length}`}
-        />
-      </View>
+    <Sheet
+      title={t('palette.title')}
+      onClose={onClose}
+      footer={<Button label={t('mock.submit')} onPress={onSubmit} />}
+    >
+      <AnswerCounts session={session} />
       <View style={styles.grid} onLayout={handleLayout}>
         {answers.map(renderCell)}
       </View>
-      <Button label={t('mock.submit')} onPress={onSubmit} />
     </Sheet>
   );
 }
 
 const useStyles = createStyles(colors => ({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP },
   cell: {
     minWidth: MIN_TOUCH_SIZE,

@@ -11,7 +11,7 @@ import { getScorePercent, hasPassed, type ScoredAttempt } from '../attempts';
 import { EXAM_DEFINITIONS, getPassMark } from '../exams';
 
 const VERDICT_APPEARANCES = {
-  passed: { tone: 'success', color: 'emerald' },
+  passed: { tone: 'primary', color: 'emerald' },
   failed: { tone: 'danger', color: 'red' },
   practised: { tone: 'text', color: 'emerald' },
 } as const;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Dialog } from '../../../components/common';
-import { countUnanswered } from '../attempts';
 import { useSubmitMockSession } from '../hooks/useMockSession';
 import type { MockSession } from '../mockSession';
+import { AnswerCounts } from './AnswerCounts';
 
 interface SubmitTestDialogProps {
   session: MockSession;
@@ -11,7 +11,7 @@ interface SubmitTestDialogProps {
 }
 
 export function SubmitTestDialog({
-  session: { answers, markedIndexes },
+  session,
   onClose,
 }: SubmitTestDialogProps): ReactElement {
   const { t } = useTranslation('learn');
@@ -20,13 +20,10 @@ export function SubmitTestDialog({
     <Dialog
       icon="checkmark-done-outline"
       title={t('submit.title')}
-      message={t('submit.message', {
-        answeredCount: answers.length - countUnanswered(answers),
-        total: answers.length,
-        markedCount: markedIndexes.length,
-      })}
+      message={t('submit.message')}
       onClose={onClose}
     >
+      <AnswerCounts session={session} />
       <ButtonRow>
         <Button
           variant="outline"

@@ -2,10 +2,14 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type QueryKey,
+  type UseQueryOptions,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
 import { showSaveError } from '../../../components/common';
 import {
   getAccountQueryKey,
@@ -13,40 +17,97 @@ import {
   useAccountGetter,
   type Account,
 } from '../../../services/account';
-import { finishMockSession, type MockSession } from '../mockSession';
+import {
+  finishMockSession,
+  setClockTime,
+  type MockSession,
+} from '../mockSession';
 
 const VALUE_KEY = 'mockSession';
+const TICK_INTERVAL_MS = 1000;
+
+type SessionUpdate = (session: MockSession) => MockSession;
 
 function getSessionQueryKey(account: Account | null): QueryKey {
   return getAccountQueryKey(account, VALUE_KEY);
 }
 
-/** `data` is the account's mock test in progress, or null. */
-export function useMockSession(): UseQueryResult<MockSession | null> {
-  const account = useAccount();
-  return useQuery({
+function createSessionQuery(
+  account: Account | null,
+): UseQueryOptions<MockSession | null> {
+  return {
     queryKey: getSessionQueryKey(account),
     queryFn: async () =>
       account ? account.values.getValue<MockSession>(VALUE_KEY) : null,
-  });
+  };
 }
 
-/** Returns a function that shows the change at once and stores it in the background. It does nothing once the session has ended. */
-export function useUpdateMockSession(): (
-  update: (session: MockSession) => MockSession,
-) => void {
+/** `data` is the account's mock test in progress, or null. It changes with every tick of the clock. */
+export function useMockSession(): UseQueryResult<MockSession | null> {
+  return useQuery(createSessionQuery(useAccount()));
+}
+
+export function useHasMockSession(): boolean {
+  const { data = false } = useQuery({
+    ...createSessionQuery(useAccount()),
+    select: session => session !== null,
+  });
+  return data;
+}
+
+/** Reads the clock, then applies `update`. It does nothing once the session has ended. */
+function updateCachedSession(
+  queryClient: QueryClient,
+  account: Account,
+  update: SessionUpdate = session => session,
+): MockSession | null | undefined {
+  return queryClient.setQueryData<MockSession | null>(
+    getSessionQueryKey(account),
+    session => session && update(setClockTime(session, Date.now())),
+  );
+}
+
+/** Returns a function that shows the change at once and stores it in the background. */
+export function useUpdateMockSession(): (update?: SessionUpdate) => void {
   const getAccount = useAccountGetter();
   const queryClient = useQueryClient();
-  return update => {
-    const account = getAccount();
-    const session = queryClient.setQueryData<MockSession | null>(
-      getSessionQueryKey(account),
-      current => current && update(current),
-    );
-    if (session) {
-      account.values.setValue(VALUE_KEY, session).catch(showSaveError);
+  return useCallback(
+    update => {
+      const account = getAccount();
+      const session = updateCachedSession(queryClient, account, update);
+      if (session) {
+        account.values.setValue(VALUE_KEY, session).catch(showSaveError);
+      }
+    },
+    [getAccount, queryClient],
+  );
+}
+
+/**
+ * Keeps the session's `clockTime` current. It is stored when the app leaves the foreground,
+ * where timers stop and the user can change the clock or close the app.
+ */
+export function useMockSessionClock(): void {
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  const updateSession = useUpdateMockSession();
+  useEffect(() => {
+    if (!account) {
+      return undefined;
     }
-  };
+    updateCachedSession(queryClient, account);
+    const timer = setInterval(
+      () => updateCachedSession(queryClient, account),
+      TICK_INTERVAL_MS,
+    );
+    const subscription = AppState.addEventListener('change', () =>
+      updateSession(),
+    );
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [account, queryClient, updateSession]);
 }
 
 /** Runs one operation at a time on the current session, and stores the session that `getNextSession` resolves to. */
@@ -63,14 +124,12 @@ function useSessionMutation<Input>(
     scope: { id: VALUE_KEY },
     async mutationFn(input: Input) {
       const account = getAccount();
-      const queryKey = getSessionQueryKey(account);
-      const session = await queryClient.ensureQueryData({
-        queryKey,
-        queryFn: () => account.values.getValue<MockSession>(VALUE_KEY),
-      });
+      const session = await queryClient.ensureQueryData(
+        createSessionQuery(account),
+      );
       const nextSession = await getNextSession(session, account, input);
       await account.values.setValue(VALUE_KEY, nextSession);
-      queryClient.setQueryData(queryKey, nextSession);
+      queryClient.setQueryData(getSessionQueryKey(account), nextSession);
       return nextSession;
     },
     onError: showSaveError,
@@ -104,7 +163,9 @@ export function useSubmitMockSession(): UseMutationResult<
 > {
   return useSessionMutation(async (session, { repositories }) => {
     if (session && !(await repositories.attempt.get(session.attemptId))) {
-      await repositories.attempt.save(finishMockSession(session, Date.now()));
+      await repositories.attempt.save(
+        finishMockSession(setClockTime(session, Date.now())),
+      );
     }
     return null;
   });

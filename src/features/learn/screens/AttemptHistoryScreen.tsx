@@ -35,6 +35,27 @@ export default function AttemptHistoryScreen({
     route.params?.exam ?? 'all',
   );
 
+  const emptyState = isRestoring ? (
+    <ListSkeleton />
+  ) : (
+    <EmptyState
+      icon="stats-chart-outline"
+      title={t('history.emptyTitle')}
+      message={t('history.emptyMessage')}
+      action={{
+        label: t('history.emptyAction'),
+        onPress: () =>
+          filter === 'all'
+            ? navigation.popTo('Learn')
+            : navigation.popTo('Exam', { exam: filter }),
+      }}
+    />
+  );
+
+  if (query.data?.length === 0) {
+    return <Screen title={t('history.title')}>{emptyState}</Screen>;
+  }
+
   function renderAttempts(allAttempts: ScoredAttempt[]): ReactElement {
     const attempts = allAttempts.filter(
       attempt => filter === 'all' || attempt.exam === filter,
@@ -55,24 +76,7 @@ export default function AttemptHistoryScreen({
             <ScoreTrend attempts={attempts} />
           </View>
         }
-        emptyState={
-          isRestoring ? (
-            <ListSkeleton />
-          ) : (
-            <EmptyState
-              icon="stats-chart-outline"
-              title={t('history.emptyTitle')}
-              message={t('history.emptyMessage')}
-              action={{
-                label: t('history.emptyAction'),
-                onPress: () =>
-                  filter === 'all'
-                    ? navigation.popTo('Learn')
-                    : navigation.popTo('Exam', { exam: filter }),
-              }}
-            />
-          )
-        }
+        emptyState={emptyState}
       />
     );
   }
@@ -95,11 +99,7 @@ export default function AttemptHistoryScreen({
       </View>
       <QueryState
         query={query}
-        skeleton={
-          <View style={styles.skeleton}>
-            <ListSkeleton />
-          </View>
-        }
+        skeleton={<ListSkeleton style={styles.skeleton} />}
       >
         {renderAttempts}
       </QueryState>

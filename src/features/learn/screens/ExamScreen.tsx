@@ -16,6 +16,7 @@ import { useLanguage } from '../../../hooks/useLanguage';
 import { useRefresh } from '../../../hooks/useRefresh';
 import { LANGUAGE_NAMES } from '../../../i18n/languages';
 import type { ScreenProps } from '../../../navigation/types';
+import { radii } from '../../../theme';
 import { HistoryButton } from '../components/HistoryButton';
 import { PracticeSections } from '../components/PracticeSections';
 import { RecentResults } from '../components/RecentResults';
@@ -26,22 +27,14 @@ import {
   useQuestionLanguage,
   type ExamProgress,
 } from '../hooks/useExamProgress';
-import { useMockSession } from '../hooks/useMockSession';
+import { useHasMockSession } from '../hooks/useMockSession';
 import type { Syllabus } from '../syllabus';
 
 const HERO_HEIGHT = 220;
 
-function LanguageChoice({
-  syllabus,
-}: {
-  syllabus: Syllabus;
-}): ReactElement | null {
+function LanguageChoice({ syllabus }: { syllabus: Syllabus }): ReactElement {
   const { t } = useTranslation('learn');
-  const appLanguage = useLanguage();
   const [, setQuestionLanguage] = useQuestionLanguage();
-  if (syllabus.availableLanguages.length === 1) {
-    return appLanguage === 'en' ? null : <Notice message={t('englishOnly')} />;
-  }
   return (
     <Field label={t('questionLanguage')}>
       <ChoiceChips
@@ -63,8 +56,9 @@ export default function ExamScreen({
   const { exam } = route.params;
   const { t } = useTranslation(['learn', 'common']);
   const query = useExamProgress(exam);
+  const appLanguage = useLanguage();
   const refresh = useRefresh(query.refetch);
-  const session = useMockSession().data;
+  const hasSession = useHasMockSession();
 
   function renderProgress(progress: ExamProgress): ReactElement {
     if (progress.syllabus.questions.length === 0) {
@@ -80,15 +74,23 @@ export default function ExamScreen({
         />
       );
     }
+    const hasTranslations = progress.syllabus.availableLanguages.length > 1;
+    const formatNote = t(`exams.${exam}.format`);
     return (
       <>
-        {session ? (
-          <ResumeTestCard session={session} />
+        {hasSession ? (
+          <ResumeTestCard />
         ) : (
           <StartTestCard exam={exam} syllabus={progress.syllabus} />
         )}
-        <Notice message={t(`exams.${exam}.format`)} />
-        <LanguageChoice syllabus={progress.syllabus} />
+        <Notice
+          message={
+            hasTranslations || appLanguage === 'en'
+              ? formatNote
+              : `${formatNote} ${t('englishOnly')}`
+          }
+        />
+        {hasTranslations && <LanguageChoice syllabus={progress.syllabus} />}
         <PracticeSections exam={exam} progress={progress} />
         <RecentResults attempts={progress.attempts} exam={exam} />
         <AppText variant="caption" tone="textSecondary" align="center">
@@ -109,7 +111,7 @@ export default function ExamScreen({
         skeleton={
           <>
             <SkeletonGroup>
-              <SkeletonBlock height={HERO_HEIGHT} />
+              <SkeletonBlock height={HERO_HEIGHT} borderRadius={radii.xl} />
             </SkeletonGroup>
             <ListSkeleton />
           </>

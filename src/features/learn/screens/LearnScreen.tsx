@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   HeroCard,
-  HeroValue,
   ListRow,
   RowGroup,
   Screen,
@@ -18,7 +17,7 @@ import { RecentResults } from '../components/RecentResults';
 import { ResumeTestCard } from '../components/ResumeTestCard';
 import { EXAM_DEFINITIONS, EXAMS } from '../exams';
 import { useAttempts } from '../hooks/useAttempts';
-import { useMockSession } from '../hooks/useMockSession';
+import { useHasMockSession } from '../hooks/useMockSession';
 import { summarizeMockTests } from '../progress';
 
 export default function LearnScreen({
@@ -26,7 +25,7 @@ export default function LearnScreen({
 }: ScreenProps<'Learn'>): ReactElement {
   const { t } = useTranslation('learn');
   const { hero } = useTheme().colors;
-  const session = useMockSession().data;
+  const hasSession = useHasMockSession();
   const attempts = useAttempts().data ?? [];
   const summary = summarizeMockTests(attempts);
 
@@ -34,6 +33,9 @@ export default function LearnScreen({
     const examSummary = summarizeMockTests(
       attempts.filter(attempt => attempt.exam === exam),
     );
+    const bestScore = examSummary
+      ? t('bestScore', { percent: examSummary.bestPercent })
+      : undefined;
     return (
       <ListRow
         key={exam}
@@ -41,11 +43,12 @@ export default function LearnScreen({
         accent={EXAM_DEFINITIONS[exam].accent}
         title={t(`exams.${exam}.title`)}
         subtitle={t(`exams.${exam}.subtitle`)}
+        childrenLabel={bestScore}
         onPress={() => navigation.navigate('Exam', { exam })}
       >
-        {examSummary && (
+        {bestScore !== undefined && (
           <AppText variant="label" tone="primary">
-            {t('bestScore', { percent: examSummary.bestPercent })}
+            {bestScore}
           </AppText>
         )}
       </ListRow>
@@ -54,10 +57,12 @@ export default function LearnScreen({
 
   return (
     <Screen title={t('title')} headerActions={<HistoryButton />}>
-      {session && <ResumeTestCard session={session} />}
-      {!session && !summary && (
+      {hasSession && <ResumeTestCard />}
+      {!hasSession && !summary && (
         <HeroCard>
-          <HeroValue caption={t('intro.caption')} value={t('intro.title')} />
+          <AppText variant="title" color={hero.text} role="heading">
+            {t('intro.title')}
+          </AppText>
           <AppText variant="small" color={hero.caption}>
             {t('intro.message')}
           </AppText>

@@ -13,16 +13,14 @@ import { useAccount } from '../../../services/account';
 import { SignInPrompt } from '../../auth';
 import { MockTestPaper } from '../components/MockTestPaper';
 import { useMockSession, useSubmitMockSession } from '../hooks/useMockSession';
-import { useRemainingMs } from '../hooks/useRemainingMs';
-import type { MockSession } from '../mockSession';
+import { getRemainingMs, type MockSession } from '../mockSession';
 
 /** `LearnMonitor` submits at the deadline. The button remains only when that submission could not be saved. */
 function ActiveTest({ session }: { session: MockSession }): ReactElement {
   const { t } = useTranslation('learn');
-  const remainingMs = useRemainingMs(session);
   const submission = useSubmitMockSession();
-  if (remainingMs > 0) {
-    return <MockTestPaper session={session} remainingMs={remainingMs} />;
+  if (getRemainingMs(session) > 0) {
+    return <MockTestPaper session={session} />;
   }
   return (
     <Screen title={t('modes.mock')} kind="modal">
