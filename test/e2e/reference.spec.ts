@@ -5,11 +5,14 @@ test('an article is inserted, edited and withdrawn by SQL', async ({
   phone,
   server,
 }) => {
-  async function reopenNews() {
-    await phone.pressBack();
-    await page.getByRole('button', { name: 'News', exact: true }).click();
-  }
   const findRow = (title: string) => page.getByRole('button', { name: title });
+  /** Retries, because a list that opens during an earlier request gets that request's response. */
+  const reopenNewsUntilListed = (title: string) =>
+    expect(async () => {
+      await phone.pressBack();
+      await page.getByRole('button', { name: 'News', exact: true }).click();
+      await expect(findRow(title)).toBeInViewport({ timeout: 5000 });
+    }).toPass();
   await phone.open({ route: 'Reference' });
   await page.getByRole('button', { name: 'News', exact: true }).click();
   await expect(findRow('Small savings rates')).toBeVisible();
@@ -17,14 +20,12 @@ test('an article is inserted, edited and withdrawn by SQL', async ({
   await server.runSql(
     `insert into content (id, kind, title, body) values ('branch-hours', 'article', 'Branches open on Saturday', 'From 10 am.')`,
   );
-  await reopenNews();
-  await expect(findRow('Branches open on Saturday')).toBeInViewport();
+  await reopenNewsUntilListed('Branches open on Saturday');
 
   await server.runSql(
     `update content set title = 'Branches open on Sunday' where id = 'branch-hours'`,
   );
-  await reopenNews();
-  await expect(findRow('Branches open on Sunday')).toBeInViewport();
+  await reopenNewsUntilListed('Branches open on Sunday');
   await expect(findRow('Branches open on Saturday')).toHaveCount(0);
 
   await server.runSql(

@@ -59,10 +59,7 @@ test('the published page shows what the builder was given', async ({
     .getByRole('textbox', { name: 'About you' })
     .fill('सूरत में <b>बारह</b> साल');
   await pressButton(page, 'Add a plan');
-  await page
-    .getByRole('textbox', { name: 'Search plans' })
-    .or(page.getByRole('searchbox'))
-    .fill('715');
+  await page.getByLabel('Search plans', { exact: true }).fill('715');
   await pressButton(page, /^New Jeevan Anand/);
   await page.getByRole('radio', { name: 'हिन्दी' }).click();
   await pressButton(page, 'Save draft');
@@ -78,6 +75,29 @@ test('the published page shows what the builder was given', async ({
   await expect(
     sitePage.getByRole('heading', { name: /जीवन आनंद/ }),
   ).toBeVisible();
+});
+
+test('a Gujarati website shows a plan that was found by its English name in Gujarati', async ({
+  page,
+  phone,
+  server,
+  request,
+}) => {
+  const account = await server.createAccount();
+  const slug = createSlug();
+  await saveWebsiteDraft(account, slug, { language: 'gu', planIds: [] });
+  await phone.open({ account, route: 'Website' });
+  await pressButton(page, /^Edit website/);
+  await pressButton(page, 'Add a plan');
+  await page.getByLabel('Search plans', { exact: true }).fill('jeevan labh');
+  await pressButton(page, /^જીવન લાભ/);
+  await pressButton(page, 'Save draft');
+
+  await pressButton(page, 'Publish');
+
+  await expect(page.getByText('Published', { exact: true })).toBeVisible();
+  const response = await request.get(`${server.apiUrl}/site/${slug}`);
+  expect(await response.text()).toContain('16, 21 કે 25 વર્ષ');
 });
 
 test('Preview shows an edit that the live page does not have yet', async ({

@@ -28,14 +28,13 @@ forEachVariant(() => {
   test('reference lists', async ({ page, phone }) => {
     await phone.open({ route: 'Reference' });
     await expect(
-      page.getByText(await phone.translate('reference:latestNews')),
+      page.getByText(phone.translate('reference:latestNews')),
     ).toBeVisible();
     await takeScreenshot(page, 'reference');
 
-    const searchField = page.getByLabel(
-      await phone.translate('reference:search'),
-      { exact: true },
-    );
+    const searchField = page.getByLabel(phone.translate('reference:search'), {
+      exact: true,
+    });
     await searchField.fill('claim');
     await takeScreenshot(page, 'reference-search');
     await searchField.fill('zzz');
@@ -56,7 +55,7 @@ forEachVariant(() => {
       account: await server.createAccount(),
     });
     await expect(
-      page.getByText(await phone.translate('reference:latestNews')),
+      page.getByText(phone.translate('reference:latestNews')),
     ).toBeVisible();
     for (const params of PAGES) {
       await phone.navigate('ReferenceDetail', params);
@@ -70,19 +69,28 @@ forEachVariant(() => {
     });
     await page
       .getByRole('button', {
-        name: await phone.translate('reference:file.open'),
+        name: phone.translate('reference:file.open'),
       })
       .click();
     await expect(page.getByTestId('pdf-page')).toBeVisible();
     await takeScreenshot(page, 'reference-pdf');
   });
 
+  test('reference bookmarks', async ({ page, phone }) => {
+    await phone.open({
+      route: 'ReferenceBookmarks',
+      preferences: {
+        'reference.bookmarks': ['lic-715', 'form-kyc', 'riders'],
+      },
+    });
+    await expect(page.getByText(/715/)).toBeVisible();
+    await takeScreenshot(page, 'reference-bookmarks');
+  });
+
   test('reference without a connection', async ({ page, phone }) => {
     await phone.open({ route: 'Reference', switches: { isOnline: false } });
     await expect(
-      page
-        .getByText(await phone.translate('common:errors.offlineTitle'))
-        .last(),
+      page.getByText(phone.translate('common:errors.offlineTitle')).last(),
     ).toBeVisible();
     await takeScreenshot(page, 'reference-error');
   });
@@ -101,7 +109,7 @@ forEachVariant(() => {
       await phone.pressBack();
     }
     await page
-      .getByLabel(await phone.translate('banking:search'), { exact: true })
+      .getByLabel(phone.translate('banking:search'), { exact: true })
       .fill('zzz');
     await takeScreenshot(page, 'banking-no-match');
   });

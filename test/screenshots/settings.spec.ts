@@ -4,7 +4,7 @@ forEachVariant(() => {
   test('settings of a visitor', async ({ page, phone }) => {
     await phone.open({ route: 'Settings' });
     await page
-      .getByText(await phone.translate('settings:account.visitorHint'))
+      .getByText(phone.translate('settings:account.visitorHint'))
       .waitFor();
     await takeScreenshot(page, 'settings-visitor');
   });
@@ -15,11 +15,11 @@ forEachVariant(() => {
       route: 'Settings',
     });
     await page
-      .getByText(await phone.translate('settings:account.signedInWith'))
+      .getByText(phone.translate('settings:account.signedInWith'))
       .waitFor();
     await takeScreenshot(page, 'settings');
     await page
-      .getByText(await phone.translate('settings:version'), { exact: true })
+      .getByText(phone.translate('settings:version'), { exact: true })
       .scrollIntoViewIfNeeded();
     await takeScreenshot(page, 'settings-end');
 
@@ -45,7 +45,7 @@ forEachVariant(() => {
       route: 'DeleteAccount',
     });
     const deleteButton = page.getByRole('button', {
-      name: await phone.translate('settings:deletion.action'),
+      name: phone.translate('settings:deletion.action'),
     });
     await deleteButton.waitFor();
     await takeScreenshot(page, 'settings-deletion');
@@ -54,12 +54,10 @@ forEachVariant(() => {
     await takeScreenshot(page, 'settings-deletion-confirmation');
     await page
       .getByRole('button', {
-        name: await phone.translate('settings:deletion.confirm'),
+        name: phone.translate('settings:deletion.confirm'),
       })
       .click();
-    await page
-      .getByText(await phone.translate('settings:deletion.failed'))
-      .waitFor();
+    await page.getByText(phone.translate('settings:deletion.failed')).waitFor();
     await takeScreenshot(page, 'settings-deletion-error');
   });
 });

@@ -14,14 +14,14 @@ forEachVariant(() => {
       route: 'Website',
     });
     const createButton = page.getByRole('button', {
-      name: await phone.translate('website:introduction.action'),
+      name: phone.translate('website:introduction.action'),
     });
     await createButton.waitFor();
     await takeScreenshot(page, 'website-empty');
 
     await createButton.click();
     const addButton = page.getByRole('button', {
-      name: await phone.translate('website:plans.add'),
+      name: phone.translate('website:plans.add'),
     });
     await addButton.waitFor();
     await takeScreenshot(page, 'website-form');
@@ -36,16 +36,14 @@ forEachVariant(() => {
     await saveWebsiteDraft(account, slug, { design: 'modern' });
     await phone.open({ account, route: 'Website' });
     const publishButton = page.getByRole('button', {
-      name: await phone.translate('website:publish.draft'),
+      name: phone.translate('website:publish.draft'),
       exact: true,
     });
     await publishButton.waitFor();
     await takeScreenshot(page, 'website-draft');
 
     await publishButton.click();
-    await page
-      .getByText(await phone.translate('website:conflict.title'))
-      .waitFor();
+    await page.getByText(phone.translate('website:conflict.title')).waitFor();
     await takeScreenshot(page, 'website-conflict');
   });
 
@@ -53,17 +51,17 @@ forEachVariant(() => {
     const account = await server.createAccount();
     await publishWebsite(account, createSlug(), { design: 'elegant' });
     await phone.open({ account, route: 'Website' });
-    await page.getByText(await phone.translate('website:visits')).waitFor();
+    await page.getByText(phone.translate('website:visits')).waitFor();
     await takeScreenshot(page, 'website-published');
 
     await page
-      .getByText(await phone.translate('website:approvalNote'))
+      .getByText(phone.translate('website:approvalNote'))
       .scrollIntoViewIfNeeded();
     await takeScreenshot(page, 'website-published-end');
 
     await phone.navigate('WebsiteForm');
     const addButton = page.getByRole('button', {
-      name: await phone.translate('website:plans.add'),
+      name: phone.translate('website:plans.add'),
     });
     await addButton.waitFor();
     await phone.setSwitches({ isOnline: false });
@@ -87,7 +85,7 @@ forEachVariant(() => {
     await abortRequest();
     await page
       .getByRole('button', {
-        name: await phone.translate('common:actions.retry'),
+        name: phone.translate('common:actions.retry'),
       })
       .waitFor();
     await takeScreenshot(page, 'website-error');
@@ -111,7 +109,7 @@ for (const [design, language, brandColor] of [
       },
     });
     const planIds = ['term-plan', 'lic-715', 'lic-774'].map(id =>
-      language === 'hi' ? `${id}-hi` : id,
+      language === 'en' ? id : `${id}-${language}`,
     );
     await page.goto(
       await publishWebsite(account, createSlug(), {

@@ -1,1 +1,3 @@
-export type { Message, MessageCategory } from './kinds';
+export { useDescribeItem } from './hooks/useDescribeItem';
+export { getAppearance, type Message, type MessageCategory } from './kinds';
+export { searchTranslations } from './referenceItems';

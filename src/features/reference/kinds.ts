@@ -29,7 +29,7 @@ export const KIND_APPEARANCES: Record<ReferenceKind, Appearance> = {
   circular: { icon: 'reader-outline', accent: 'blue' },
   form: { icon: 'print-outline', accent: 'violet' },
   message: { icon: 'chatbubble-ellipses-outline', accent: 'rose' },
-  review: { icon: 'scale-outline', accent: 'orange' },
+  review: { icon: 'thumbs-up-outline', accent: 'orange' },
   article: { icon: 'newspaper-outline', accent: 'cyan' },
   guide: { icon: 'id-card-outline', accent: 'slate' },
 };

@@ -39,7 +39,7 @@ export function getPreviewText(item: ReferenceItem): string | null {
     : item.summary;
 }
 
-export const searchReferenceItems = createTextSearch<ReferenceItem>(item => ({
+const searchReferenceItems = createTextSearch<ReferenceItem>(item => ({
   primary: [item.title, ...item.tags, ...listIdentifiers(item)],
   secondary: [
     getPreviewText(item),
@@ -47,6 +47,23 @@ export const searchReferenceItems = createTextSearch<ReferenceItem>(item => ({
     ...listDetailTexts(item),
   ],
 }));
+
+/** Returns each matching item in `language`. Any translation can match, so an English word finds a Hindi page. */
+export function searchTranslations<Item extends ReferenceItem>(
+  translations: readonly Item[],
+  searchText: string,
+  language: Language,
+): Item[] {
+  const itemsByItemId = new Map(
+    selectByLanguage(translations, language).map(item => [item.itemId, item]),
+  );
+  const matchingItemIds = new Set(
+    searchReferenceItems(translations, searchText).map(item => item.itemId),
+  );
+  return [...matchingItemIds].flatMap(
+    itemId => itemsByItemId.get(itemId) ?? [],
+  );
+}
 
 /** A calendar date or a timestamp: the date of the reported change, else of publication. */
 function getItemDate(item: ReferenceItem): string {

@@ -10,6 +10,7 @@ import {
 } from '../../../components/common';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { formatDate } from '../../../utils/dates';
+import { formatDialNumber } from '../bankLabels';
 import { USSD_CODE } from '../bankLinks';
 import { useBankingActions } from '../hooks/useBankingActions';
 import { DialCard } from './DialCard';
@@ -24,7 +25,7 @@ export function BalanceEnquiry({ bank }: { bank: Bank }): ReactElement {
       {missedCallNo ? (
         <DialCard
           caption={t('missedCall.title')}
-          number={missedCallNo}
+          number={formatDialNumber(missedCallNo)}
           instruction={t('missedCall.instruction')}
           action={{
             label: t('missedCall.action'),
@@ -40,7 +41,10 @@ export function BalanceEnquiry({ bank }: { bank: Bank }): ReactElement {
             icon="chatbox-outline"
             accent="blue"
             title={t('sms.title')}
-            subtitle={t('sms.instruction', { smsFormat, smsNumber })}
+            subtitle={t('sms.instruction', {
+              smsFormat,
+              smsNumber: formatDialNumber(smsNumber),
+            })}
             onPress={() => composeSms(smsNumber, smsFormat)}
           />
         )}

@@ -2,24 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Bank } from '../../../api/endpoints/banks';
-import { Avatar, ListRow, RowGroup, Section } from '../../../components/common';
-import type { AccentName } from '../../../theme';
+import { ListRow, RowGroup, Section } from '../../../components/common';
 import { joinDetails } from '../../../utils/text';
+import { BankBadge } from './BankBadge';
 import { FavouriteButton } from './FavouriteButton';
 
 interface BankSectionProps {
   title: string;
   banks: Bank[];
 }
-
-const AVATAR_ACCENTS: AccentName[] = [
-  'blue',
-  'orange',
-  'emerald',
-  'violet',
-  'cyan',
-  'rose',
-];
 
 export function BankSection({
   title,
@@ -42,15 +33,7 @@ export function BankSection({
               bank.smsNumber && t('sms.title'),
               t('netBanking'),
             ])}
-            leading={
-              <Avatar
-                name={bank.name}
-                size={38}
-                accent={
-                  AVATAR_ACCENTS[bank.name.length % AVATAR_ACCENTS.length]
-                }
-              />
-            }
+            leading={<BankBadge bank={bank} />}
             trailing={<FavouriteButton bank={bank} />}
             onPress={() =>
               navigation.navigate('BankDetail', { bankId: bank.id })

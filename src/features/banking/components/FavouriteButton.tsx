@@ -13,7 +13,7 @@ export function FavouriteButton({ bank }: { bank: Bank }): ReactElement {
   return (
     <IconButton
       icon={isFavourite ? 'star' : 'star-outline'}
-      color={isFavourite ? colors.accents.amber : colors.textSecondary}
+      color={isFavourite ? colors.primary : colors.textSecondary}
       label={t(isFavourite ? 'removeFavourite' : 'addFavourite', {
         bankName: bank.name,
       })}

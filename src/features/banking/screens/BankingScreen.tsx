@@ -50,20 +50,10 @@ export default function BankingScreen(): ReactElement {
       );
     }
     return (
-      <>
-        <BankSection
-          title={t('favourites')}
-          banks={
-            isSearching
-              ? []
-              : banks.filter(bank => favouriteIds.includes(bank.id))
-          }
-        />
-        <BankSection
-          title={t(isSearching ? 'results' : 'allBanks')}
-          banks={matches}
-        />
-      </>
+      <BankSection
+        title={t(isSearching ? 'results' : 'allBanks')}
+        banks={matches}
+      />
     );
   }
 
@@ -76,6 +66,12 @@ export default function BankingScreen(): ReactElement {
       />
       {!isSearching && (
         <>
+          <BankSection
+            title={t('favourites')}
+            banks={
+              query.data?.filter(bank => favouriteIds.includes(bank.id)) ?? []
+            }
+          />
           <DialCard
             caption={t('ussd.caption')}
             number={USSD_CODE}

@@ -54,7 +54,9 @@ export function ReferenceList({
           ListHeaderComponent={header}
           ListHeaderComponentStyle={styles.header}
           ListEmptyComponent={emptyState}
-          ListFooterComponent={Disclaimer}
+          ListFooterComponent={
+            items.length > 0 || header ? Disclaimer : undefined
+          }
           ListFooterComponentStyle={styles.footer}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"

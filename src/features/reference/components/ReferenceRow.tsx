@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, ListRow, Tag } from '../../../components/common';
-import { useLanguage } from '../../../hooks/useLanguage';
 import { useTheme } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
+import { useDescribeItem } from '../hooks/useDescribeItem';
 import { useIsDownloaded } from '../hooks/useReferenceFiles';
 import { getAppearance, type ReferenceItem } from '../kinds';
-import { describeItem, getPreviewText } from '../referenceItems';
+import { getPreviewText } from '../referenceItems';
 
 interface ReferenceRowProps {
   item: ReferenceItem;
@@ -22,11 +22,12 @@ export const ReferenceRow = memo(function ReferenceRowView({
   const { t } = useTranslation('reference');
   const navigation = useNavigation();
   const { accents } = useTheme().colors;
-  const isDownloaded = useIsDownloaded();
+  const isDownloaded = useIsDownloaded()(item);
+  const describeItem = useDescribeItem();
   const appearance = getAppearance(item);
   const description = joinDetails([
     showsKind && t(`kinds.${item.kind}`),
-    describeItem(item, t, useLanguage()),
+    describeItem(item),
   ]);
   return (
     <Card isPadded={false}>
@@ -34,6 +35,10 @@ export const ReferenceRow = memo(function ReferenceRowView({
         {...appearance}
         title={item.title}
         subtitle={getPreviewText(item) ?? undefined}
+        childrenLabel={joinDetails([
+          description,
+          isDownloaded && t('file.downloaded'),
+        ])}
         onPress={() =>
           navigation.navigate('ReferenceDetail', {
             kind: item.kind,
@@ -46,7 +51,7 @@ export const ReferenceRow = memo(function ReferenceRowView({
             {description}
           </AppText>
         )}
-        {isDownloaded(item) && (
+        {isDownloaded && (
           <Tag
             label={t('file.downloaded')}
             icon="checkmark-circle"

@@ -3,9 +3,8 @@ import {
   useCombinedContent,
   type CombinedContent,
 } from '../../../hooks/api/useContent';
-import { selectByLanguage } from '../../../utils/contentLanguage';
 import type { ReferenceItem, ReferenceKind } from '../kinds';
-import { searchReferenceItems } from '../referenceItems';
+import { searchTranslations } from '../referenceItems';
 import { useContentLanguage } from './useReferencePreferences';
 
 interface ReferenceItems {
@@ -14,24 +13,15 @@ interface ReferenceItems {
   items: ReferenceItem[];
 }
 
-/** `searchText` matches any translation, so that an English word finds a Hindi page. */
 export function useReferenceItems(
   kinds: readonly ReferenceKind[],
   searchText = '',
 ): ReferenceItems {
   const query = useCombinedContent(kinds);
   const [language] = useContentLanguage();
-  const items = useMemo(() => {
-    const translations = query.data ?? [];
-    const itemsByItemId = new Map(
-      selectByLanguage(translations, language).map(item => [item.itemId, item]),
-    );
-    const matchingItemIds = new Set(
-      searchReferenceItems(translations, searchText).map(item => item.itemId),
-    );
-    return [...matchingItemIds].flatMap(
-      itemId => itemsByItemId.get(itemId) ?? [],
-    );
-  }, [query.data, language, searchText]);
+  const items = useMemo(
+    () => searchTranslations(query.data ?? [], searchText, language),
+    [query.data, language, searchText],
+  );
   return { query, items };
 }

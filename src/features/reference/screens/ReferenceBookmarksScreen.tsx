@@ -18,6 +18,21 @@ export default function ReferenceBookmarksScreen({
   const query = useCombinedContent(REFERENCE_KINDS);
   const [language] = useContentLanguage();
   const { bookmarkedItemIds } = useBookmarks();
+  const emptyState = (
+    <EmptyState
+      icon="bookmark-outline"
+      title={t('bookmarks.emptyTitle')}
+      message={t('bookmarks.emptyMessage')}
+      action={{
+        label: t('bookmarks.browse'),
+        onPress: () => navigation.popTo('Reference'),
+      }}
+    />
+  );
+
+  if (bookmarkedItemIds.length === 0) {
+    return <Screen title={t('bookmarks.title')}>{emptyState}</Screen>;
+  }
   return (
     <Screen title={t('bookmarks.title')} isScrollable={false}>
       <ReferenceList
@@ -26,17 +41,7 @@ export default function ReferenceBookmarksScreen({
           itemId => findTranslation(query.data ?? [], itemId, language) ?? [],
         )}
         showsKind
-        emptyState={
-          <EmptyState
-            icon="bookmark-outline"
-            title={t('bookmarks.emptyTitle')}
-            message={t('bookmarks.emptyMessage')}
-            action={{
-              label: t('bookmarks.browse'),
-              onPress: () => navigation.popTo('Reference'),
-            }}
-          />
-        }
+        emptyState={emptyState}
       />
     </Screen>
   );

@@ -21,7 +21,6 @@ import { FileActions } from '../components/FileActions';
 import { ItemContent } from '../components/ItemContent';
 import { ItemHeading } from '../components/ItemHeading';
 import { MessageActions, MessageComposer } from '../components/MessageComposer';
-
 import {
   useBookmarks,
   useContentLanguage,

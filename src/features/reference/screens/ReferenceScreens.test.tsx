@@ -77,6 +77,12 @@ describe('ReferenceList', () => {
   });
 });
 
+it('shows the empty Bookmarks state without a connection', async () => {
+  await renderScreen('ReferenceBookmarks', { switches: { isOnline: false } });
+
+  expect(await screen.findByText('No bookmarks yet')).toBeVisible();
+});
+
 describe('ReferenceDetail', () => {
   it('shows a plan’s UIN, as-of date and disclaimer', async () => {
     await renderScreen('ReferenceDetail', {

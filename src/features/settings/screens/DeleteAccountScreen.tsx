@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useIsOnline } from '../../../store/connectionStore';
 import { useSessionStore } from '../../../store/sessionStore';
 import { spacing } from '../../../theme';
-import { formatIdentifier } from '../../auth';
+import { formatIdentifier, useAccountGate } from '../../auth';
 
 const ERASED_ITEMS = [
   { key: 'records', icon: 'people-outline' },
@@ -29,10 +29,11 @@ const ERASED_ITEMS = [
 export default function DeleteAccountScreen({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'common']);
   const confirm = useConfirmation();
   const isOnline = useIsOnline();
   const identifier = useSessionStore(state => state.session?.identifier);
+  const { requireAccount } = useAccountGate();
   const deletion = useDeleteAccount();
 
   async function requestDeletion(): Promise<void> {
@@ -65,14 +66,21 @@ export default function DeleteAccountScreen({
           {isOnline && deletion.isError && (
             <Notice tone="error" message={t('deletion.failed')} />
           )}
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label={t('deletion.action')}
-            onPress={requestDeletion}
-            isLoading={deletion.isPending}
-            isDisabled={!isOnline || !identifier}
-          />
+          {identifier || deletion.isPending ? (
+            <Button
+              variant="danger"
+              icon="trash-outline"
+              label={t('deletion.action')}
+              onPress={requestDeletion}
+              isLoading={deletion.isPending}
+              isDisabled={!isOnline}
+            />
+          ) : (
+            <Button
+              label={t('common:actions.signIn')}
+              onPress={requireAccount}
+            />
+          )}
         </>
       }
     >

@@ -5,38 +5,40 @@ import {
   EmptyState,
   SearchField,
 } from '../../../components/common';
-import { joinDetails } from '../../../utils/text';
+import type { Language } from '../../../i18n/languages';
+import {
+  getAppearance,
+  searchTranslations,
+  useDescribeItem,
+} from '../../reference';
 import type { Plan } from '../websiteForm';
 
 interface PlanPickerSheetProps {
+  /** Every translation of the plans on offer. */
   plans: Plan[];
+  language: Language;
   onPick: (plan: Plan) => void;
   onClose: () => void;
 }
 
-export function describePlan({ details }: Plan): string {
-  return joinDetails([details.insurer, details.planNumber]);
-}
-
 export function PlanPickerSheet({
   plans,
+  language,
   onPick,
   onClose,
 }: PlanPickerSheetProps): ReactElement {
   const { t } = useTranslation('website');
+  const describeItem = useDescribeItem();
   const [searchText, setSearchText] = useState('');
-  const query = searchText.trim().toLowerCase();
-  const matchingPlans = plans.filter(plan =>
-    `${plan.title} ${describePlan(plan)}`.toLowerCase().includes(query),
-  );
+  const matchingPlans = searchTranslations(plans, searchText, language);
   return (
     <ActionSheet
       title={t('plans.add')}
       onClose={onClose}
       actions={matchingPlans.map(plan => ({
+        ...getAppearance(plan),
         title: plan.title,
-        subtitle: describePlan(plan),
-        icon: 'shield-checkmark-outline',
+        subtitle: describeItem(plan),
         onPress: () => onPick(plan),
       }))}
     >

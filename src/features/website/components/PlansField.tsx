@@ -11,9 +11,9 @@ import {
 } from '../../../components/common';
 import { useContent } from '../../../hooks/api/useContent';
 import type { Language } from '../../../i18n/languages';
-import { selectByLanguage } from '../../../utils/contentLanguage';
+import { getAppearance, useDescribeItem } from '../../reference';
 import { MAX_PLAN_COUNT, resolvePlans } from '../websiteForm';
-import { describePlan, PlanPickerSheet } from './PlanPickerSheet';
+import { PlanPickerSheet } from './PlanPickerSheet';
 
 interface PlansFieldProps {
   language: Language;
@@ -28,6 +28,7 @@ export function PlansField({
 }: PlansFieldProps): ReactElement {
   const { t } = useTranslation(['website', 'common']);
   const { data: plans, error, refetch } = useContent('plan');
+  const describeItem = useDescribeItem();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   if (!plans) {
@@ -52,16 +53,16 @@ export function PlansField({
     <Field
       label={t('plans.label')}
       counter={`${selectedPlans.length} / ${MAX_PLAN_COUNT}`}
-      hint={t(language === 'gu' ? 'plans.englishHint' : 'plans.hint')}
+      hint={t('plans.hint')}
     >
       {selectedPlans.length > 0 && (
         <RowGroup>
           {selectedPlans.map(plan => (
             <ListRow
               key={plan.id}
-              icon="shield-checkmark-outline"
+              {...getAppearance(plan)}
               title={plan.title}
-              subtitle={describePlan(plan)}
+              subtitle={describeItem(plan)}
               trailing={
                 <IconButton
                   icon="close"
@@ -85,9 +86,10 @@ export function PlansField({
       )}
       {isPickerOpen && (
         <PlanPickerSheet
-          plans={selectByLanguage(plans, language).filter(
-            plan => !selectedIds.includes(plan.id),
+          plans={plans.filter(
+            ({ itemId }) => !selectedPlans.some(plan => plan.itemId === itemId),
           )}
+          language={language}
           onPick={plan => onChange([...selectedIds, plan.id])}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { FittedText, useViewExporter } from '../../../components/capture';
 import {
@@ -19,6 +19,8 @@ import { useShareActions } from '../../share';
 import { formatWebsiteAddress } from '../slug';
 
 const IMAGE_SIZE = 1080;
+/** The code and its text fit side by side from this screen width, in units of the font scale. */
+const MIN_SINGLE_ROW_WIDTH = 340;
 
 interface QrCodeProps {
   url: string;
@@ -79,6 +81,9 @@ export function QrCodeCard({ url, brand }: QrCodeProps): ReactElement {
   const getAccount = useAccountGetter();
   const exportView = useViewExporter();
   const { shareFile } = useShareActions();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const textAlign = isSingleRow ? 'left' : 'center';
   const shareImage = useMutation({
     mutationFn: async () => {
       const path = await createExportPath(fileSystem, getAccount(), 'png');
@@ -94,7 +99,7 @@ export function QrCodeCard({ url, brand }: QrCodeProps): ReactElement {
   });
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isSingleRow && styles.singleRow]}>
       <View
         accessible
         role="img"
@@ -108,9 +113,11 @@ export function QrCodeCard({ url, brand }: QrCodeProps): ReactElement {
           backgroundColor={posterColors.paper}
         />
       </View>
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong">{t('qrCode.title')}</AppText>
-        <AppText variant="caption" tone="textSecondary">
+      <View style={[styles.texts, isSingleRow && styles.textsBesideCode]}>
+        <AppText variant="bodyStrong" align={textAlign}>
+          {t('qrCode.title')}
+        </AppText>
+        <AppText variant="caption" tone="textSecondary" align={textAlign}>
           {t('qrCode.message')}
         </AppText>
         <Button
@@ -132,12 +139,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: posterColors.paper,
   },
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  card: { alignItems: 'center' },
+  singleRow: { flexDirection: 'row' },
   code: {
     padding: spacing.sm,
     borderRadius: radii.xs,
     backgroundColor: posterColors.paper,
   },
-  texts: { flexGrow: 1, flexBasis: 150, gap: spacing.xxs },
-  button: { alignSelf: 'flex-start', maxWidth: '100%' },
+  texts: { alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  textsBesideCode: { flex: 1, alignItems: 'flex-start' },
+  button: { maxWidth: '100%' },
 });

@@ -88,25 +88,27 @@ export function WebsiteForm({
       kind="modal"
       title={t('form.title')}
       footer={
-        <ButtonRow>
-          <Button
-            variant="outline"
-            icon="eye-outline"
-            label={t('preview')}
-            onPress={() => submitForm(openPreview)}
-            isLoading={isOpeningPreview}
-            isDisabled={!isOnline || saveDraft.isPending}
-          />
-          <Button
-            label={t('form.save')}
-            onPress={() => submitForm(closeForm)}
-            isLoading={saveDraft.isPending}
-            isDisabled={!isOnline}
-          />
-        </ButtonRow>
+        <>
+          {!isOnline && <Notice tone="warning" message={t('form.offline')} />}
+          <ButtonRow>
+            <Button
+              variant="outline"
+              icon="eye-outline"
+              label={t('preview')}
+              onPress={() => submitForm(openPreview)}
+              isLoading={isOpeningPreview}
+              isDisabled={!isOnline || saveDraft.isPending}
+            />
+            <Button
+              label={t('form.save')}
+              onPress={() => submitForm(closeForm)}
+              isLoading={saveDraft.isPending}
+              isDisabled={!isOnline}
+            />
+          </ButtonRow>
+        </>
       }
     >
-      {!isOnline && <Notice tone="warning" message={t('form.offline')} />}
       <DesignPicker
         brand={brand}
         value={designField.value}

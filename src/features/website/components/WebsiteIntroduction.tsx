@@ -18,13 +18,13 @@ export function WebsiteIntroduction({ brand }: { brand: Brand }): ReactElement {
   return (
     <>
       <View style={styles.thumbnailRow}>
-        <View style={styles.sidePage}>
+        <View style={[styles.page, styles.sidePage]}>
           <DesignThumbnail design="elegant" brand={brand} />
         </View>
-        <View style={styles.centerPage}>
+        <View style={[styles.page, styles.centerPage]}>
           <DesignThumbnail design="classic" brand={brand} />
         </View>
-        <View style={styles.sidePage}>
+        <View style={[styles.page, styles.sidePage]}>
           <DesignThumbnail design="modern" brand={brand} />
         </View>
       </View>
@@ -59,6 +59,11 @@ const useStyles = createStyles(colors => ({
     padding: spacing.lg,
     borderRadius: radii.xl,
     backgroundColor: colors.primaryTint,
+  },
+  page: {
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: radii.xs + 1,
   },
   sidePage: { flex: 3 },
   centerPage: { flex: 4 },

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Website } from '../../../api/endpoints/website';
 import {
-  AppText,
   Button,
   ListRow,
   Notice,
@@ -74,7 +73,10 @@ export function WebsiteOverview({
     <>
       <WebsiteHero website={website} brand={brand} />
       {publicUrl !== null && website.hasUnpublishedChanges && (
-        <Notice tone="warning" message={t('unpublishedChanges')} />
+        <Notice message={t('unpublishedChanges')} />
+      )}
+      {website.hasUnpublishedChanges && (
+        <Notice tone="warning" message={t('approvalNote')} />
       )}
       <RowGroup>
         <ListRow
@@ -114,9 +116,6 @@ export function WebsiteOverview({
       {publicUrl !== null && <QrCodeCard url={publicUrl} brand={brand} />}
       <Notice message={t('enquiryHint')} />
       {publicUrl !== null && <UnpublishButton />}
-      <AppText variant="caption" tone="textSecondary" align="center">
-        {t('approvalNote')}
-      </AppText>
     </>
   );
 }

@@ -15,17 +15,14 @@ function renderWebsite(fields: Partial<Website>) {
   return renderScreen('Website', { platform, isSignedIn: true });
 }
 
-const findButton = (name: string) =>
-  screen.findByRole('button', { name }, { timeout: 10_000 });
+const findButton = (name: string) => screen.findByRole('button', { name });
 
 it('asks a visitor to sign in before the builder opens', async () => {
   await renderScreen('Website');
 
   fireEvent.press(await findButton('Create my website'));
 
-  expect(
-    await screen.findByLabelText('Mobile number', {}, { timeout: 10_000 }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
 });
 
 it('offers Share only once the draft is published', async () => {
