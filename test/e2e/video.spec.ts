@@ -30,6 +30,17 @@ function pressShare(page: Page): Promise<void> {
   return page.getByRole('button', { name: 'Share', exact: true }).click();
 }
 
+/** Leaves the first poll unanswered, which keeps the screen open however fast the render is. */
+async function startStalledExport(page: Page, apiUrl: string): Promise<void> {
+  const pollUrl = `${apiUrl}/videos/*`;
+  await page.route(pollUrl, route =>
+    route.request().method() === 'GET' ? undefined : route.continue(),
+  );
+  const firstPoll = page.waitForRequest(pollUrl);
+  await pressShare(page);
+  await firstPoll;
+}
+
 function waitForShareScreen(phone: Phone): Promise<void> {
   return expect
     .poll(() => phone.getRouteName(), { timeout: RENDER_TIMEOUT_MS })
@@ -267,13 +278,7 @@ test('Cancel deletes the job and returns to the editor with its text', async ({
   const account = await server.createAccount();
   await openEditor(phone, account);
   await page.getByRole('textbox', { name: 'Heading' }).fill('Dear Asha');
-  // An unanswered poll keeps the screen open however fast the render is.
-  await page.route(`${server.apiUrl}/videos/*`, route =>
-    route.request().method() === 'GET' ? undefined : route.continue(),
-  );
-  const firstPoll = page.waitForRequest(`${server.apiUrl}/videos/*`);
-  await pressShare(page);
-  await firstPoll;
+  await startStalledExport(page, server.apiUrl);
 
   await page.getByRole('button', { name: 'Cancel' }).click();
 
@@ -287,4 +292,30 @@ test('Cancel deletes the job and returns to the editor with its text', async ({
   await expect(page.getByRole('textbox', { name: 'Heading' })).toHaveValue(
     'Dear Asha',
   );
+});
+
+test('an export that a kill interrupted resumes from Home without a second upload', async ({
+  page,
+  phone,
+  server,
+}) => {
+  let uploadCount = 0;
+  page.on('request', request => {
+    if (request.method() === 'POST' && request.url().endsWith('/videos')) {
+      uploadCount += 1;
+    }
+  });
+  await openEditor(phone, await server.createAccount());
+  await startStalledExport(page, server.apiUrl);
+  await phone.restart();
+  await page.unrouteAll();
+  const resumeButton = page.getByRole('button', { name: 'Finish your video' });
+
+  await resumeButton.click();
+
+  await waitForShareScreen(phone);
+  expect(uploadCount).toBe(1);
+  await phone.pressBack();
+  await expect.poll(() => phone.getRouteName()).toBe('Home');
+  await expect(resumeButton).toBeHidden();
 });

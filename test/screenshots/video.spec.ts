@@ -35,5 +35,9 @@ forEachVariant(() => {
       page.getByText(phone.translate('video:errors.render')),
     ).toBeVisible();
     await takeScreenshot(page, 'video-failed');
+
+    await phone.restart();
+    await expect(page.getByText(phone.translate('video:resume'))).toBeVisible();
+    await takeScreenshot(page, 'video-unfinished');
   });
 });

@@ -8,9 +8,15 @@ export interface VideoDraft {
   settings: PosterSettings;
 }
 
+export interface VideoExportRequest extends VideoDraft {
+  shouldSaveToGallery: boolean;
+  /** The server's render, when an interrupted export had already started one. */
+  videoId?: string;
+}
+
 export type VideoParamList = {
   /** Stores the video as a Creation and gives way to the Share screen. */
-  VideoExport: VideoDraft & { shouldSaveToGallery: boolean };
+  VideoExport: VideoExportRequest;
 };
 
 export const videoRoutes: RouteTable<VideoParamList> = {

@@ -34,17 +34,23 @@ interface VideoExporterOptions {
   apiClient: AxiosInstance;
   fileSystem: FileSystem;
   templateId: string;
+  /** A render that the first run resumes. */
+  videoId?: string;
 }
 
 interface VideoRun {
   captureFrames(): Promise<VideoFrames>;
   outputPath: FilePath;
+  onRenderStarted(videoId: string): Promise<void>;
   onProgress(progress: VideoProgress): void;
   signal: AbortSignal;
 }
 
 interface VideoExporter {
-  /** Writes the MP4 to `outputPath`. After a failure or an abort, the next call resumes the same render. */
+  /**
+   * Writes the MP4 to `outputPath`. After a failure or an abort, the next call resumes the same
+   * render, or starts another if the server no longer has it.
+   */
   runExport(run: VideoRun): Promise<void>;
   /** Cancels the render or frees its result. Without a network, the server's expiry does that. */
   discardRender(): void;
@@ -54,8 +60,9 @@ export function createVideoExporter({
   apiClient,
   fileSystem,
   templateId,
+  videoId: resumedVideoId,
 }: VideoExporterOptions): VideoExporter {
-  let videoId: string | null = null;
+  let videoId = resumedVideoId ?? null;
 
   async function startRender({
     captureFrames,
@@ -138,18 +145,27 @@ export function createVideoExporter({
     }
   }
 
+  /** Resolves to the id of a render that is ready. */
+  async function finishRender(run: VideoRun): Promise<string> {
+    const earlierId = videoId;
+    if (earlierId && (await waitForRender(earlierId, run))) {
+      return earlierId;
+    }
+    discardRender();
+    const id = await startRender(run);
+    videoId = id;
+    await run.onRenderStarted(id);
+    if (!(await waitForRender(id, run))) {
+      discardRender();
+      throw new RenderFailedError(
+        `The render of video ${id} failed or expired`,
+      );
+    }
+    return id;
+  }
+
   return {
     discardRender,
-    async runExport(run) {
-      const id = videoId ?? (await startRender(run));
-      videoId = id;
-      if (!(await waitForRender(id, run))) {
-        discardRender();
-        throw new RenderFailedError(
-          `The render of video ${id} failed or expired`,
-        );
-      }
-      await downloadVideo(id, run);
-    },
+    runExport: async run => downloadVideo(await finishRender(run), run),
   };
 }

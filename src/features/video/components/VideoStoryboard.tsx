@@ -31,25 +31,27 @@ export function VideoStoryboard({
   } as const;
   return (
     <View style={styles.previewArea}>
-      <View style={[styles.part, { width }]}>
-        <PosterPreview template={template} width={width} {...settings} />
-        <AppText {...captionProps}>{t('storyboard.video')}</AppText>
-      </View>
-      <View style={[styles.part, { width }]}>
-        <View
-          aria-hidden
-          style={[styles.frame, { height: template.height * scale }]}
-        >
-          {brand && (
-            <EndFrame
-              canvas={template}
-              brand={brand}
-              settings={settings}
-              scale={scale}
-            />
-          )}
+      <View style={styles.parts}>
+        <View style={[styles.part, { width }]}>
+          <PosterPreview template={template} width={width} {...settings} />
+          <AppText {...captionProps}>{t('storyboard.video')}</AppText>
         </View>
-        <AppText {...captionProps}>{t('storyboard.endFrame')}</AppText>
+        <View style={[styles.part, { width }]}>
+          <View
+            aria-hidden
+            style={[styles.frame, { height: template.height * scale }]}
+          >
+            {brand && (
+              <EndFrame
+                canvas={template}
+                brand={brand}
+                settings={settings}
+                scale={scale}
+              />
+            )}
+          </View>
+          <AppText {...captionProps}>{t('storyboard.endFrame')}</AppText>
+        </View>
       </View>
     </View>
   );
@@ -57,15 +59,15 @@ export function VideoStoryboard({
 
 const useStyles = createStyles(colors => ({
   previewArea: {
-    flexDirection: 'row',
+    flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.md,
     marginTop: -SCREEN_GUTTER,
     marginHorizontal: -SCREEN_GUTTER,
     paddingTop: spacing.xl,
     paddingBottom: spacing.lg,
     backgroundColor: colors.mutedFill,
   },
+  parts: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
   part: { gap: spacing.sm },
   frame: { borderRadius: radii.md, overflow: 'hidden' },
 }));

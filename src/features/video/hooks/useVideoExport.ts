@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useApiClient } from '../../../api/client';
 import { useLatest } from '../../../hooks/useLatest';
@@ -7,9 +8,10 @@ import { useAccountGetter } from '../../../services/account';
 import { createExportPath } from '../../../services/exportFiles';
 import { useIsOnline } from '../../../store/connectionStore';
 import { useCreationWriter } from '../../posters';
-import type { VideoDraft } from '../routes';
+import type { VideoExportRequest } from '../routes';
 import { createVideoExporter, type VideoProgress } from '../videoExporter';
 import { useFrameCapture } from './useFrameCapture';
+import { useUnfinishedExport } from './useUnfinishedExport';
 
 const INITIAL_PROGRESS: VideoProgress = { stage: 'uploading', fraction: 0 };
 
@@ -22,21 +24,28 @@ interface VideoExport {
 
 /**
  * Exports while the component is mounted and the phone is online, and stores the result as the
- * Creation. Unmounting cancels the render.
+ * Creation. Leaving the screen cancels the render; a kill of the app leaves it to be resumed.
  */
 export function useVideoExport(
-  draft: VideoDraft,
+  request: VideoExportRequest,
   onStored: (file: SharedFile) => void,
 ): VideoExport {
-  const { creationId, template, settings } = draft;
+  const { creationId, template, settings, videoId } = request;
+  const navigation = useNavigation();
   const apiClient = useApiClient();
   const { fileSystem } = usePlatform();
   const getAccount = useAccountGetter();
-  const captureFrames = useFrameCapture(draft);
+  const captureFrames = useFrameCapture(request);
   const writeCreation = useCreationWriter();
+  const { storeRequest } = useUnfinishedExport();
   const isOnline = useIsOnline();
   const [exporter] = useState(() =>
-    createVideoExporter({ apiClient, fileSystem, templateId: template.id }),
+    createVideoExporter({
+      apiClient,
+      fileSystem,
+      templateId: template.id,
+      videoId,
+    }),
   );
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [error, setError] = useState<Error | null>(null);
@@ -48,6 +57,7 @@ export function useVideoExport(
       await exporter.runExport({
         captureFrames,
         outputPath: path,
+        onRenderStarted: id => storeRequest({ ...request, videoId: id }),
         onProgress: setProgress,
         signal,
       });
@@ -80,7 +90,14 @@ export function useVideoExport(
     };
   }, [attemptCount, exportVideoRef, isOnline]);
 
-  useEffect(() => exporter.discardRender, [exporter]);
+  useEffect(() => {
+    storeRequest(request);
+    // Not on unmount: Android also unmounts the app when it destroys the activity.
+    return navigation.addListener('beforeRemove', () => {
+      exporter.discardRender();
+      storeRequest(null);
+    });
+  }, [exporter, navigation, request, storeRequest]);
 
   return {
     progress,

@@ -91,6 +91,25 @@ it('uploads again after a failed render', async () => {
   expect(countRequests(platform, 'post')).toBe(2);
 });
 
+it('starts another render when the interrupted one has expired', async () => {
+  const platform = createFakePlatform();
+  const restoreRoute = platform.server.failRoute('get', '/videos/{id}/file');
+  await shareVideo(platform);
+  await screen.findByText(/didn’t reach your phone/, {}, POLLING);
+  restoreRoute();
+  const restorePollRoute = platform.server.overrideRoute(
+    defineFakeRoute('get', '/videos/{id}', () => {
+      restorePollRoute();
+      throw new FakeProblem(404, 'not_found');
+    }),
+  );
+
+  await pressRetry();
+
+  await waitForRoute('Share');
+  expect(countRequests(platform, 'post')).toBe(2);
+});
+
 it.each([
   ['/videos/{id}/file', /didn’t reach your phone/],
   ['/videos/{id}', /Our server has a problem/],

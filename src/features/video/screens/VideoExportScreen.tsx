@@ -20,14 +20,14 @@ export default function VideoExportScreen({
   navigation,
 }: ScreenProps<'VideoExport'>): ReactElement {
   const { t } = useTranslation(['video', 'common']);
-  const { shouldSaveToGallery, ...draft } = route.params;
+  const request = route.params;
   const { saveToGallery } = useShareActions();
   const { progress, error, isWaitingForNetwork, retryExport } = useVideoExport(
-    draft,
+    request,
     file => {
-      const share = { ...file, creationId: draft.creationId };
+      const share = { ...file, creationId: request.creationId };
       navigation.replace('Share', share);
-      if (shouldSaveToGallery) {
+      if (request.shouldSaveToGallery) {
         saveToGallery(share);
       }
     },
@@ -75,7 +75,7 @@ export default function VideoExportScreen({
         </ButtonRow>
       }
     >
-      <VideoStoryboard {...draft} />
+      <VideoStoryboard {...request} />
       {status ? (
         <View role="alert">{status}</View>
       ) : (

@@ -1,0 +1,1 @@
+export { UnfinishedVideoCard } from './components/UnfinishedVideoCard';
