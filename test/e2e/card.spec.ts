@@ -118,6 +118,24 @@ test('the card is saved to the gallery at its full size, also offline', async ({
   });
 });
 
+test('a fund distributor’s card grows by a band for the tagline', async ({
+  page,
+  phone,
+  server,
+}) => {
+  await phone.open({
+    account: await server.createAccount({ brandKit: { arn: 'ARN-123456' } }),
+    route: 'VisitingCard',
+  });
+
+  const image = await shareCard(page, phone, 'classic');
+
+  expect(await sharp(image).metadata()).toMatchObject({
+    width: 1750,
+    height: 1144,
+  });
+});
+
 test('the design is remembered after a restart', async ({
   page,
   phone,
@@ -128,6 +146,7 @@ test('the design is remembered after a restart', async ({
     route: 'VisitingCard',
   });
   await page.getByRole('radio', { name: 'Royal' }).click();
+  await expect(page.getByRole('radio', { name: 'Royal' })).toBeChecked();
 
   await phone.restart();
   await phone.navigate('VisitingCard');

@@ -1,4 +1,5 @@
 import { expect, forEachVariant, takeScreenshot, test } from '../support/e2e';
+import { longBrandKits } from '../support/e2e/card';
 import { publishWebsite } from '../support/e2e/website';
 
 forEachVariant(() => {
@@ -18,6 +19,21 @@ forEachVariant(() => {
       .getByRole('button', { name: phone.translate('card:qrCode.show') })
       .click();
     await takeScreenshot(page, 'card-qr-code');
+  });
+
+  test('visiting card of a fund distributor', async ({
+    page,
+    phone,
+    phoneSettings,
+    server,
+  }) => {
+    const brandKit = longBrandKits[phoneSettings.language ?? 'en'];
+    await phone.open({
+      account: await server.createAccount({ brandKit }),
+      route: 'VisitingCard',
+    });
+    await expect(page.getByText(brandKit.arn).first()).toBeAttached();
+    await takeScreenshot(page, 'card-distributor');
   });
 
   test('visiting card of a visitor', async ({ page, phone }) => {

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { createStyles, radii, SCREEN_GUTTER, spacing } from '../../../theme';
 import type { CardContent } from '../cardContent';
 import type { CardDesign } from './designs';
-import { VisitingCard } from './VisitingCard';
+import { getCardSize, VisitingCard } from './VisitingCard';
 
 const HEIGHT_FRACTION = 0.4;
 
@@ -22,9 +22,10 @@ export function CardPreview({
   const styles = useStyles();
   const window = useWindowDimensions();
   const height = window.height * HEIGHT_FRACTION;
+  const size = getCardSize(design, content.brand);
   const scale = Math.min(
-    (window.width - 2 * SCREEN_GUTTER) / design.size.width,
-    (height - 2 * spacing.md) / design.size.height,
+    (window.width - 2 * SCREEN_GUTTER) / size.width,
+    (height - 2 * spacing.md) / size.height,
   );
   return (
     <View style={[styles.previewArea, { height }]}>

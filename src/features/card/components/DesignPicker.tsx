@@ -5,7 +5,7 @@ import { AppText, ScrollRow, Touchable } from '../../../components/common';
 import { createStyles, radii, spacing } from '../../../theme';
 import type { CardContent } from '../cardContent';
 import { CARD_DESIGNS, type CardDesign } from './designs';
-import { VisitingCard } from './VisitingCard';
+import { getCardSize, VisitingCard } from './VisitingCard';
 
 const THUMBNAIL_HEIGHT = 60;
 
@@ -41,7 +41,9 @@ export function DesignPicker({
                 <VisitingCard
                   design={design}
                   content={{ ...content, qrValue: null }}
-                  scale={THUMBNAIL_HEIGHT / design.size.height}
+                  scale={
+                    THUMBNAIL_HEIGHT / getCardSize(design, content.brand).height
+                  }
                 />
               </View>
               <AppText

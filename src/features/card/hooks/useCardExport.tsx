@@ -8,7 +8,7 @@ import { useAccountGetter } from '../../../services/account';
 import { createExportPath } from '../../../services/exportFiles';
 import { loadBrand } from '../../brand';
 import { useShareActions } from '../../share';
-import { VisitingCard } from '../components/VisitingCard';
+import { getCardSize, VisitingCard } from '../components/VisitingCard';
 import { buildVCard, VCARD_MIME_TYPE } from '../vCard';
 import type { CardState } from './useCard';
 
@@ -39,7 +39,7 @@ export function useCardExport({
     };
     const path = await createExportPath(fileSystem, account, 'png');
     await exportView({
-      ...design.size,
+      ...getCardSize(design, brand),
       path,
       render: scale => (
         <VisitingCard

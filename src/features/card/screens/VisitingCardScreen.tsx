@@ -13,6 +13,12 @@ import { CardEditor } from '../components/CardEditor';
 import { CardPreview } from '../components/CardPreview';
 import { CARD_DESIGNS } from '../components/designs';
 
+const SAMPLE_CONTACT = {
+  phone: '+919876543210',
+  whatsapp: '+919876543210',
+  email: 'name@example.com',
+};
+
 export default function VisitingCardScreen(): ReactElement {
   const { t } = useTranslation('card');
   const profileQuery = useProfile();
@@ -37,12 +43,16 @@ export default function VisitingCardScreen(): ReactElement {
             <CardPreview
               design={CARD_DESIGNS[0]}
               content={{
-                brand: sampleBrand,
+                brand: {
+                  ...sampleBrand,
+                  ...SAMPLE_CONTACT,
+                  city: t('sampleCity'),
+                },
                 websiteAddress: '',
                 qrValue: null,
               }}
             />
-            <BrandPrompt isCompact />
+            <BrandPrompt />
           </>
         )}
       </QueryState>

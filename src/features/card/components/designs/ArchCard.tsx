@@ -72,7 +72,7 @@ export function ArchCard(content: CardContent): ReactElement {
         <ContactList
           content={content}
           maxWidth={780}
-          maxHeight={290}
+          maxHeight={340}
           textColor={ink}
           iconColor={paper}
           badgeColor={brand.color}

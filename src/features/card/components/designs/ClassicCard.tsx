@@ -42,12 +42,12 @@ export function ClassicCard(content: CardContent): ReactElement {
           designationColor={brand.color}
         />
       </Box>
-      <Box bounds={[90, 370, 960, 560]} gap={44}>
+      <Box bounds={[90, 370, 960, 560]} gap={32}>
         <Credentials brand={brand} width={960} color={inkSecondary} />
         <ContactList
           content={content}
           maxWidth={960}
-          maxHeight={380}
+          maxHeight={420}
           textColor={ink}
           iconColor={paper}
           badgeColor={brand.color}

@@ -84,7 +84,7 @@ export function ModernCard(content: CardContent): ReactElement {
         <ContactList
           content={content}
           maxWidth={840}
-          maxHeight={300}
+          maxHeight={350}
           textColor={ink}
           iconColor={brand.color}
           badgeColor={mist}

@@ -56,12 +56,12 @@ export function RoyalCard(content: CardContent): ReactElement {
         />
       </Box>
       <LogoTile uri={brand.logoUri} x={1585} y={215} size={150} />
-      <Box bounds={[720, 370, 940, 540]} gap={40}>
+      <Box bounds={[720, 370, 940, 540]} gap={32}>
         <Credentials brand={brand} width={940} color={champagne} />
         <ContactList
           content={content}
           maxWidth={940}
-          maxHeight={370}
+          maxHeight={410}
           textColor={paper}
           iconColor={midnight}
           badgeColor={brass}

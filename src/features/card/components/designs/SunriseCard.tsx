@@ -64,7 +64,7 @@ export function SunriseCard(content: CardContent): ReactElement {
         <ContactList
           content={content}
           maxWidth={1080}
-          maxHeight={330}
+          maxHeight={370}
           textColor={ink}
           iconColor={ink}
           badgeColor={gold}

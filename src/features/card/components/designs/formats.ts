@@ -1,5 +1,7 @@
 import type { PixelSize } from '../../../../platform/types';
 
-/** A 3.5 x 2 inch card at 500 dpi. */
+export const PIXELS_PER_INCH = 500;
+
+/** A 3.5 x 2 inch card. */
 export const LANDSCAPE: PixelSize = { width: 1750, height: 1000 };
 export const PORTRAIT: PixelSize = { width: 1000, height: 1750 };

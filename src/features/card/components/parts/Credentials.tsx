@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { joinDetails } from '../../../../utils/text';
-import { FUND_DISTRIBUTOR_TAGLINE, type Brand } from '../../../brand';
+import type { Brand } from '../../../brand';
 import { CanvasText } from './canvas';
 
 interface CredentialsProps {
@@ -12,29 +11,23 @@ interface CredentialsProps {
   align?: 'left' | 'center';
 }
 
-/** The prescribed tagline with the ARN, and the agent code. At most 116 pixels high. */
+/** The ARN and the agent code, on one line. Absent without either. */
 export function Credentials({
   brand: { arn, agentCode },
   ...appearance
-}: CredentialsProps): ReactElement | null {
+}: CredentialsProps): ReactElement {
   const { t } = useTranslation('posters');
-  const textProps = {
-    ...appearance,
-    maxHeight: 58,
-    maxFontSize: 40,
-    maxLineCount: 1,
-    weight: 500,
-  } as const;
-  return arn || agentCode ? (
-    <View>
-      <CanvasText {...textProps} text={arn && FUND_DISTRIBUTOR_TAGLINE} />
-      <CanvasText
-        {...textProps}
-        text={joinDetails([
-          arn,
-          agentCode && t('agentCode', { code: agentCode }),
-        ])}
-      />
-    </View>
-  ) : null;
+  return (
+    <CanvasText
+      {...appearance}
+      text={joinDetails([
+        arn,
+        agentCode && t('agentCode', { code: agentCode }),
+      ])}
+      maxHeight={64}
+      maxFontSize={44}
+      maxLineCount={1}
+      weight={500}
+    />
+  );
 }
