@@ -84,7 +84,12 @@ it('crops to a square and returns a file URI', async () => {
   const result = await imagePicker.pickImage(photoRequest);
 
   expect(ImageCropPicker.openCropper).toHaveBeenCalledWith(
-    expect.objectContaining({ path: pickedPngUri, width: 600, height: 600 }),
+    expect.objectContaining({
+      path: pickedPngUri,
+      width: 600,
+      height: 600,
+      compressImageQuality: 1,
+    }),
   );
   expect(result).toMatchObject({
     image: {

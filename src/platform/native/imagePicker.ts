@@ -13,7 +13,7 @@ import { requestCapability } from './permissions';
 
 // Leaves room to zoom in on the crop screen, without decoding a full camera frame there.
 const CROP_SOURCE_PIXEL_LENGTH = 2400;
-// Below 1, both libraries re-encode the image, which drops its GPS data.
+// Below 1, the picker re-encodes the image, which drops its GPS data.
 const JPEG_QUALITY = 0.9;
 
 async function cropImage(
@@ -27,7 +27,8 @@ async function cropImage(
         mediaType: 'photo',
         width: maxPixelLength,
         height: maxPixelLength,
-        compressImageQuality: JPEG_QUALITY,
+        // Below 1, Android compresses a second copy and leaves the first in its external files.
+        compressImageQuality: 1,
         cropperToolbarTitle: cropTitle,
         cropperActiveWidgetColor: lightColors.primary,
       });
