@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
@@ -10,6 +11,7 @@ export function FilePreview({ path, mimeType }: SharedFile): ReactElement {
   const { t } = useTranslation('share');
   const styles = useStyles();
   const { fileSystem, views } = usePlatform();
+  const isFocused = useIsFocused();
   const uri = fileSystem.getUri(path);
   const showError = (): void =>
     showToast(t('previewFailed'), { tone: 'error' });
@@ -18,7 +20,7 @@ export function FilePreview({ path, mimeType }: SharedFile): ReactElement {
       {mimeType.startsWith('video/') ? (
         <views.VideoView
           uri={uri}
-          isPaused={false}
+          isPaused={!isFocused}
           onError={showError}
           style={styles.media}
         />
@@ -37,7 +39,7 @@ export function FilePreview({ path, mimeType }: SharedFile): ReactElement {
 const useStyles = createStyles(colors => ({
   frame: {
     flexGrow: 1,
-    minHeight: 280,
+    minHeight: 220,
     padding: spacing.md,
     borderRadius: radii.xl,
     backgroundColor: colors.mutedFill,

@@ -1,5 +1,5 @@
 import { useMemo, useRef } from 'react';
-import { showToast } from '../../../components/common';
+import { showSaveError, showToast } from '../../../components/common';
 import type { ShareEvent } from '../../../database/records';
 import { useLatest } from '../../../hooks/useLatest';
 import { i18n } from '../../../i18n';
@@ -42,35 +42,43 @@ export function useShareActions(): ShareActions {
   const { shareSheet, linking, clipboard, mediaLibrary } = usePlatform();
   const accountRef = useLatest(useAccount());
   const countShare = useShareCounter();
-  const isSharingRef = useRef(false);
+  const isOpeningRef = useRef(false);
 
   return useMemo(() => {
     const t = i18n.getFixedT(null, 'share');
+
+    /** Resolves to null after a failure or while another target is opening. */
+    async function openExclusively(
+      openTarget: () => Promise<ShareChannel>,
+    ): Promise<ShareChannel | null> {
+      if (isOpeningRef.current) {
+        return null;
+      }
+      isOpeningRef.current = true;
+      try {
+        return await openTarget();
+      } catch {
+        showToast(t('failed'), { tone: 'error' });
+        return null;
+      } finally {
+        isOpeningRef.current = false;
+      }
+    }
 
     async function runShare(
       details: ShareDetails,
       openTarget: () => Promise<ShareChannel>,
     ): Promise<string | null> {
-      if (isSharingRef.current) {
-        return null;
-      }
-      isSharingRef.current = true;
       const account = accountRef.current;
-      try {
-        const channel = await openTarget();
-        countShare();
-        const event = await account?.repositories.shareEvent.save({
-          ...details,
-          channel,
-          at: new Date().toISOString(),
-        });
-        return event?.id ?? null;
-      } catch {
-        showToast(t('failed'), { tone: 'error' });
+      const channel = await openExclusively(openTarget);
+      if (!channel) {
         return null;
-      } finally {
-        isSharingRef.current = false;
       }
+      countShare();
+      const event = await account?.repositories.shareEvent
+        .save({ ...details, channel, at: new Date().toISOString() })
+        .catch(showSaveError);
+      return event?.id ?? null;
     }
 
     async function openFileSheet(

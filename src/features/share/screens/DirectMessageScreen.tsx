@@ -12,6 +12,7 @@ import {
   createTextRule,
   getRequiredMessage,
 } from '../../../utils/validation';
+import { FilePreview } from '../components/FilePreview';
 import { RecentNumbers } from '../components/RecentNumbers';
 import { useShareActions } from '../hooks/useShareActions';
 
@@ -36,8 +37,8 @@ export default function DirectMessageScreen({
   });
 
   const submitForm = handleSubmit(async values => {
-    await openChat({ ...values, creationId: file?.creationId });
-    setRecipientPhone(values.phoneNumber);
+    const eventId = await openChat({ ...values, creationId: file?.creationId });
+    setRecipientPhone(eventId ? values.phoneNumber : null);
   });
 
   const fileNotice = recipientPhone
@@ -89,6 +90,7 @@ export default function DirectMessageScreen({
           setValue('phoneNumber', phoneText, { shouldValidate: true })
         }
       />
+      {file && <FilePreview path={file.path} mimeType={file.mimeType} />}
     </Screen>
   );
 }
