@@ -182,3 +182,22 @@ test('Back closes a sheet before the screen', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await phone.getRouteName()).toBe('BrandKit');
 });
+
+test('a session that ends while the form is open leads through sign-in back to the stored brand kit', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await phone.open({ account, route: 'BrandKit' });
+  const nameField = page.getByRole('textbox', { name: 'Name', exact: true });
+  await expect(nameField).toHaveValue('Priya Shah');
+  await phone.setSwitches({ isOnline: false });
+  await account.apiClient.post('/auth/logout');
+  await phone.setSwitches({ isOnline: true });
+
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await phone.signIn(account.identifier);
+
+  await expect(nameField).toHaveValue('Priya Shah');
+});

@@ -13,6 +13,10 @@ function enterCode(page: Page, code: string) {
   return page.getByRole('textbox', { name: '6-digit code' }).fill(code);
 }
 
+function getWrongCode(code: string) {
+  return code === '000000' ? '111111' : '000000';
+}
+
 test('the first launch asks for a language and lands on Home in it', async ({
   page,
   phone,
@@ -93,10 +97,7 @@ test('five wrong codes lock the number for 15 minutes', async ({
   const phoneNumber = createPhoneNumber();
   await phone.open({ route: 'SignIn' });
   await requestCode(page, phoneNumber);
-  const wrongCode =
-    (await server.readSignInCode(phoneNumber)) === '000000'
-      ? '111111'
-      : '000000';
+  const wrongCode = getWrongCode(await server.readSignInCode(phoneNumber));
 
   for (const remainingCount of [4, 3, 2, 1]) {
     await enterCode(page, wrongCode);
@@ -107,6 +108,27 @@ test('five wrong codes lock the number for 15 minutes', async ({
   await expect(page.getByRole('alert')).toContainText(
     'Try again in 15 minutes',
   );
+});
+
+test('a new code clears the wrong-code message and signs in', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const phoneNumber = createPhoneNumber();
+  await page.clock.install();
+  await phone.open({ route: 'SignIn' });
+  await requestCode(page, phoneNumber);
+  await enterCode(page, getWrongCode(await server.readSignInCode(phoneNumber)));
+  const errorMessage = page.getByText('That code isn’t right');
+  await expect(errorMessage).toBeVisible();
+  await page.clock.fastForward(30_000);
+
+  await page.getByRole('button', { name: 'Send a new code' }).click();
+
+  await expect(errorMessage).toBeHidden();
+  await enterCode(page, await server.readSignInCode(phoneNumber));
+  await expect(page.getByText('Set up your profile')).toBeVisible();
 });
 
 test('a request that gets no answer times out with a retry message', async ({

@@ -1,3 +1,4 @@
+import { LANGUAGE_NAMES } from '../../src/i18n/languages';
 import {
   createPhoneNumber,
   expect,
@@ -7,10 +8,18 @@ import {
 } from '../support/e2e';
 
 forEachVariant(() => {
-  test('first launch', async ({ page, phone }) => {
+  test('first launch', async ({ page, phone, phoneSettings }) => {
+    const { translate } = phone;
     await phone.open({ language: null, preferences: { isGuideEnabled: true } });
+    await page
+      .getByRole('radio', {
+        name: LANGUAGE_NAMES[phoneSettings.language ?? 'en'],
+      })
+      .click();
     await takeScreenshot(page, 'language');
-    await page.getByRole('button', { name: 'Continue' }).click();
+    await page
+      .getByRole('button', { name: translate('actions.continue') })
+      .click();
     await expect(page.getByRole('dialog')).toBeVisible();
     await takeScreenshot(page, 'guide');
   });
@@ -59,11 +68,15 @@ forEachVariant(() => {
       route: 'Profile',
     });
     await expect(
-      page.getByText(phone.translate('profile:editBrand')),
+      page.getByRole('button', { name: phone.translate('profile:editBrand') }),
     ).toBeVisible();
     await takeScreenshot(page, 'profile');
     await phone.navigate('BrandKit');
     await takeScreenshot(page, 'brand-kit');
+    await page
+      .getByRole('textbox', { name: phone.translate('brand:fields.arn') })
+      .scrollIntoViewIfNeeded();
+    await takeScreenshot(page, 'brand-kit-end');
     await phone.pressBack();
     await page
       .getByRole('button', { name: phone.translate('actions.openMenu') })

@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getResponseStatus } from '../../../api/errors';
-import { Button, Notice } from '../../../components/common';
+import { Button, IconBadge, Notice } from '../../../components/common';
 import { useVerifySignInCode } from '../../../hooks/api/useSignIn';
 import { formatIdentifier } from '../identifier';
 import { getSignInErrorMessage } from '../signInErrors';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
 import { StepHeading } from './StepHeading';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 interface CodeStepProps {
   identifier: string;
@@ -47,12 +49,22 @@ export function CodeStep({
     }
   }
 
+  function clearCode(): void {
+    setCode('');
+    verification.reset();
+  }
+
   return (
     <>
       <StepHeading
-        icon="shield-checkmark-outline"
+        badge={<IconBadge icon="shield-checkmark-outline" size={64} />}
         title={t('enterCode')}
-        message={t('codeSentTo', { identifier: formatIdentifier(identifier) })}
+        message={t('codeSentTo', {
+          identifier: formatIdentifier(identifier).replace(
+            / /g,
+            NO_BREAK_SPACE,
+          ),
+        })}
       />
       <CodeInput
         label={t('codeLabel')}
@@ -72,7 +84,7 @@ export function CodeStep({
         isLoading={verification.isPending}
         isDisabled={code.length < CODE_LENGTH}
       />
-      <ResendButton identifier={identifier} onResent={() => changeCode('')} />
+      <ResendButton identifier={identifier} onResent={clearCode} />
       <Button
         variant="text"
         label={t('changeIdentifier')}

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AppMark,
   AppText,
   Button,
+  HeroCard,
   ListRow,
   Notice,
   RowGroup,
@@ -49,6 +52,7 @@ export function IdentifierStep({
   onCodeSent,
 }: IdentifierStepProps): ReactElement {
   const { t } = useTranslation('auth');
+  const navigation = useNavigation();
   const [isInvalid, setIsInvalid] = useState(false);
   const codeRequest = useRequestSignInCode();
   const { kind, text } = input;
@@ -73,7 +77,11 @@ export function IdentifierStep({
   return (
     <>
       <StepHeading
-        icon="person-circle-outline"
+        badge={
+          <HeroCard>
+            <AppMark size={44} />
+          </HeroCard>
+        }
         title={t('welcome')}
         message={t('intro')}
       />
@@ -111,6 +119,14 @@ export function IdentifierStep({
           icon="cloud-done-outline"
           accent="blue"
           title={t('benefits.backup')}
+        />
+        <ListRow
+          icon="lock-closed-outline"
+          accent="violet"
+          title={t('privacy')}
+          onPress={() =>
+            navigation.navigate('LegalNotice', { notice: 'privacy' })
+          }
         />
       </RowGroup>
     </>

@@ -1,22 +1,22 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconBadge, type IconName } from '../../../components/common';
+import { AppText } from '../../../components/common';
 import { spacing } from '../../../theme';
 
 interface StepHeadingProps {
-  icon: IconName;
+  badge: ReactNode;
   title: string;
   message: string;
 }
 
 export function StepHeading({
-  icon,
+  badge,
   title,
   message,
 }: StepHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <IconBadge icon={icon} size={64} />
+      {badge}
       <AppText variant="heading" role="heading" align="center">
         {title}
       </AppText>
@@ -32,5 +32,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
   },
 });

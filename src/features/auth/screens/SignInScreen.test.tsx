@@ -46,6 +46,16 @@ it('counts down before it offers a new code', async () => {
   expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 });
 
+it('opens the privacy notice before a number is given', async () => {
+  await renderScreen('SignIn');
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'How we protect your data' }),
+  );
+
+  expect(await screen.findByText('Privacy')).toBeVisible();
+});
+
 it('retries a failed profile request without spending the code again', async () => {
   const platform = await renderScreen('SignIn');
   const restoreProfileRoute = platform.server.failRoute('get', '/profile');

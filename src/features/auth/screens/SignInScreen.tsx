@@ -30,7 +30,7 @@ export default function SignInScreen({
           identifier={identifier}
           onChangeIdentifier={() => setIdentifier(null)}
           onSignedIn={({ hasProfile }) =>
-            hasProfile ? navigation.goBack() : navigation.replace('BrandKit')
+            hasProfile ? navigation.goBack() : navigation.popTo('BrandKit')
           }
         />
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Field, Icon, Touchable } from '../../../components/common';
+import { Field, Icon, ScrollRow, Touchable } from '../../../components/common';
 import {
   brandColors,
   createStyles,
@@ -25,39 +25,48 @@ export function BrandColorPicker({
   const styles = useStyles();
   return (
     <Field label={t('fields.color')}>
-      <View
-        role="radiogroup"
-        aria-label={t('fields.color')}
-        style={styles.swatches}
-      >
-        {COLOR_NAMES.map(name => {
-          const isSelected = brandColors[name] === color;
-          return (
-            <Touchable
-              key={name}
-              role="radio"
-              aria-checked={isSelected}
-              label={t(`colors.${name}`)}
-              onPress={() => onChange(brandColors[name])}
-              style={styles.target}
-            >
-              <View
-                style={[styles.swatch, { backgroundColor: brandColors[name] }]}
+      <ScrollRow>
+        <View
+          role="radiogroup"
+          aria-label={t('fields.color')}
+          style={styles.swatches}
+        >
+          {COLOR_NAMES.map(name => {
+            const isSelected = brandColors[name] === color;
+            return (
+              <Touchable
+                key={name}
+                role="radio"
+                aria-checked={isSelected}
+                label={t(`colors.${name}`)}
+                onPress={() => onChange(brandColors[name])}
+                style={styles.target}
               >
-                {isSelected && (
-                  <Icon name="checkmark" size={20} color={posterColors.paper} />
-                )}
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
+                <View
+                  style={[
+                    styles.swatch,
+                    { backgroundColor: brandColors[name] },
+                  ]}
+                >
+                  {isSelected && (
+                    <Icon
+                      name="checkmark"
+                      size={20}
+                      color={posterColors.paper}
+                    />
+                  )}
+                </View>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollRow>
     </Field>
   );
 }
 
 const useStyles = createStyles(colors => ({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap' },
+  swatches: { flexDirection: 'row' },
   target: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

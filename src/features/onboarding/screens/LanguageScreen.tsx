@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AppMark,
@@ -11,13 +11,11 @@ import {
   Screen,
   Touchable,
 } from '../../../components/common';
-import {
-  LANGUAGE_NAMES,
-  LANGUAGES,
-  type Language,
-} from '../../../i18n/languages';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n/languages';
 import { useSettings } from '../../../store/settingsStore';
 import { createStyles, radii, spacing, useTheme } from '../../../theme';
+import { PosterFan } from '../components/PosterFan';
+import { getDeviceLanguage } from '../deviceLanguage';
 
 /** The first launch. Its text follows the highlighted language before that is stored. */
 export function LanguageScreen(): ReactElement {
@@ -25,7 +23,7 @@ export function LanguageScreen(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const storeLanguage = useSettings(settings => settings.setLanguage);
-  const [language, setLanguage] = useState<Language>('en');
+  const [language, setLanguage] = useState(getDeviceLanguage);
   const { i18n } = useTranslation();
   const t = i18n.getFixedT(language, ['onboarding', 'common']);
 
@@ -41,10 +39,21 @@ export function LanguageScreen(): ReactElement {
       }
     >
       <HeroCard style={styles.hero}>
-        <AppMark size={88} />
-        <AppText variant="display" color={colors.hero.text} align="center">
-          {t('common:appName')}
-        </AppText>
+        <View style={styles.illustrationArea}>
+          <View style={StyleSheet.absoluteFill}>
+            <PosterFan />
+          </View>
+        </View>
+        <View style={styles.wordmark}>
+          <AppMark size={44} />
+          <AppText
+            variant="display"
+            color={colors.hero.text}
+            maxFontSizeMultiplier={1.4}
+          >
+            {t('common:appName')}
+          </AppText>
+        </View>
         <AppText variant="reading" color={colors.hero.caption} align="center">
           {t('tagline')}
         </AppText>
@@ -91,9 +100,11 @@ const useStyles = createStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
     gap: spacing.sm,
   },
+  /** Takes the height that the language options leave. */
+  illustrationArea: { flexGrow: 1, alignSelf: 'stretch', maxHeight: 210 },
+  wordmark: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   options: { gap: spacing.sm },
   option: {
     flexDirection: 'row',

@@ -1,11 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Button,
   Card,
-  EmptyState,
   HeroCard,
   Notice,
   QueryState,
@@ -15,12 +15,20 @@ import {
 import { useProfile } from '../../../hooks/api/useProfile';
 import { openTab } from '../../../navigation/navigationRef';
 import { useAccount } from '../../../services/account';
-import { radii, useTheme } from '../../../theme';
+import { radii, spacing, useTheme } from '../../../theme';
 import { useAccountGate } from '../../auth';
-import { BrandPrompt, BrandStripPreview, useBrand } from '../../brand';
+import {
+  BrandPrompt,
+  BrandStripPreview,
+  useBrand,
+  useSampleBrand,
+  type Brand,
+} from '../../brand';
 
-function VisitorState(): ReactElement {
+function VisitorCard(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
+  const { hero } = useTheme().colors;
+  const sampleBrand = useSampleBrand();
   const { requireAccount } = useAccountGate();
 
   async function signIn(): Promise<void> {
@@ -30,63 +38,93 @@ function VisitorState(): ReactElement {
   }
 
   return (
-    <EmptyState
-      isCompact
-      icon="person-circle-outline"
-      title={t('visitor.title')}
-      message={t('visitor.message')}
-    >
+    <HeroCard>
+      <View>
+        <AppText variant="title" role="heading" color={hero.text}>
+          {t('visitor.title')}
+        </AppText>
+        <AppText variant="small" color={hero.caption}>
+          {t('visitor.message')}
+        </AppText>
+      </View>
+      <BrandStripPreview brand={sampleBrand} />
       <Button
+        variant="onHero"
         label={t('common:actions.signIn')}
         icon="log-in-outline"
         onPress={signIn}
       />
-    </EmptyState>
+    </HeroCard>
+  );
+}
+
+function BrandCard({ brand }: { brand: Brand }): ReactElement {
+  const { t } = useTranslation(['profile', 'common']);
+  const { hero } = useTheme().colors;
+  const navigation = useNavigation();
+  return (
+    <HeroCard style={styles.brandCard}>
+      <View style={styles.header}>
+        <AppText
+          variant="subtitle"
+          role="heading"
+          color={hero.text}
+          style={styles.title}
+        >
+          {t('brandCaption')}
+        </AppText>
+        <Button
+          variant="onHero"
+          size="small"
+          icon="create-outline"
+          label={t('common:actions.edit')}
+          accessibilityLabel={t('editBrand')}
+          onPress={() => navigation.navigate('BrandKit')}
+        />
+      </View>
+      <BrandStripPreview brand={brand} />
+    </HeroCard>
   );
 }
 
 /** The brand kit, or the next step towards one. */
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation('profile');
-  const { hero } = useTheme().colors;
-  const navigation = useNavigation();
   const isSignedIn = useAccount() !== null;
   const profileQuery = useProfile();
   const brand = useBrand();
+  if (!isSignedIn) {
+    return <VisitorCard />;
+  }
   return (
     <QueryState
       query={profileQuery}
       skeleton={
         <SkeletonGroup>
-          <SkeletonBlock height={190} borderRadius={radii.xl} />
+          <SkeletonBlock height={146} borderRadius={radii.xl} />
         </SkeletonGroup>
       }
     >
       {profile =>
         profile && brand ? (
           <>
-            <HeroCard>
-              <AppText variant="smallStrong" color={hero.caption}>
-                {t('brandCaption')}
-              </AppText>
-              <BrandStripPreview brand={brand} />
-              <Button
-                variant="onHero"
-                icon="create-outline"
-                label={t('editBrand')}
-                onPress={() => navigation.navigate('BrandKit')}
-              />
-            </HeroCard>
+            <BrandCard brand={brand} />
             {(profile.photoRejection ?? profile.logoRejection) && (
               <Notice tone="warning" message={t('imageRejected')} />
             )}
           </>
         ) : (
           <Card isPadded={false}>
-            {isSignedIn ? <BrandPrompt isCompact /> : <VisitorState />}
+            <BrandPrompt isCompact />
           </Card>
         )
       }
     </QueryState>
   );
 }
+
+const styles = StyleSheet.create({
+  brandCard: { paddingTop: spacing.sm, gap: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});

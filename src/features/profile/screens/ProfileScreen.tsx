@@ -15,9 +15,9 @@ export default function ProfileScreen(): ReactElement {
       <ProfileCard />
       <Section title={t('common:menu.brand')}>
         <RowGroup>
-          <DestinationRow name="card" />
-          <DestinationRow name="website" />
-          <DestinationRow name="creations" />
+          <DestinationRow name="card" subtitle={t('hints.card')} />
+          <DestinationRow name="website" subtitle={t('hints.website')} />
+          <DestinationRow name="creations" subtitle={t('hints.creations')} />
         </RowGroup>
       </Section>
       <Section title={t('app')}>

@@ -100,7 +100,7 @@ export const sipGarden = defineDesign({
     svg`<rect y="624" width="1080" height="456" fill="#FFF1D6"/><rect y="640" width="1080" height="440" fill="${createJaliPattern('#D9A55E', 0.3)}"/>`,
     '<path d="M0 632H1080" stroke="#E2B56E" stroke-width="18"/>',
     drawHeadline(context, {
-      box: [410, 108, 630, 190],
+      box: [410, 126, 630, 190],
       font: 'serif',
       colors: ['#FFFFFF', '#FFD45C'],
       align: 'right',

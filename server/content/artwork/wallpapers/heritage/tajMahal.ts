@@ -42,7 +42,7 @@ export const tajMahal: Wallpaper = {
   id: 'taj-mahal',
   category: 'heritage',
   titles: {
-    en: 'Taj Mahal at sunrise',
+    en: 'Taj at sunrise',
     hi: 'सूर्योदय में ताजमहल',
     gu: 'સૂર્યોદયે તાજમહાલ',
   },
