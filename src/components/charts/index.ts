@@ -1,3 +1,4 @@
+export { buildBarPath, PLOT_WIDTH, stackSegments } from './barPaths';
 export {
   PosterChartScaleContext,
   useChartScale,

@@ -94,6 +94,7 @@ describe.each(CALCULATOR_IDS)('%s', id => {
       language,
     );
     expect(description.results.length).toBeGreaterThanOrEqual(3);
+    expect(description.chart).not.toBeNull();
     expect(JSON.stringify(description)).not.toMatch(/\{\{|NaN|undefined/);
   });
 

@@ -1,68 +1,138 @@
-import { lightChartColors } from '../../../theme/chartColors';
-import type { GrowthPoint } from '../../../utils/finance';
+import {
+  buildBarPath,
+  PLOT_WIDTH,
+  stackSegments,
+} from '../../../components/charts';
+import {
+  lightChartColors,
+  type SeriesColorName,
+} from '../../../theme/chartColors';
+import type {
+  ChartDescription,
+  PlotDescription,
+  RingDescription,
+} from '../../calculators';
 import { html, type Html } from './html';
 
 const RING_RADIUS = 50;
-const PLOT = { width: 300, height: 90 };
-const MAX_BAR_WIDTH = 36;
+const PLOT_HEIGHT = 90;
+const LINE_WIDTH = 2;
 
-export const REMAINDER_COLOR = lightChartColors.series.amber;
+/** Emerald becomes the agent's colour. That may be blue, so blue becomes slate. */
+function getColor(name: SeriesColorName, brandColor: string): string {
+  return name === 'emerald'
+    ? brandColor
+    : lightChartColors.series[name === 'blue' ? 'slate' : name];
+}
+
+function renderLegend(
+  items: { label: string; color: SeriesColorName }[],
+  brandColor: string,
+): Html {
+  return html`<div>
+    ${items.map(({ label, color }) => html`<span class="legend"><i style="background: ${getColor(color, brandColor)}"></i>${label}</span>`)}
+  </div>`;
+}
 
 export function renderRing(
-  percent: number,
-  caption: string,
-  color: string,
+  { center, segments }: Pick<RingDescription, 'center' | 'segments'>,
+  brandColor: string,
 ): Html {
   const circumference = 2 * Math.PI * RING_RADIUS;
-  return html`<svg width="130" height="130" viewBox="0 0 120 120">
-    <g fill="none" stroke-width="14" transform="rotate(-90 60 60)">
-      <circle
-        cx="60"
-        cy="60"
-        r="${RING_RADIUS}"
-        stroke="${percent < 100 ? REMAINDER_COLOR : color}"
-      />
-      <circle
-        cx="60"
-        cy="60"
-        r="${RING_RADIUS}"
-        stroke="${color}"
-        stroke-dasharray="${(circumference * percent) / 100} ${circumference}"
-      />
-    </g>
-    <g text-anchor="middle" fill="${lightChartColors.text}">
-      <text x="60" y="62" font-size="22" font-weight="800">${percent}%</text>
-      <text x="60" y="78" font-size="11">${caption}</text>
-    </g>
-  </svg>`;
-}
-
-/** One bar per year: the invested amount in `color` under its growth. */
-export function renderGrowthBars(
-  points: readonly GrowthPoint[],
-  color: string,
-): Html {
-  const maxValue = Math.max(1, ...points.map(point => point.value));
-  const slotWidth = PLOT.width / points.length;
-  const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.72);
-  const renderBar = (index: number, amount: number, fill: string): Html => {
-    const height = (amount / maxValue) * PLOT.height;
-    const x = (index + 0.5) * slotWidth - barWidth / 2;
-    return html`<rect
-      x="${x}"
-      y="${PLOT.height - height}"
-      width="${barWidth}"
-      height="${height}"
-      fill="${fill}"
+  const totalSize = segments.reduce((sum, { size }) => sum + size, 0) || 1;
+  let offset = 0;
+  const arcs = segments.map(({ color, size }) => {
+    const length = (circumference * size) / totalSize;
+    offset += length;
+    return html`<circle
+      cx="60"
+      cy="60"
+      r="${RING_RADIUS}"
+      stroke="${getColor(color, brandColor)}"
+      stroke-dasharray="${length} ${circumference}"
+      stroke-dashoffset="${length - offset}"
     />`;
-  };
-  return html`<svg width="${PLOT.width}" height="${PLOT.height}">
-    ${points.map((point, index) => [renderBar(index, point.value, REMAINDER_COLOR), renderBar(index, point.investedAmount, color)])}
-  </svg>`;
+  });
+  // The caption is HTML, because SVG text does not wrap.
+  return html`<div class="ring">
+    <svg viewBox="0 0 120 120">
+      <g fill="none" stroke-width="14" transform="rotate(-90 60 60)">${arcs}</g>
+    </svg>
+    <b>${center.value}</b><span class="note">${center.label}</span>
+  </div>`;
 }
 
-export function renderLegendItem(label: string, color: string): Html {
-  return html`<span class="legend"
-    ><i style="background: ${color}"></i>${label}</span
-  >`;
+function renderBars({ series }: PlotDescription, brandColor: string): Html[] {
+  const seriesSegments = stackSegments(
+    series.map(({ values }) => values),
+    PLOT_HEIGHT,
+  );
+  // A lower segment is drawn later, over the bottom of the one above it.
+  return series
+    .map(
+      ({ color }, index) =>
+        html`<path
+          d="${buildBarPath(seriesSegments[index] ?? [])}"
+          fill="${getColor(color, brandColor)}"
+        />`,
+    )
+    .reverse();
+}
+
+function renderLines({ series }: PlotDescription, brandColor: string): Html[] {
+  const maxValue = Math.max(1, ...series.flatMap(({ values }) => values));
+  const scale = (PLOT_HEIGHT - LINE_WIDTH) / maxValue;
+  return series.map(({ color, values }) => {
+    const step = PLOT_WIDTH / Math.max(1, values.length - 1);
+    const points = values.map(
+      (value, index) => `${index * step},${-value * scale}`,
+    );
+    return html`<polyline
+      points="${points.join(' ')}"
+      fill="none"
+      stroke-width="${LINE_WIDTH}"
+      stroke="${getColor(color, brandColor)}"
+    />`;
+  });
+}
+
+/** Labelled bars each get their text; any other axis names its two ends. */
+function renderAxis({ labels, valueLabels }: PlotDescription): Html {
+  return valueLabels
+    ? html`<div class="axis slots note">
+        ${labels.map((label, index) => html`<span><b>${valueLabels[index]}</b><br />${label}</span>`)}
+      </div>`
+    : html`<div class="axis note">
+        <span>${labels[0]}</span
+        ><span>${labels.length > 1 && labels.at(-1)}</span>
+      </div>`;
+}
+
+function renderPlot(plot: PlotDescription, brandColor: string): Html {
+  return html`<svg
+      width="${PLOT_WIDTH}"
+      height="${PLOT_HEIGHT}"
+      viewBox="0 ${-PLOT_HEIGHT} ${PLOT_WIDTH} ${PLOT_HEIGHT}"
+    >
+      ${plot.kind === 'bars' ? renderBars(plot, brandColor) : renderLines(plot, brandColor)}
+    </svg>
+    ${renderAxis(plot)}
+    ${plot.series.length > 1 && renderLegend(plot.series, brandColor)}`;
+}
+
+export function renderChart(chart: ChartDescription, brandColor: string): Html {
+  return html`<div class="chart" style="width: ${PLOT_WIDTH}px">
+    <b class="note">${chart.title}</b>
+    ${
+      chart.kind === 'ring'
+        ? [
+            renderRing(chart, brandColor),
+            renderLegend(
+              chart.segments.filter(segment => segment.label !== ''),
+              brandColor,
+            ),
+          ]
+        : renderPlot(chart, brandColor)
+    }
+  </div>`;
 }

@@ -52,7 +52,12 @@ function renderReport(clients: Client[], overrides: Partial<Report> = {}) {
     language: 'en',
     date: '2027-01-10',
     members: clients.map(client => collectMemberRecords(client, sources)),
-    describeCalcRun: () => ({ title: '', inputs: [], results: [] }),
+    describeCalcRun: () => ({
+      title: '',
+      inputs: [],
+      results: [],
+      chart: null,
+    }),
     ...overrides,
   });
 }
@@ -78,6 +83,33 @@ it('shows only the latest cover gap', () => {
   const report = renderReport([asha]);
   expect(report).toContain('₹90,05,021');
   expect(report).not.toContain('₹11,11,111');
+});
+
+it('draws the chart of a saved calculation', () => {
+  const calcRun = {
+    id: 'run',
+    createdAt: asha.createdAt,
+    updatedAt: asha.updatedAt,
+    clientId: kiran.id,
+    calcType: 'pastSip',
+    inputs: {},
+    outputs: {},
+  };
+  const report = renderReport([], {
+    members: [collectMemberRecords(kiran, { ...sources, calcRuns: [calcRun] })],
+    describeCalcRun: () => ({
+      title: 'SIP',
+      inputs: [],
+      results: [],
+      chart: {
+        kind: 'line',
+        title: 'Growth',
+        labels: [],
+        series: [{ label: 'Value', color: 'emerald', values: [0, 88] }],
+      },
+    }),
+  });
+  expect(report).toContain('points="0,0 330,-88"');
 });
 
 it('escapes names', () => {

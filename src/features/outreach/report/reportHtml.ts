@@ -104,7 +104,7 @@ export function renderReportHtml(report: Report): string {
   );
   const calculations = members.flatMap(({ client, calcRuns }) =>
     calcRuns.map(calcRun =>
-      renderCalculation(describeCalcRun(calcRun, language), client),
+      renderCalculation(describeCalcRun(calcRun, language), client, style),
     ),
   );
   const hasProjection = goals.length + calculations.length > 0;

@@ -16,14 +16,10 @@ import {
 } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import type { CalcRunDescription } from '../../calculators';
+import { describeGoalGrowth } from '../../goals';
 import { maskPolicyNumber } from '../agenda/messages';
 import { html, type Html } from './html';
-import {
-  REMAINDER_COLOR,
-  renderGrowthBars,
-  renderLegendItem,
-  renderRing,
-} from './reportCharts';
+import { renderChart, renderRing } from './reportCharts';
 
 interface ReportStyle {
   language: Language;
@@ -106,8 +102,23 @@ export function renderAnalysis(
     ),
     humanLifeValue: formatRupeesInWords(analysis.hlv, language),
   });
+  const { protectedPercent } = summarizeCover(analysis);
+  const ring = renderRing(
+    {
+      center: { label: t('needs.protected'), value: `${protectedPercent}%` },
+      segments: [
+        {
+          label: t('needs.existingCover'),
+          color: 'emerald',
+          size: protectedPercent,
+        },
+        { label: t('needs.gap'), color: 'amber', size: 100 - protectedPercent },
+      ],
+    },
+    color,
+  );
   return html`<div class="card columns">
-    ${renderRing(summarizeCover(analysis).protectedPercent, t('needs.protected'), color)}
+    ${ring}
     <div class="grow">
       <h3>${joinDetails([name, formatDate(analysis.createdAt, language)])}</h3>
       ${renderRow(t('needs.humanLifeValue'), formatRupees(analysis.hlv))}
@@ -129,6 +140,10 @@ export function renderGoal(
 ): Html {
   const t = i18n.getFixedT(language, 'goals');
   const plan = calculateGoalPlan(goal);
+  const chart = {
+    kind: 'bars',
+    ...describeGoalGrowth(plan.yearlyGrowth, language),
+  } as const;
   return html`<div class="card">
     <h3>${joinDetails([goal.title ?? t(`types.${goal.type}`), name])}</h3>
     <div class="columns">
@@ -138,15 +153,7 @@ export function renderGoal(
         ${renderRow(t('savedNow'), formatRupees(goal.savedNow))}
         ${renderRow(t('requiredSip'), formatRupees(plan.requiredMonthlySip), true)}
       </div>
-      <div>
-        ${renderGrowthBars(plan.yearlyGrowth, color)}
-        <div>
-          ${renderLegendItem(t('invested'), color)}${renderLegendItem(t('growth'), REMAINDER_COLOR)}<span
-            class="legend"
-            >${t('yearByYear')}</span
-          >
-        </div>
-      </div>
+      ${renderChart(chart, color)}
     </div>
     <p class="note">
       ${t('assumptions', { inflationPercent: goal.inflationPct, returnPercent: goal.returnPct })}
@@ -155,18 +162,18 @@ export function renderGoal(
 }
 
 export function renderCalculation(
-  { title, inputs, results }: CalcRunDescription,
+  { title, inputs, results, chart }: CalcRunDescription,
   { name }: Client,
+  { color }: ReportStyle,
 ): Html {
   return html`<div class="card">
     <h3>${joinDetails([title, name])}</h3>
-    <div class="columns top">
+    <div class="columns">
       <div class="grow">
         ${inputs.map(({ label, value }) => renderRow(label, value))}
-      </div>
-      <div class="grow">
         ${results.map(({ label, value }, index) => renderRow(label, value, index === 0))}
       </div>
+      ${chart && renderChart(chart, color)}
     </div>
   </div>`;
 }

@@ -18,9 +18,9 @@ export function createReportStyles(brandColor: string): string {
     th { padding: 7px 8px; background: ${mutedFill}; color: ${textOnTint}; font-size: 11px; text-align: left; }
     td { padding: 7px 8px; border-bottom: 1px solid ${cardBorder}; vertical-align: top; }
     tr, .card, footer { page-break-inside: avoid; }
-    svg { flex: none; }
+    svg { display: block; }
     footer { page-break-before: avoid; margin-top: 14px; padding-top: 10px; border-top: 1px solid ${cardBorder}; color: ${textOnTint}; font-size: 12px; }
-    .grow { flex: 1; }
+    .grow { flex: 1; min-width: 0; }
     .note { color: ${textOnTint}; font-size: 11px; }
     .amount { text-align: right; white-space: nowrap; }
     .tiles { display: flex; gap: 10px; margin-top: 12px; }
@@ -28,11 +28,16 @@ export function createReportStyles(brandColor: string): string {
     .tile strong { display: block; color: ${brandColor}; font-size: 19px; }
     .card { margin-bottom: 10px; padding: 12px 16px; border: 1px solid ${cardBorder}; border-radius: 12px; }
     .columns { display: flex; align-items: center; gap: 24px; }
-    .columns.top { align-items: flex-start; }
-    .row { display: flex; justify-content: space-between; gap: 12px; padding: 2px 0; }
+    .chart { flex: none; display: flex; flex-direction: column; gap: 4px; }
+    .ring { position: relative; flex: none; display: flex; flex-direction: column; align-self: center; justify-content: center; width: 130px; height: 130px; padding: 22px; line-height: 1.25; text-align: center; }
+    .ring svg { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
+    .ring b { font-size: 16px; }
+    .axis { border-top: 1px solid ${cardBorder}; display: flex; justify-content: space-between; }
+    .axis.slots span { flex: 1; text-align: center; }
+    .row { display: flex; justify-content: space-between; gap: 12px; padding: 2px 0; overflow-wrap: break-word; }
     .row b { text-align: right; }
     .row.total { color: ${brandColor}; font-size: 15px; font-weight: 700; }
-    .legend { margin-right: 12px; color: ${textOnTint}; font-size: 11px; }
+    .legend { display: inline-block; margin-right: 12px; color: ${textOnTint}; font-size: 11px; }
     .legend i { display: inline-block; width: 8px; height: 8px; margin-right: 4px; border-radius: 50%; }
   `;
 }
