@@ -61,6 +61,29 @@ test('imports 800 clients, and shares the birthday poster of one from Home in tw
   await expect(page.getByText('Birthday wish')).toBeVisible();
 });
 
+test('does not call the day empty while a new phone fetches its records', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const account = await server.createAccount();
+  let releaseSync = (): void => undefined;
+  const syncRelease = new Promise<void>(resolve => {
+    releaseSync = resolve;
+  });
+  await page.route(`${server.apiUrl}/sync`, route =>
+    syncRelease.then(() => route.continue()),
+  );
+  const syncRequest = page.waitForRequest(`${server.apiUrl}/sync`);
+  await phone.open({ account });
+  await syncRequest;
+  await expect(page.getByText('Nothing for today')).toBeHidden();
+
+  releaseSync();
+
+  await expect(page.getByText('Nothing for today')).toBeVisible();
+});
+
 test('sends a reminder as the agent edited it', async ({
   page,
   phone,

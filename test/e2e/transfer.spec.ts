@@ -1,7 +1,7 @@
 import { buildAgentSheet, encodeCsv } from '../support/agentSheet';
 import { expect, test } from '../support/e2e';
 import type { Phone } from '../support/e2e/phone';
-import { pressButton } from '../support/e2e/pressButton';
+import { getButton, pressButton } from '../support/e2e/pressButton';
 import { buildWorkbook } from '../support/workbook';
 
 async function chooseFile(
@@ -133,6 +133,26 @@ test('applies a corrected column and date order', async ({
   await expect
     .poll(() => account.listRecords('client'))
     .toMatchObject([{ dob: '1990-05-06' }]);
+});
+
+test('imports once after a double tap', async ({ page, phone, server }) => {
+  await phone.open({
+    account: await server.createAccount(),
+    route: 'ClientImport',
+  });
+  await chooseFile(
+    phone,
+    'clients.csv',
+    Buffer.from('Name,Mobile\nAsha Patel,9876543210'),
+  );
+
+  await getButton(page, 'Import 1 client').evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+  await pressButton(page, 'See my clients');
+
+  await expect(page.getByText('1 person')).toBeVisible();
 });
 
 test('shows why a row cannot be imported', async ({ page, phone, server }) => {

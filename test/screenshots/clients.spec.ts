@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { seedClientBook } from '../../dev/demo/clients';
 import {
   expect,
@@ -65,6 +66,32 @@ forEachVariant(() => {
       page.getByLabel(phone.translate('clients:policy.insurer')),
     ).toBeVisible();
     await takeScreenshot(page, 'clients-policy-form');
+  });
+
+  test('client deleted under an open form', async ({ page, phone, server }) => {
+    const account = await server.createAccount();
+    const { asha } = await seedClientBook(account);
+    await phone.open({
+      account,
+      route: 'ClientForm',
+      params: { clientId: asha },
+    });
+    await page.getByLabel(phone.translate('clients:form.name')).fill('Asha');
+    await phone.setSwitches({ isOnline: false });
+    const record = {
+      id: asha,
+      updatedAt: new Date().toISOString(),
+      deleted: true,
+    };
+    await account.apiClient.post('/sync', {
+      cursor: 0,
+      mutations: [{ id: randomUUID(), entity: 'client', record }],
+    });
+    await phone.setSwitches({ isOnline: true });
+    await expect(
+      getButton(page, phone, 'clients:record.restore'),
+    ).toBeVisible();
+    await takeScreenshot(page, 'clients-form-deleted');
   });
 
   test('needs analysis', async ({ page, phone, server }) => {

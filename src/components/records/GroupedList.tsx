@@ -80,7 +80,7 @@ export function GroupedList<Item>({
       ListHeaderComponent={
         header && <View style={styles.header}>{header}</View>
       }
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
       contentContainerStyle={styles.content}
       drawDistance={DRAW_DISTANCE}
       // The default keeps the first visible row in view, which hides rows that a search adds above it.
@@ -94,6 +94,7 @@ export function GroupedList<Item>({
 const useStyles = createStyles(colors => ({
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: FAB_CLEARANCE },
   header: { paddingBottom: spacing.sm },
+  empty: { paddingTop: spacing.xl },
   title: { paddingBottom: spacing.sm },
   // The divider is a row's top border: a bottom one can be covered by the next row when heights are fractional.
   row: {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { QueryResult } from '../../hooks/api/useRecordViews';
 import { useAccount } from '../../services/account';
 import { EmptyState, ListSkeleton, QueryState } from '../common';
+import { useRestoredQuery } from './useRestoredQuery';
 
 interface RecordPlaceholderProps {
   query: QueryResult<unknown>;
@@ -22,6 +23,7 @@ export function RecordPlaceholder({
   const { t } = useTranslation(['clients', 'common']);
   const navigation = useNavigation();
   const account = useAccount();
+  const restoredQuery = useRestoredQuery(query, record => record === null);
 
   if (!account) {
     return (
@@ -40,7 +42,7 @@ export function RecordPlaceholder({
     return <ListSkeleton />;
   }
   return (
-    <QueryState query={query}>
+    <QueryState query={restoredQuery}>
       {() =>
         missingState ?? (
           <EmptyState

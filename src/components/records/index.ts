@@ -4,4 +4,5 @@ export * from './RecordFormLoader';
 export * from './RecordLoader';
 export * from './RecordSection';
 export type { DeleteRecord } from './useRecordDeletion';
+export * from './useRestoredQuery';
 export * from './ValueRow';

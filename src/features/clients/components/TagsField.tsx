@@ -5,6 +5,7 @@ import { CheckboxChips, Field, IconButton } from '../../../components/common';
 import { FormTextField, type SchemaForm } from '../../../components/form';
 import type { Client } from '../../../database/records';
 import { listByFrequency } from '../../../utils/collections';
+import { toggleItem } from '../../../utils/toggleItem';
 import { addTag, type ClientValues } from '../clientSchema';
 
 const MAX_SUGGESTION_COUNT = 10;
@@ -49,13 +50,7 @@ export function TagsField({ form, clients }: TagsFieldProps): ReactElement {
           <CheckboxChips
             options={options.map(tag => ({ value: tag, label: tag }))}
             values={tags}
-            onToggle={tag =>
-              setTags(
-                tags.includes(tag)
-                  ? tags.filter(selectedTag => selectedTag !== tag)
-                  : [...tags, tag],
-              )
-            }
+            onToggle={tag => setTags(toggleItem(tags, tag))}
           />
         </Field>
       )}

@@ -10,7 +10,7 @@ import {
   QueryState,
   Screen,
 } from '../../../components/common';
-import { useIsRestoring } from '../../../hooks/api/useSyncStatus';
+import { useRestoredQuery } from '../../../components/records';
 import { useAccountGate } from '../../auth';
 import { ClientList } from '../components/ClientList';
 import { useSearchIndex } from '../useSearchIndex';
@@ -34,8 +34,10 @@ export default function ClientsScreen(): ReactElement {
   const { t } = useTranslation('clients');
   const navigation = useNavigation();
   const { requireAccount } = useAccountGate();
-  const indexQuery = useSearchIndex();
-  const isRestoring = useIsRestoring();
+  const indexQuery = useRestoredQuery(
+    useSearchIndex(),
+    index => index.entries.length === 0,
+  );
   const [isToolSheetOpen, setIsToolSheetOpen] = useState(false);
   const hasClients = Boolean(indexQuery.data?.entries.length);
 
@@ -60,13 +62,7 @@ export default function ClientsScreen(): ReactElement {
       }
       floatingAction={hasClients && <Fab {...addAction} />}
     >
-      <QueryState
-        query={
-          isRestoring && !hasClients
-            ? { ...indexQuery, data: undefined }
-            : indexQuery
-        }
-      >
+      <QueryState query={indexQuery}>
         {index =>
           hasClients ? (
             <ClientList index={index} />

@@ -8,7 +8,7 @@ import {
   QueryState,
   Screen,
 } from '../../../components/common';
-import { GroupedList } from '../../../components/records';
+import { GroupedList, useRestoredQuery } from '../../../components/records';
 import type { Goal } from '../../../database/records';
 import { useRecords } from '../../../hooks/api/useRecords';
 import { useClientsById } from '../../../hooks/api/useRecordViews';
@@ -25,7 +25,10 @@ export default function GoalsScreen({
 }: ScreenProps<'Goals'>): ReactElement {
   const { t } = useTranslation(['goals', 'common']);
   const { requireAccount } = useAccountGate();
-  const query = useRecords('goal');
+  const query = useRestoredQuery(
+    useRecords('goal'),
+    goals => goals.length === 0,
+  );
   const clientsById = useClientsById();
   const [type, setType] = useState<Goal['type'] | null>(null);
   const goals = query.data;

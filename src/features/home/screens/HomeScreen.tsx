@@ -4,6 +4,7 @@ import { RowGroup, Screen, Section } from '../../../components/common';
 import { DestinationRow } from '../../../navigation/DestinationRow';
 import { TodaySection } from '../../outreach';
 import { NextOccasionCard, usePosterPrefetch } from '../../posters';
+import { UnfinishedVideoCard } from '../../video';
 import { HomeHeader } from '../components/HomeHeader';
 import { ToolkitGrid } from '../components/ToolkitGrid';
 
@@ -12,6 +13,7 @@ export default function HomeScreen(): ReactElement {
   usePosterPrefetch();
   return (
     <Screen kind="tab" title={t('common:tabs.Home')} header={<HomeHeader />}>
+      <UnfinishedVideoCard />
       <NextOccasionCard />
       <TodaySection />
       <Section title={t('toolkit')}>

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useRestoredQuery } from '../../../components/records';
 import { useRecords } from '../../../hooks/api/useRecords';
 import {
   combineQueries,
@@ -27,5 +28,8 @@ export function useAgenda(
       buildAgenda({ clients, policies, tasks }, today, dayCount),
     [clients, policies, tasks, today, dayCount],
   );
-  return { ...query, data, today };
+  return {
+    ...useRestoredQuery({ ...query, data }, items => items.length === 0),
+    today,
+  };
 }

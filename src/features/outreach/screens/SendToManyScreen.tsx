@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryState, Screen } from '../../../components/common';
 import { useLeaveGuard } from '../../../components/form';
+import { useRestoredQuery } from '../../../components/records';
 import { useRecords } from '../../../hooks/api/useRecords';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAccount } from '../../../services/account';
@@ -21,7 +22,10 @@ export default function SendToManyScreen({
 }: ScreenProps<'SendToMany'>): ReactElement {
   const { t } = useTranslation(['outreach', 'clients']);
   const account = useAccount();
-  const clientQuery = useRecords('client');
+  const clientQuery = useRestoredQuery(
+    useRecords('client'),
+    clients => clients.length === 0,
+  );
   const { campaign, isPending, remainingRecipients } = useCampaign();
   const clients = isPending ? undefined : clientQuery.data;
   const [recipient] = remainingRecipients;

@@ -60,10 +60,7 @@ it('asks before closing an edited message', async () => {
   );
 
   await pressButton('Close');
-  // The library treats two open modal overlays as hiding each other.
-  fireEvent.press(
-    await screen.findByText('Keep editing', { includeHiddenElements: true }),
-  );
+  await pressButton('Keep editing');
 
   expect(await screen.findByPlaceholderText('Message')).toHaveDisplayValue(
     'Call me',

@@ -25,7 +25,8 @@ import { ReminderPrompt } from '../components/ReminderPrompt';
 import { useAgenda } from '../hooks/useAgenda';
 import { useContactLog } from '../hooks/useContactLog';
 
-const DAY_COUNTS = [1, 7, 30];
+const MAX_DAY_COUNT = 30;
+const DAY_COUNTS = [1, 7, MAX_DAY_COUNT];
 
 export default function TodayScreen({
   navigation,
@@ -112,6 +113,16 @@ export default function TodayScreen({
                   dayCount === 1 ? 'today.emptyTitle' : 'today.emptyRangeTitle',
                 )}
                 message={t('today.emptyMessage')}
+                action={
+                  dayCount < MAX_DAY_COUNT
+                    ? {
+                        label: t('today.lookAhead', {
+                          dayCount: MAX_DAY_COUNT,
+                        }),
+                        onPress: () => setDayCount(MAX_DAY_COUNT),
+                      }
+                    : undefined
+                }
               />
             }
           />

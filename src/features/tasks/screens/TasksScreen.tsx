@@ -9,7 +9,11 @@ import {
   QueryState,
   Screen,
 } from '../../../components/common';
-import { GroupedList, type ListGroup } from '../../../components/records';
+import {
+  GroupedList,
+  useRestoredQuery,
+  type ListGroup,
+} from '../../../components/records';
 import type { Task } from '../../../database/records';
 import { useRecords } from '../../../hooks/api/useRecords';
 import { useClientsById } from '../../../hooks/api/useRecordViews';
@@ -27,7 +31,10 @@ export default function TasksScreen({
 }: ScreenProps<'Tasks'>): ReactElement {
   const { t } = useTranslation(['tasks', 'outreach']);
   const addTaskAction = useAddTaskAction();
-  const query = useRecords('task');
+  const query = useRestoredQuery(
+    useRecords('task'),
+    tasks => tasks.length === 0,
+  );
   const clientsById = useClientsById();
   const now = useNow();
   const [isShowingDone, setIsShowingDone] = useState(false);

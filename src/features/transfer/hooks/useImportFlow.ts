@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { usePlatform } from '../../../platform/context';
 import type { PhoneContact } from '../../../platform/types';
 import type { Account } from '../../../services/account';
@@ -64,6 +64,9 @@ export interface ImportFlow {
 export function useImportFlow(account: Account): ImportFlow {
   const { contacts: addressBook, documentPicker, fileSystem } = usePlatform();
   const [step, showStep] = useState<ImportStep>({ name: 'source' });
+
+  // A second press can arrive before the render that removes the Import button.
+  const isSavingRef = useRef(false);
 
   /** Shows the task at 0, and returns the function that reports its progress. */
   function startTask(task: ImportTask): (fraction: number) => void {
@@ -153,6 +156,10 @@ export function useImportFlow(account: Account): ImportFlow {
     source: ImportSource,
     plan: ImportPlan,
   ): Promise<void> {
+    if (isSavingRef.current) {
+      return;
+    }
+    isSavingRef.current = true;
     try {
       showStep({
         name: 'done',
@@ -165,6 +172,7 @@ export function useImportFlow(account: Account): ImportFlow {
     } catch {
       showStep({ name: 'preview', source, plan, hasSaveFailed: true });
     }
+    isSavingRef.current = false;
   }
 
   return {

@@ -14,6 +14,7 @@ import {
   RowGroup,
   Screen,
 } from '../../../components/common';
+import { useRestoredQuery } from '../../../components/records';
 import { combineQueries } from '../../../hooks/api/useRecordViews';
 import { useRecords } from '../../../hooks/api/useRecords';
 import { useAccount, type Account } from '../../../services/account';
@@ -127,10 +128,14 @@ function ExportSummary({
 export default function ClientExportScreen(): ReactElement {
   const { t } = useTranslation('transfer');
   const account = useAccount();
-  const query = combineQueries({
-    clients: useRecords('client'),
-    policies: useRecords('policy'),
-  });
+  const query = useRestoredQuery(
+    combineQueries({
+      clients: useRecords('client'),
+      policies: useRecords('policy'),
+    }),
+    // A file of a partly restored book would pass for a complete one.
+    () => true,
+  );
   const book = query.data;
   return (
     <Screen
