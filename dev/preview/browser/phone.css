@@ -129,3 +129,9 @@ html::after {
   height: 100%;
   object-fit: contain;
 }
+
+/* A phone keeps the layout of a covered screen. Without one, a FlashList measures its rows as 0 and mounts all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

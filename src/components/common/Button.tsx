@@ -73,7 +73,11 @@ export function Button({
   isDisabled = false,
   style,
 }: ButtonProps): ReactElement {
-  const { content, fill, border } = getButtonColors(useTheme().colors)[variant];
+  const {
+    content,
+    fill,
+    border = 'transparent',
+  } = getButtonColors(useTheme().colors)[variant];
   return (
     <Touchable
       label={accessibilityLabel ?? label}
@@ -87,7 +91,7 @@ export function Button({
           styles.face,
           styles[size],
           variant === 'text' && styles.textFace,
-          border !== undefined && styles.bordered,
+
           { backgroundColor: fill, borderColor: border },
         ]}
       >
@@ -126,6 +130,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    borderWidth: 1.5,
   },
   regular: {
     minHeight: MIN_TOUCH_SIZE,
@@ -139,7 +144,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.pill,
   },
-  textFace: { paddingHorizontal: 0 },
-  bordered: { borderWidth: 1.5 },
+  textFace: { paddingHorizontal: 0, borderWidth: 0 },
+
   label: { flexShrink: 1 },
 });

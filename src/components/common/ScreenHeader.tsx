@@ -1,5 +1,5 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,9 +39,11 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = kind === 'tab';
+  // The left side mirrors this width where there is room, which centres the title.
+  const [rightWidth, setRightWidth] = useState(MIN_TOUCH_SIZE);
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
-      <View style={styles.side}>
+      <View style={[styles.side, styles.leftSide, { flexBasis: rightWidth }]}>
         {isTab ? (
           actions
         ) : (
@@ -62,7 +64,12 @@ export function ScreenHeader({
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.rightSide]}>
+      <View
+        style={[styles.side, styles.rightSide]}
+        onLayout={event =>
+          setRightWidth(Math.round(event.nativeEvent.layout.width))
+        }
+      >
         {isTab ? <MenuButton /> : actions}
       </View>
     </View>
@@ -80,6 +87,8 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.surface,
   },
   side: { flexDirection: 'row', minWidth: MIN_TOUCH_SIZE },
+  // Shrinks to its minimum before the title wraps.
+  leftSide: { flexShrink: 1000 },
   rightSide: { justifyContent: 'flex-end' },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));
