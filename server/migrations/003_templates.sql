@@ -37,6 +37,31 @@ create function build_search_text(title text, tags text[]) returns text
 language sql immutable
 return lower(normalize(title || ' ' || array_to_string(tags, ' '), nfc));
 
+create function encode_url_path(path text) returns text
+language sql immutable strict
+return (
+  select string_agg(
+    case when symbol ~ '[A-Za-z0-9_./~-]' then symbol
+    else upper(regexp_replace(encode(convert_to(symbol, 'UTF8'), 'hex'), '..', '%\&', 'g')) end,
+    '' order by position
+  )
+  from string_to_table(path, null) with ordinality as symbols (symbol, position)
+);
+
+-- path is relative to MEDIA_DIRECTORY, or an absolute URL. The first case spares most paths the encoding.
+-- An SQL function would be inlined, which adds more planning time than it saves.
+create function build_media_url(base_url text, path text) returns text
+language plpgsql immutable strict
+as $$
+begin
+  return case
+    when path !~ '[^A-Za-z0-9_./-]' then base_url || path
+    when path ~ '^https?://' then path
+    else base_url || encode_url_path(path)
+  end;
+end;
+$$;
+
 create table templates (
   id text primary key check (id ~ '^[A-Za-z0-9_.-]{1,120}$'),
   design_id text not null,
@@ -64,7 +89,7 @@ create table templates (
   constraint photo_zone_is_inside_image check (photo_zone is null or is_zone_inside(photo_zone, width, height)),
   constraint video_has_duration check ((media_type = 'video') = (duration_seconds is not null))
 );
-create index templates_order_index on templates (sort_order, published_at desc, id);
+create index templates_order_index on templates (sort_order, published_at desc, id) include (is_hidden, occasion_id);
 create index templates_language_index on templates (language, sort_order, published_at desc, id);
 create index templates_category_index on templates (category, sort_order, published_at desc, id);
 create index templates_media_type_index on templates (media_type, sort_order, published_at desc, id);

@@ -16,7 +16,8 @@ create table fund_navs (
   fund_code integer not null references funds (code) on update cascade on delete cascade,
   date date not null,
   amount double precision not null check (amount > 0 and amount < 1e9),
-  primary key (fund_code, date)
+  -- Daily imports scatter the rows of a fund over the table, so its history is read from the index alone.
+  primary key (fund_code, date) include (amount)
 );
 comment on column fund_navs.amount is 'Net asset value in rupees per unit, as published';
 

@@ -9,9 +9,11 @@ export const PUBLIC_DIRECTORY_NAME = 'public';
 
 /** Every `relativePath` is relative to MEDIA_DIRECTORY and uses forward slashes. */
 export interface MediaStorage {
+  /** The public URL of MEDIA_DIRECTORY, with a trailing slash. */
+  baseUrl: string;
   getAbsolutePath(relativePath: string): string;
-  /** Returns the public URL of a stored path. An editor's absolute URL is returned unchanged. */
-  getUrl(relativePathOrUrl: string): string;
+  /** For paths that the server generates. An editor's path goes through `build_media_url` in SQL. */
+  getUrl(relativePath: string): string;
   writeFile(relativePath: string, bytes: Buffer): Promise<void>;
   /** Removes a file or a directory tree. A missing one is not an error. */
   removePath(relativePath: string): Promise<void>;
@@ -39,12 +41,11 @@ export function createMediaStorage(
     return absolutePath;
   }
 
+  const baseUrl = `${publicUrl}/media/`;
   return {
+    baseUrl,
     getAbsolutePath,
-    getUrl: relativePathOrUrl =>
-      /^https?:\/\//.test(relativePathOrUrl)
-        ? relativePathOrUrl
-        : `${publicUrl}/media/${relativePathOrUrl.split('/').map(encodeURIComponent).join('/')}`,
+    getUrl: relativePath => baseUrl + relativePath,
     writeFile: (relativePath, bytes) =>
       writeFileAtomically(getAbsolutePath(relativePath), bytes),
     removePath: relativePath =>

@@ -24,7 +24,7 @@ async function getStatus(path: string) {
   return response.resume().statusCode;
 }
 
-it('serves a file at the URL that getUrl returns', async () => {
+it('serves a file whose name needs percent-encoding', async () => {
   expect(
     await getStatus(
       new URL(mediaStorage.getUrl('templates/दिवाली 1.jpg')).pathname,

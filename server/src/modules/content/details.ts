@@ -5,7 +5,7 @@ import {
   localizedTextSchema,
 } from '../../schemas/common.js';
 
-const textSchema = z.string().trim().min(1);
+const textSchema = z.string().min(1);
 
 export const planTypeSchema = z
   .enum([
@@ -89,22 +89,3 @@ export const wallpaperDetailsSchema = z.object({
     uhd: wallpaperFileSchema,
   }),
 });
-
-/** Values of the `details` fields that a row may omit. Responses always contain them. */
-export const DEFAULT_DETAILS = {
-  plan: {
-    planType: 'other',
-    insurer: null,
-    planNumber: null,
-    uin: null,
-    facts: [],
-  },
-  concept: {},
-  circular: {},
-  form: { insurer: null, formNumber: null },
-  article: { eventDate: null },
-  review: { strengths: [], limitations: [] },
-  guide: { steps: [], websiteUrl: null },
-  message: { category: 'service' },
-  wallpaper: {},
-};

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.js';
 import { defineRoute, type Route } from '../../http/route.js';
+import { loadContentPage } from './repository.js';
 import { contentPageSchema, contentQuerySchema } from './schemas.js';
-import { listContentChanges } from './service.js';
 
 export function createContentRoutes(dependencies: Dependencies): Route[] {
   return [
@@ -14,7 +14,7 @@ export function createContentRoutes(dependencies: Dependencies): Route[] {
       auth: 'none',
       query: contentQuerySchema,
       response: contentPageSchema,
-      handler: ({ query }) => listContentChanges(dependencies, query),
+      handler: ({ query }) => loadContentPage(dependencies, query),
     }),
   ];
 }

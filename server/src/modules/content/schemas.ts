@@ -47,14 +47,6 @@ const commonFieldsSchema = z.object({
   publishedAt: timestampSchema,
 });
 
-const messageBodySchema = z
-  .string()
-  .min(1)
-  .refine(
-    body => !/\{(?!name\}|agent\})\w+\}/.test(body),
-    'Expected no placeholder other than {name} and {agent}',
-  );
-
 export const contentSchema = z
   .discriminatedUnion('kind', [
     commonFieldsSchema.extend({
@@ -87,7 +79,7 @@ export const contentSchema = z
     }),
     commonFieldsSchema.extend({
       kind: z.literal('message'),
-      body: messageBodySchema,
+      body: z.string().min(1),
       details: messageDetailsSchema,
     }),
     commonFieldsSchema.extend({
@@ -111,7 +103,9 @@ export const contentPageSchema = z
     items: z.array(contentSchema).describe('Added or edited, in commit order'),
     withdrawnIds: z
       .array(z.string())
-      .describe('Hidden, deleted or malformed; never also in items'),
+      .describe(
+        'Hidden, deleted or moved to another list; never also in items',
+      ),
     nextSince: timestampSchema.nullable(),
     nextPage: z
       .int()

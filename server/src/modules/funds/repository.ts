@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
+import { executeRead } from '../../database/executeRead.js';
 import { createSearchPatterns } from '../../database/search.js';
+import type { Dependencies } from '../../dependencies.js';
 import { JsonText, type JsonBody } from '../../http/jsonText.js';
 import { getRowRange, type Page, type RowRange } from '../../http/paging.js';
 import type { Dividend, Fund, NavPoint } from './schemas.js';
@@ -77,26 +79,29 @@ export function listFunds(
 
 /** Loads a page of `table`, oldest first. Returns undefined when the fund has no NAV. */
 export async function findSeriesPage<Table extends SeriesTable>(
-  database: Database,
+  dependencies: Dependencies,
   table: Table,
   code: number,
   pageNumber: number,
 ): Promise<SeriesPage<Table> | undefined> {
-  const { limit, offset } = getRowRange(pageNumber, SERIES_PAGE_SIZE);
-  const { rows } = await sql<{ itemsJson: string; hasNextPage: boolean }>`
-    select coalesce(to_json((array_agg(item))[:${SERIES_PAGE_SIZE}]), '[]')::text as items_json,
-      count(*) > ${SERIES_PAGE_SIZE} as has_next_page
+  const { offset } = getRowRange(pageNumber, SERIES_PAGE_SIZE);
+  // A date and a number need no escaping, and concat takes 60 % of the time of to_json.
+  const query = sql<{ itemsText: string | null; isFull: boolean }>`
+    select string_agg(concat('{"date":"', date, '","${sql.raw(AMOUNT_FIELD_NAMES[table])}":', amount, '}'), ',') as "itemsText",
+      count(*) = ${SERIES_PAGE_SIZE} as "isFull"
     from (
-      select date, amount as ${sql.id(AMOUNT_FIELD_NAMES[table])} from ${sql.table(table)}
-      where fund_code = ${code} order by date limit ${limit} offset ${offset}
-    ) as item
+      select date, amount from ${sql.table(table)}
+      where fund_code = ${code} order by date limit ${sql.lit(SERIES_PAGE_SIZE)} offset ${sql.lit(offset)}
+    ) as page
     having exists (select from fund_navs where fund_code = ${code})
-  `.execute(database);
-  const [row] = rows;
+  `;
+  const [page] = await executeRead(dependencies, query, {
+    isPlanReusable: pageNumber === 1,
+  });
   return (
-    row && {
-      items: new JsonText(row.itemsJson),
-      nextPage: row.hasNextPage ? pageNumber + 1 : null,
+    page && {
+      items: new JsonText(`[${page.itemsText ?? ''}]`),
+      nextPage: page.isFull ? pageNumber + 1 : null,
     }
   );
 }

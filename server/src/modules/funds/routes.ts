@@ -23,7 +23,8 @@ function requireFundData<Data>(code: number, data: Data | undefined): Data {
   return data;
 }
 
-export function createFundsRoutes({ database }: Dependencies): Route[] {
+export function createFundsRoutes(dependencies: Dependencies): Route[] {
+  const { database } = dependencies;
   const historyOptions = {
     method: 'get',
     auth: 'none',
@@ -77,7 +78,7 @@ export function createFundsRoutes({ database }: Dependencies): Route[] {
       handler: async ({ params: { code }, query }) =>
         requireFundData(
           code,
-          await findSeriesPage(database, 'fundNavs', code, query.page),
+          await findSeriesPage(dependencies, 'fundNavs', code, query.page),
         ),
     }),
     defineRoute({
@@ -89,7 +90,7 @@ export function createFundsRoutes({ database }: Dependencies): Route[] {
       handler: async ({ params: { code }, query }) =>
         requireFundData(
           code,
-          await findSeriesPage(database, 'fundDividends', code, query.page),
+          await findSeriesPage(dependencies, 'fundDividends', code, query.page),
         ),
     }),
   ];

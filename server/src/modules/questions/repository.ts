@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../../database/connection.js';
+import { executeRead } from '../../database/executeRead.js';
+import type { Dependencies } from '../../dependencies.js';
 import { JsonText, type JsonBody } from '../../http/jsonText.js';
 import type { Language } from '../../schemas/common.js';
 import type {
@@ -18,10 +19,10 @@ interface ExamRow {
 
 /** The tables' constraints cover every rule of `Question`, so rows need no further validation. */
 export async function loadQuestionPage(
-  database: Database,
+  dependencies: Dependencies,
   { exam, language }: QuestionQuery,
 ): Promise<JsonBody<QuestionPage>> {
-  const { rows } = await sql<ExamRow>`
+  const query = sql<ExamRow>`
     with question as (select * from questions where exam = ${exam} and not is_hidden)
     select
       to_json(array(
@@ -33,7 +34,7 @@ export async function loadQuestionPage(
           from question left join question_translations as translation
             on question_id = question.id and translation.language = ${language} and not is_outdated
         ) as item order by id
-      ))::text as questions_json,
+      ))::text as "questionsJson",
       to_json(array(
         select json_build_object('id', id, 'titles', json_build_object(
           'en', title_en, 'hi', coalesce(title_hi, title_en), 'gu', coalesce(title_gu, title_en)
@@ -45,9 +46,11 @@ export async function loadQuestionPage(
         select distinct language from question_translations
         where question_id in (select id from question) and not is_outdated
         order by language
-      )) as translation_languages
-  `.execute(database);
-  const [row] = rows;
+      )) as "translationLanguages"
+  `;
+  const [row] = await executeRead(dependencies, query, {
+    isPlanReusable: true,
+  });
   return {
     items: new JsonText<Question[]>(row?.questionsJson ?? '[]'),
     nextPage: null,

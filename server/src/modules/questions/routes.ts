@@ -3,7 +3,7 @@ import { defineRoute, type Route } from '../../http/route.js';
 import { loadQuestionPage } from './repository.js';
 import { questionPageSchema, questionQuerySchema } from './schemas.js';
 
-export function createQuestionsRoutes({ database }: Dependencies): Route[] {
+export function createQuestionsRoutes(dependencies: Dependencies): Route[] {
   return [
     defineRoute({
       method: 'get',
@@ -13,7 +13,7 @@ export function createQuestionsRoutes({ database }: Dependencies): Route[] {
       auth: 'none',
       query: questionQuerySchema,
       response: questionPageSchema,
-      handler: ({ query }) => loadQuestionPage(database, query),
+      handler: ({ query }) => loadQuestionPage(dependencies, query),
     }),
   ];
 }

@@ -19,14 +19,15 @@ export interface Site {
 }
 
 async function loadSite(
-  { config, database }: Dependencies,
+  dependencies: Dependencies,
   accountId: string,
   slug: string,
   content: WebsiteContent,
 ): Promise<Site | null> {
+  const { config, database } = dependencies;
   const [profile, plans] = await Promise.all([
     findProfileRow(database, accountId),
-    listPublishedPlans(database, content.planIds),
+    listPublishedPlans(dependencies, content.planIds),
   ]);
   return profile
     ? { slug, url: getSiteUrl(config, slug), content, profile, plans }

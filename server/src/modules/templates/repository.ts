@@ -1,122 +1,141 @@
-import { sql, type SelectQueryBuilder, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 
 import type { Database } from '../../database/connection.js';
-import type { DB, Templates } from '../../database/schema.js';
+import { executeRead } from '../../database/executeRead.js';
+import { formatTimestamp } from '../../database/formatTimestamp.js';
+import type { Templates } from '../../database/schema.js';
 import { createSearchPatterns } from '../../database/search.js';
-import type { RowRange } from '../../http/paging.js';
-import type { TemplateFilter, Zone } from './schemas.js';
+import type { Dependencies } from '../../dependencies.js';
+import { JsonText, type JsonBody } from '../../http/jsonText.js';
+import { getRowRange, type Page, type RowRange } from '../../http/paging.js';
+import type { Template, TemplateFilter } from './schemas.js';
 
-/** Constraints on the table guarantee the shape of the two JSON columns. */
-export type TemplateRow = Omit<
-  Selectable<Templates>,
-  'safeZone' | 'photoZone'
-> & { safeZone: Zone; photoZone: Zone | null };
+export type TemplateRow = Selectable<Templates>;
 
-type TemplateQuery = SelectQueryBuilder<DB, 'templates', TemplateRow>;
-
+export const TEMPLATE_PAGE_SIZE = 24;
 const UPCOMING_DAY_COUNT = 14;
-const NOW = sql<Date>`now()`;
+
+const IS_PUBLISHED = sql<boolean>`not is_hidden and published_at <= now()`;
 
 /** Counted from the latest publication, so that "new" is not empty during a pause in publishing. */
 const RECENT_START_TIME = sql<Date>`(
-  select max(published_at) - interval '30 days' from templates where published_at <= now() and not is_hidden
+  select max(published_at) - interval '30 days' from templates where ${IS_PUBLISHED}
 )`;
 
-function selectPublished(database: Database): TemplateQuery {
-  return database
-    .selectFrom('templates')
-    .selectAll()
-    .where('isHidden', '=', false)
-    .where('publishedAt', '<=', NOW)
-    .$castTo<TemplateRow>();
+/** The table's constraints cover every rule of `Template`, so rows need no further validation. */
+function selectTemplates(mediaBaseUrl: string): RawBuilder<Template> {
+  return sql`
+    select id, design_id as "designId", title, category, language, media_type as "mediaType",
+      build_media_url(${mediaBaseUrl}, media_path) as "mediaUrl",
+      build_media_url(${mediaBaseUrl}, thumb_path) as "thumbUrl",
+      width, height, safe_zone as "safeZone", safe_zone_tone as "safeZoneTone", photo_zone as "photoZone",
+      duration_seconds as "durationSeconds", tags, occasion_id as "occasionId",
+      regulatory_category as "regulatoryCategory", plan_uin as "planUin",
+      ${formatTimestamp(sql`published_at`)} as "publishedAt"
+    from templates
+  `;
 }
 
-function selectMatching(
-  database: Database,
-  filter: TemplateFilter,
-): TemplateQuery {
-  let query = selectPublished(database);
-  if (filter.category === 'new') {
-    query = query.where('publishedAt', '>=', RECENT_START_TIME);
-  } else if (filter.category) {
-    query = query.where('category', '=', filter.category);
-  }
-  if (filter.language) {
-    query = query.where('language', '=', filter.language);
-  }
-  if (filter.type) {
-    query = query.where('mediaType', '=', filter.type);
-  }
-  if (filter.occasionId) {
-    query = query.where('occasionId', '=', filter.occasionId);
-  }
-  if (filter.designId) {
-    query = query.where('designId', '=', filter.designId);
-  }
-  if (filter.tag) {
-    query = query.where('tags', '@>', sql.val([filter.tag]));
-  }
-  for (const pattern of createSearchPatterns(filter.search ?? '')) {
-    query = query.where('searchText', 'like', pattern);
-  }
-  return query;
+function buildCondition(filter: TemplateFilter): RawBuilder<boolean> {
+  const { category, language, type, occasionId, designId, tag } = filter;
+  const conditions = [
+    IS_PUBLISHED,
+    category === 'new'
+      ? sql`published_at >= ${RECENT_START_TIME}`
+      : category && sql`category = ${category}`,
+    language && sql`language = ${language}`,
+    type && sql`media_type = ${type}`,
+    occasionId && sql`occasion_id = ${occasionId}`,
+    designId && sql`design_id = ${designId}`,
+    tag && sql`tags @> ${[tag]}`,
+    ...createSearchPatterns(filter.search ?? '').map(
+      pattern => sql`search_text like ${pattern}`,
+    ),
+  ];
+  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
 }
 
 /**
- * Lists the templates of upcoming occasions by date, then the others in the editor's order.
- * The second part is limited by itself, so that it is read from an index instead of sorted.
- * Only keys are sorted; whole rows are read for the page alone.
+ * Selects the templates of upcoming occasions by date, then the others in the editor's order.
+ * PostgreSQL appends the two parts in turn, so the long second one is read from an index unsorted.
  */
-async function listInDefaultOrder(
-  database: Database,
-  filter: TemplateFilter,
+function selectIdsInDefaultOrder(
+  condition: RawBuilder<boolean>,
   { limit, offset }: RowRange,
-): Promise<TemplateRow[]> {
-  const matchingKeys = selectMatching(database, filter)
-    .clearSelect()
-    .select(['id', 'occasionId', 'sortOrder', 'publishedAt']);
-  const { rows } = await sql<TemplateRow>`
-    with matching as not materialized ${matchingKeys}, upcoming as (
-      select occasion_id, min(date) as upcoming_date from occasion_dates
+): RawBuilder<unknown> {
+  return sql`
+    with upcoming as (
+      select occasion_id, min(date) as date from occasion_dates
       where date between current_date and current_date + ${sql.lit(UPCOMING_DAY_COUNT)}
       group by occasion_id
-    ), page as (
-      (
-        select id, upcoming_date, sort_order, published_at from matching join upcoming using (occasion_id)
-      ) union all (
-        select id, null, sort_order, published_at from matching
-        where occasion_id is null or occasion_id not in (select occasion_id from upcoming)
-        order by sort_order, published_at desc, id limit ${offset + limit}
-      )
-      order by upcoming_date, sort_order, published_at desc, id limit ${limit} offset ${offset}
+    ) (
+      select id from templates where ${condition} and occasion_id = any(array(select occasion_id from upcoming))
+      order by (select date from upcoming where occasion_id = templates.occasion_id), sort_order, published_at desc, id
+      limit ${sql.lit(offset + limit)}
+    ) union all (
+      select id from templates
+      where ${condition} and (occasion_id is null or occasion_id <> all(array(select occasion_id from upcoming)))
+      order by sort_order, published_at desc, id limit ${sql.lit(offset + limit)}
     )
-    select templates.* from page join templates using (id)
-    order by upcoming_date, page.sort_order, page.published_at desc, page.id
-  `.execute(database);
-  return rows;
+    limit ${sql.lit(limit)} offset ${sql.lit(offset)}
+  `;
+}
+
+function selectIdsNewestFirst(
+  condition: RawBuilder<boolean>,
+  { limit, offset }: RowRange,
+): RawBuilder<unknown> {
+  return sql`
+    select id from templates where ${condition}
+    order by published_at desc, sort_order, id limit ${sql.lit(limit)} offset ${sql.lit(offset)}
+  `;
 }
 
 /** Each order ends with the id, so that pages neither repeat nor skip a row. */
-export function listTemplateRows(
-  database: Database,
+export async function loadTemplatePage(
+  dependencies: Dependencies,
   filter: TemplateFilter,
-  range: RowRange,
-): Promise<TemplateRow[]> {
-  if (filter.category !== 'new') {
-    return listInDefaultOrder(database, filter, range);
-  }
-  return selectMatching(database, filter)
-    .orderBy('publishedAt', 'desc')
-    .orderBy('sortOrder')
-    .orderBy('id')
-    .limit(range.limit)
-    .offset(range.offset)
-    .execute();
+  pageNumber: number,
+): Promise<JsonBody<Page<Template>>> {
+  const selectIds =
+    filter.category === 'new' ? selectIdsNewestFirst : selectIdsInDefaultOrder;
+  const range = getRowRange(pageNumber, TEMPLATE_PAGE_SIZE);
+  const [page] = await executeRead(
+    dependencies,
+    // "limit 1" makes the join one lookup for each id, which keeps their order.
+    sql<{ itemsJson: string | null; hasNextPage: boolean }>`
+      select to_json((array_agg(template))[:${TEMPLATE_PAGE_SIZE}])::text as "itemsJson",
+        count(*) > ${TEMPLATE_PAGE_SIZE} as "hasNextPage"
+      from (${selectIds(buildCondition(filter), range)}) as page,
+        lateral (${selectTemplates(dependencies.mediaStorage.baseUrl)} where id = page.id limit 1) as template
+    `,
+    // A rare word or tag is read from its own index, and a common one from the index of the order.
+    { isPlanReusable: pageNumber === 1 && !filter.search && !filter.tag },
+  );
+  return {
+    items: new JsonText(page?.itemsJson ?? '[]'),
+    nextPage: page?.hasNextPage ? pageNumber + 1 : null,
+  };
+}
+
+export async function findTemplate(
+  { database, mediaStorage }: Dependencies,
+  id: string,
+): Promise<Template | undefined> {
+  const { rows } = await sql<Template>`
+    ${selectTemplates(mediaStorage.baseUrl)} where id = ${id} and ${IS_PUBLISHED}
+  `.execute(database);
+  return rows[0];
 }
 
 export function findTemplateRow(
   database: Database,
   id: string,
 ): Promise<TemplateRow | undefined> {
-  return selectPublished(database).where('id', '=', id).executeTakeFirst();
+  return database
+    .selectFrom('templates')
+    .selectAll()
+    .where('id', '=', id)
+    .where(IS_PUBLISHED)
+    .executeTakeFirst();
 }

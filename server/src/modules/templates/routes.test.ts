@@ -3,8 +3,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { startTestServer } from '../../../test/support/testServer.js';
 import type { Templates } from '../../database/schema.js';
+import { TEMPLATE_PAGE_SIZE } from './repository.js';
 import { templateSchema } from './schemas.js';
-import { TEMPLATE_PAGE_SIZE } from './service.js';
 
 const { request, database } = await startTestServer();
 

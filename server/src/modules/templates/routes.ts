@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
 import type { Dependencies } from '../../dependencies.js';
+import { createNotFoundError } from '../../http/problem.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { contentIdSchema } from '../../schemas/common.js';
+import { findTemplate, loadTemplatePage } from './repository.js';
 import {
   templatePageSchema,
   templateQuerySchema,
   templateSchema,
 } from './schemas.js';
-import { getTemplate, listTemplates } from './service.js';
 
 export function createTemplatesRoutes(dependencies: Dependencies): Route[] {
   return [
@@ -22,7 +23,7 @@ export function createTemplatesRoutes(dependencies: Dependencies): Route[] {
       query: templateQuerySchema,
       response: templatePageSchema,
       handler: ({ query: { page, ...filter } }) =>
-        listTemplates(dependencies, filter, page),
+        loadTemplatePage(dependencies, filter, page),
     }),
     defineRoute({
       method: 'get',
@@ -33,7 +34,13 @@ export function createTemplatesRoutes(dependencies: Dependencies): Route[] {
       params: z.object({ id: contentIdSchema }),
       response: templateSchema,
       errors: { 404: 'The template does not exist or is not published' },
-      handler: ({ params }) => getTemplate(dependencies, params.id),
+      handler: async ({ params: { id } }) => {
+        const template = await findTemplate(dependencies, id);
+        if (!template) {
+          throw createNotFoundError(`No published template has the id "${id}"`);
+        }
+        return template;
+      },
     }),
   ];
 }

@@ -21,7 +21,7 @@ async function resolveTemplateFile(
   downloadPath: string,
   signal: AbortSignal,
 ): Promise<string> {
-  if (mediaStorage.getUrl(mediaPath) !== mediaPath) {
+  if (!/^https?:\/\//.test(mediaPath)) {
     return mediaStorage.getAbsolutePath(mediaPath);
   }
   const response = await fetch(mediaPath, { signal });
