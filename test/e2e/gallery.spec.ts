@@ -1,5 +1,5 @@
 import { expect, test } from '../support/e2e';
-import { fetchTemplate } from '../support/e2e/editor';
+import { fetchTemplate, setClockBeforeOccasion } from '../support/e2e/editor';
 
 test('scrolling the gallery loads the next page', async ({ page, phone }) => {
   await phone.open({ route: 'Posters' });
@@ -50,7 +50,7 @@ test('the next occasion’s prefetched poster is shared offline in one tap', asy
   const account = await server.createAccount();
   // Prefetching goes in order, and reaches the tagged posters after the occasions.
   const lastPrefetch = page.waitForRequest(/tag=birthday/);
-  await page.clock.setFixedTime('2027-01-10T09:00:00+05:30');
+  await setClockBeforeOccasion(page, account, 4);
   await phone.open({ account });
   await lastPrefetch;
   await expect(page.getByText('Your poster is ready')).toBeVisible();

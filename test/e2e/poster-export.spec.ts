@@ -36,6 +36,12 @@ test('acceptance check 3: the PNG shows heading, name, phone, photo and logo ins
   await page.getByRole('radio', { name: 'हिन्दी' }).click();
   await page.getByRole('radio', { name: 'Greetings' }).click();
   await page.getByRole('textbox', { name: 'Search posters' }).fill('diwali');
+  // The grid reuses its cells, so a press before the results arrive could open another poster.
+  await expect(
+    page
+      .getByRole('button', { name: /· हिन्दी$/ })
+      .filter({ hasNotText: 'दीपावली' }),
+  ).toHaveCount(0);
   await page
     .getByRole('button', { name: `${template.title} · हिन्दी`, exact: true })
     .click();

@@ -1,5 +1,18 @@
 import type { Route } from '@playwright/test';
+import {
+  getTemplatePage,
+  type TemplateFilter,
+} from '../../src/api/endpoints/templates';
 import { expect, forEachVariant, takeScreenshot, test } from '../support/e2e';
+import { setClockBeforeOccasion } from '../support/e2e/editor';
+
+const TEMPLATE_FILTERS: Record<string, TemplateFilter> = {
+  dp: { category: 'dp' },
+  cover: { category: 'cover' },
+  plan: { category: 'plan' },
+  fund: { designId: 'sip-garden' },
+  video: { type: 'video' },
+};
 
 forEachVariant(() => {
   test('gallery', async ({ page, phone, server }) => {
@@ -31,7 +44,7 @@ forEachVariant(() => {
     ).toBeVisible();
     await takeScreenshot(page, 'gallery-empty');
     await phone.setSwitches({ isOnline: false });
-    await page.getByRole('textbox').fill('diwali');
+    await page.getByRole('textbox').fill('SIP');
     await expect(
       page.getByText(translate('errors.offlineTitle')),
     ).toBeVisible();
@@ -59,8 +72,8 @@ forEachVariant(() => {
     await takeScreenshot(page, 'gallery-error');
   });
 
-  test('calendar and favourites', async ({ page, phone }) => {
-    await page.clock.setFixedTime('2027-01-10T09:00:00+05:30');
+  test('calendar and favourites', async ({ page, phone, server }) => {
+    await setClockBeforeOccasion(page, await server.createAccount(), 4);
     await phone.open({ route: 'OccasionCalendar' });
     await expect(
       page.getByText(phone.translate('posters:occasions.dateNote')),
@@ -86,6 +99,23 @@ forEachVariant(() => {
       .click();
     await phone.navigate('Favourites');
     await takeScreenshot(page, 'favourites-empty');
+  });
+
+  test('editor for each kind of template', async ({ page, phone, server }) => {
+    const account = await server.createAccount({ brandKit: { arn: null } });
+    await phone.open({ account });
+    for (const [kind, filter] of Object.entries(TEMPLATE_FILTERS)) {
+      const [template] = (await getTemplatePage(account.apiClient, filter))
+        .items;
+      await phone.navigate('Editor', { template });
+      await page
+        .getByRole('textbox', {
+          name: phone.translate('posters:editor.heading'),
+        })
+        .waitFor();
+      await takeScreenshot(page, `editor-${kind}`);
+      await phone.pressBack();
+    }
   });
 
   test('editor, share and creations', async ({ page, phone, server }) => {

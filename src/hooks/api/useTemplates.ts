@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  type QueryClient,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
@@ -18,13 +19,28 @@ import {
   type TemplateFilter,
   type TemplatePage,
 } from '../../api/endpoints/templates';
+import { indexById } from '../../utils/collections';
+
+function removeDuplicates(templates: Template[]): Template[] {
+  return [...indexById(templates).values()];
+}
 
 /** A row published between two page requests shifts the pages, so an id can repeat. */
 function flattenPages({ pages }: InfiniteData<TemplatePage>): Template[] {
-  const templates = pages.flatMap(page => page.items);
-  return [
-    ...new Map(templates.map(template => [template.id, template])).values(),
-  ];
+  return removeDuplicates(pages.flatMap(page => page.items));
+}
+
+/** The templates of every list that is in memory. */
+export function listCachedTemplates(queryClient: QueryClient): Template[] {
+  const pagedLists = queryClient
+    .getQueriesData<InfiniteData<TemplatePage>>({
+      queryKey: ['content', 'templatePages'],
+    })
+    .flatMap(([, data]) => (data ? flattenPages(data) : []));
+  const narrowLists = queryClient
+    .getQueriesData<Template[]>({ queryKey: ['content', 'templates'] })
+    .flatMap(([, data]) => data ?? []);
+  return removeDuplicates([...pagedLists, ...narrowLists]);
 }
 
 export function useTemplatePages(

@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
+import { subDays } from 'date-fns';
 import type { ApiAccount } from '../../../dev/api/apiAccount';
-import type { Template } from '../../../src/api/endpoints/templates';
+import {
+  getOccasions,
+  type Template,
+} from '../../../src/api/endpoints/templates';
 import type { Phone } from './phone';
 
 export async function fetchTemplate(
@@ -20,6 +24,18 @@ export async function fetchArtwork(
       responseType: 'arraybuffer',
     })
   ).data;
+}
+
+/** Fixes the phone's clock `dayCount` days before the server's first occasion, which depends on the day of the run. */
+export async function setClockBeforeOccasion(
+  page: Page,
+  account: ApiAccount,
+  dayCount: number,
+): Promise<void> {
+  const [occasion] = await getOccasions(account.apiClient);
+  await page.clock.setFixedTime(
+    subDays(`${occasion?.date}T09:00:00+05:30`, dayCount),
+  );
 }
 
 /** Presses Save in the open editor and returns the file that reaches the gallery. */

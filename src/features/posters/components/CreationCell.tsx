@@ -128,9 +128,7 @@ export function CreationCell({
       <PosterCell
         title={title}
         detail={formatDate(creation.createdAt, language, 'dayMonth')}
-        videoLabel={
-          content?.base.template?.mediaType === 'video' ? t('video') : undefined
-        }
+        isVideo={content?.base.template?.mediaType === 'video'}
         onPress={() => setIsSheetOpen(true)}
       >
         {content ? (

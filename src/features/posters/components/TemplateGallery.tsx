@@ -1,23 +1,19 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Template } from '../../../api/endpoints/templates';
+import { EmptyState, ErrorState } from '../../../components/common';
 import {
-  AppText,
-  Chip,
-  ChipWrap,
-  EmptyState,
-  ErrorState,
-} from '../../../components/common';
-import { useTemplatePages } from '../../../hooks/api/useTemplates';
+  listCachedTemplates,
+  useTemplatePages,
+} from '../../../hooks/api/useTemplates';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useRefresh } from '../../../hooks/useRefresh';
-import { spacing } from '../../../theme';
+import { filterTemplates } from '../templateFilter';
 import { GalleryFilters, type GalleryFilter } from './GalleryFilters';
+import { MediaTypeFilter } from './MediaTypeFilter';
 import { PosterGridSkeleton } from './PosterGrid';
 import { TemplateGrid } from './TemplateGrid';
-
-const MEDIA_TYPES = ['image', 'video'] as const;
 
 interface TemplateGalleryProps {
   /** Shown above the grid until the user searches or picks a category. */
@@ -33,6 +29,7 @@ export function TemplateGallery({
   onSelect,
 }: TemplateGalleryProps): ReactElement {
   const { t } = useTranslation('posters');
+  const queryClient = useQueryClient();
   const appLanguage = useLanguage();
   // The language filter follows the app's language until the user changes it.
   const [chosenFilter, setChosenFilter] = useState<Partial<GalleryFilter>>({});
@@ -57,6 +54,12 @@ export function TemplateGallery({
     type,
   };
   const query = useTemplatePages(templateFilter);
+  // Without the server, a new search or filter still finds the templates of other lists.
+  const templates =
+    query.data ??
+    (query.isError
+      ? filterTemplates(listCachedTemplates(queryClient), templateFilter)
+      : []);
   const { isRefreshing, onRefresh } = useRefresh(query.refetch);
 
   function clearFilters(): void {
@@ -99,7 +102,7 @@ export function TemplateGallery({
       />
       <TemplateGrid
         filterKey={JSON.stringify(templateFilter)}
-        items={query.data ?? []}
+        items={templates}
         onSelect={onSelect}
         isSingleColumn={filter.category === 'cover'}
         onEndReached={() =>
@@ -112,26 +115,7 @@ export function TemplateGallery({
         header={
           <>
             {filter.category === 'all' && !search && introduction}
-            {!mediaType && (
-              <View style={styles.titleRow}>
-                <AppText variant="subtitle" role="heading">
-                  {t('gallery.ready')}
-                </AppText>
-                <ChipWrap>
-                  {MEDIA_TYPES.map(option => (
-                    <Chip
-                      key={option}
-                      role="checkbox"
-                      label={t(`types.${option}`)}
-                      isSelected={type === option}
-                      onPress={() =>
-                        setType(type === option ? undefined : option)
-                      }
-                    />
-                  ))}
-                </ChipWrap>
-              </View>
-            )}
+            {!mediaType && <MediaTypeFilter value={type} onChange={setType} />}
           </>
         }
         footer={renderFooter()}
@@ -139,14 +123,3 @@ export function TemplateGallery({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    marginVertical: -spacing.sm,
-  },
-});

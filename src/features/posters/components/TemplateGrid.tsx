@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Template } from '../../../api/endpoints/templates';
 import { LANGUAGE_NAMES } from '../../../i18n/languages';
 import { PosterCell } from './PosterCell';
@@ -23,13 +22,12 @@ const TemplateCell = memo(function TemplateCellView({
   template: Template;
   width: number;
 }): ReactElement {
-  const { t } = useTranslation('posters');
   const navigation = useNavigation();
   return (
     <PosterCell
       title={template.title}
       detail={LANGUAGE_NAMES[template.language]}
-      videoLabel={template.mediaType === 'video' ? t('video') : undefined}
+      isVideo={template.mediaType === 'video'}
       onPress={() =>
         onSelect
           ? onSelect(template)
