@@ -99,6 +99,24 @@ test('a typed amount is grouped as it is typed', async ({ page, phone }) => {
   await expect(page.getByText('1.23 crore')).toBeVisible();
 });
 
+test('the caret stays in place when the first digit is replaced', async ({
+  page,
+  phone,
+}) => {
+  await phone.open({
+    route: 'Calculator',
+    params: { calculatorId: 'lumpSum' },
+  });
+  const amount = page.getByRole('textbox', { name: 'Investment' });
+  await amount.focus();
+  // Focus selects the text a moment later, which would undo an earlier caret move.
+  await page.waitForFunction(() => getSelection()?.toString() === '1,00,000');
+  await amount.press('Home');
+  await amount.press('Delete');
+  await amount.pressSequentially('25');
+  await expect(amount).toHaveValue('25,00,000');
+});
+
 test('a fund that was opened once works offline after a restart', async ({
   page,
   phone,
@@ -190,13 +208,6 @@ test('a visitor who shares signs in and then gets the poster', async ({
     params: { calculatorId: 'humanLifeValue' },
   });
   await page.getByRole('button', { name: 'Share as poster' }).click();
-  await fillFields(page, { 'Mobile number': identifier });
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await expect(
-    page.getByRole('textbox', { name: '6-digit code' }),
-  ).toBeVisible();
-  await fillFields(page, {
-    '6-digit code': await server.readSignInCode(identifier),
-  });
+  await phone.signIn(identifier);
   await expect.poll(() => phone.getRouteName()).toBe('Share');
 });

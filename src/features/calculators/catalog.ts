@@ -2,6 +2,7 @@ import type { IconName } from '../../components/common';
 import { i18n } from '../../i18n';
 import { LANGUAGES } from '../../i18n/languages';
 import type { AccentName } from '../../theme';
+import { normalizeName } from '../../utils/text';
 
 const GROUP_ACCENTS = {
   goals: 'violet',
@@ -66,18 +67,8 @@ export function getBadge(id: CalculatorId): {
   return { icon, accent: GROUP_ACCENTS[group] };
 }
 
-/** Drops the Devanagari nukta, which people often leave out when they type. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/\u093C/g, '')
-    .toLowerCase();
-}
-
 function listWords(text: string): string[] {
-  return normalizeText(text)
-    .split(/[\s,:()?-]+/)
-    .filter(Boolean);
+  return normalizeName(text).split(' ');
 }
 
 interface SearchEntry {

@@ -5,12 +5,13 @@ import { AppText, TextBox } from '../../../components/common';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { usePlatform } from '../../../platform/context';
 import { spacing, useTheme } from '../../../theme';
-import { formatAmountInWords, parseAmount } from '../../../utils/money';
+import { formatAmountInWords } from '../../../utils/money';
+import { useAmountGrouping } from '../hooks/useAmountGrouping';
 import { toQuantity } from '../model/displayText';
 import { parseNumberText } from '../model/fieldRules';
 import type { NumberField } from '../model/fields';
 import { formatText, getUnitName } from '../model/formatText';
-import { formatInputNumber, regroupAmountText } from '../model/inputTexts';
+import { formatInputNumber } from '../model/inputTexts';
 import { findNearestStopIndex } from '../model/sliderStops';
 
 const MIN_AMOUNT_IN_WORDS = 1000;
@@ -40,6 +41,7 @@ export function NumberInput({
   const { colors } = useTheme();
   const { Slider } = usePlatform().views;
   const { fontScale } = useWindowDimensions();
+  const groupingProps = useAmountGrouping(text, onChangeText);
   const { unit, sliderStops, hint } = field;
   const isAmount = unit === 'rupees';
   const label = formatText(field.label, language);
@@ -74,17 +76,7 @@ export function NumberInput({
         <TextBox
           label={label}
           value={text}
-          onChangeText={typedText =>
-            onChangeText(
-              isAmount ? regroupAmountText(text, typedText) : typedText,
-            )
-          }
-          onBlur={() => {
-            const amount = isAmount ? parseAmount(text) : null;
-            if (amount !== null) {
-              onChangeText(formatInputNumber(amount));
-            }
-          }}
+          {...(isAmount ? groupingProps : { onChangeText })}
           hasError={error !== undefined}
           inputMode={field.multipleOf === undefined ? 'decimal' : 'numeric'}
           returnKeyType="done"

@@ -1,4 +1,4 @@
-import { formatNumber, groupDigits } from '../../../utils/money';
+import { formatNumber } from '../../../utils/money';
 import { parseNumberText } from './fieldRules';
 import type { Field, Fields } from './fields';
 
@@ -9,23 +9,6 @@ const MAX_INPUT_FRACTION_DIGITS = 4;
 
 export function formatInputNumber(value: number): string {
   return formatNumber(value, MAX_INPUT_FRACTION_DIGITS);
-}
-
-/**
- * Keeps Indian grouping while the user types or deletes single characters.
- * Pasted text stays as it is, so that an ambiguous `1,5` is reported rather than read as 15.
- */
-export function regroupAmountText(
-  previousText: string,
-  typedText: string,
-): string {
-  const isKeystroke = Math.abs(typedText.length - previousText.length) === 1;
-  const [, wholePart, fraction = ''] =
-    /^([\d,]+)(\.\d*)?$/.exec(typedText) ?? [];
-  if (wholePart === undefined || (!isKeystroke && wholePart.includes(','))) {
-    return typedText;
-  }
-  return groupDigits(wholePart.replace(/,/g, '')) + fraction;
 }
 
 function getInitialText(field: Field, override: unknown): string {

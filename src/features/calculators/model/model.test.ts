@@ -1,7 +1,7 @@
 import { searchCalculators } from '../catalog';
+import { findCaretIndex, regroupAmountText } from './amountText';
 import { describeCalcRun } from './calcRun';
 import { buildCalculatorContext, DEFAULT_TAX_SLABS } from './context';
-import { regroupAmountText } from './inputTexts';
 import { listAmountStops } from './sliderStops';
 
 describe('regroupAmountText', () => {
@@ -14,6 +14,31 @@ describe('regroupAmountText', () => {
     ['keeps an ambiguous pasted comma', '10,000', '1,5', '1,5'],
   ])('%s', (_, previousText, typedText, expectedText) => {
     expect(regroupAmountText(previousText, typedText)).toBe(expectedText);
+  });
+});
+
+describe('findCaretIndex', () => {
+  it.each([
+    [
+      'follows a digit typed in the middle',
+      '12,34,567',
+      '12,834,567',
+      '1,28,34,567',
+      4,
+    ],
+    [
+      'stays at the start when the first digit is deleted',
+      '1,00,000',
+      ',00,000',
+      '00,000',
+      0,
+    ],
+    ['passes a deleted comma', '12,345', '12345', '12,345', 2],
+    ['stays at the end', '10,000', '10,0000', '1,00,000', 8],
+  ])('%s', (_, previousText, typedText, groupedText, expectedIndex) => {
+    expect(findCaretIndex(previousText, typedText, groupedText)).toBe(
+      expectedIndex,
+    );
   });
 });
 
@@ -70,7 +95,7 @@ describe('describeCalcRun', () => {
         { calcType: 'future', outputs: { resultFigures, inputFigures: 7 } },
         'en',
       ),
-    ).toEqual({ title: 'Calculation', inputs: [], results: [] });
+    ).toEqual({ title: 'Calculation', inputs: [], results: [], chart: null });
   });
 });
 

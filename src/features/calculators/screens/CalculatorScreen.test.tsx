@@ -43,6 +43,29 @@ it('updates the text and the result from a slider', async () => {
   );
 });
 
+it('keeps the period when its unit changes', async () => {
+  await renderCalculator('emi');
+  fireEvent.changeText(await screen.findByLabelText('Period'), '5');
+  await userEvent.press(screen.getByRole('radio', { name: 'Months' }));
+  expect(screen.getByLabelText('Period')).toHaveDisplayValue('60');
+});
+
+it('keeps the height when its unit changes', async () => {
+  await renderCalculator('bmi');
+  fireEvent.changeText(await screen.findByLabelText('Height'), '182.5');
+  await userEvent.press(screen.getByRole('radio', { name: 'Feet and inches' }));
+  expect(screen.getByLabelText('Height: feet')).toHaveDisplayValue('6');
+  expect(screen.getByLabelText('Height: inches')).toHaveDisplayValue('0');
+});
+
+it('updates the table when the input pauses', async () => {
+  await renderCalculator('sip');
+  fireEvent.changeText(await screen.findByLabelText('Period'), '20');
+  expect(
+    await screen.findByRole('button', { name: 'Show all 20 rows' }),
+  ).toBeOnTheScreen();
+});
+
 it('restores the defaults from the help sheet', async () => {
   await renderCalculator('sip');
   fireEvent.changeText(await screen.findByLabelText('Period'), '99');
