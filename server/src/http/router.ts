@@ -2,10 +2,10 @@ import path from 'node:path';
 import { Router, type RequestHandler, type Response } from 'express';
 import type { z } from 'zod';
 
+import { createOperationQueue } from '../utils/operationQueue.js';
 import { serializeJsonBody } from './jsonText.js';
 import { createValidationError } from './problem.js';
 import { createBodyReader } from './requestBody.js';
-import { createRequestQueue } from './requestQueue.js';
 import type { RawResponse, Route, Session } from './route.js';
 import { sendFile } from './sendFile.js';
 
@@ -63,7 +63,7 @@ function createRequestHandler(
   authenticate: Authenticate,
 ): RequestHandler {
   const readBody = createBodyReader(route);
-  const enqueueRequest = createRequestQueue(LARGE_BODY_CONCURRENCY);
+  const enqueueRequest = createOperationQueue(LARGE_BODY_CONCURRENCY);
   // Express adds an ETag to each GET response and answers a matching If-None-Match with 304.
   const cacheControl =
     route.method === 'get' && route.auth === 'none'

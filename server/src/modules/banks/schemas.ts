@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createPageSchema } from '../../http/paging.js';
 import { calendarDateSchema } from '../../schemas/common.js';
 
-export const bankSchema = z
+const bankSchema = z
   .object({
     id: z.string(),
     name: z.string(),

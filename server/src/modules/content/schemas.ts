@@ -47,7 +47,7 @@ const commonFieldsSchema = z.object({
   publishedAt: timestampSchema,
 });
 
-export const contentSchema = z
+const contentSchema = z
   .discriminatedUnion('kind', [
     commonFieldsSchema.extend({
       kind: z.literal('plan'),

@@ -6,7 +6,7 @@ import {
   localizedTextSchema,
 } from '../../schemas/common.js';
 
-export const occasionSchema = z
+const occasionSchema = z
   .object({
     id: z.string(),
     occasionId: z.string(),

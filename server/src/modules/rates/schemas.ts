@@ -10,7 +10,7 @@ const slabsSchema = z
   .array(z.object({ upTo: rupeesSchema.nullable(), ratePct: percentSchema }))
   .meta({ description: 'Ascending; upTo is null in the last slab' });
 
-export const taxSlabSchema = z
+const taxSlabSchema = z
   .object({
     fy: z.string().meta({ example: '2026-27' }),
     regime: z.enum(['new', 'old']),
@@ -40,7 +40,7 @@ export const taxSlabSchema = z
   .meta({ id: 'TaxSlab' });
 export type TaxSlab = z.infer<typeof taxSlabSchema>;
 
-export const schemeRateSchema = z
+const schemeRateSchema = z
   .object({
     scheme: z.enum(['ppf', 'sukanya', 'mis']),
     ratePct: percentSchema,

@@ -115,7 +115,6 @@ export async function submitEnquiry(
     phone: data.phone,
     language: site.content.language,
     taskTitle: createTaskTitle(site, form.interest),
-    message: null,
   });
   await incrementCount(dependencies.database, accountId, 'enquiryCount');
   return [];

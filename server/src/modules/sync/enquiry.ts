@@ -15,8 +15,6 @@ export interface Enquiry {
   language: Language | null;
   /** At most 120 graphemes. */
   taskTitle: string;
-  /** At most 1,000 graphemes. */
-  message: string | null;
 }
 
 function createChange(entity: Entity, fields: object): IncomingChange {
@@ -44,9 +42,9 @@ export async function recordEnquiry(
   database: Database,
   accountId: string,
   enquiry: Enquiry,
-): Promise<{ clientId: string; taskId: string }> {
-  const { name, phone, language, taskTitle, message } = enquiry;
-  return database.transaction().execute(async transaction => {
+): Promise<void> {
+  const { name, phone, language, taskTitle } = enquiry;
+  await database.transaction().execute(async transaction => {
     const lastRevision = await lockRevision(transaction, accountId);
     const clients = await selectClientsByPhone(transaction, accountId, phone);
     const knownClient =
@@ -59,13 +57,10 @@ export async function recordEnquiry(
       language,
       pipelineStage: 'prospect',
     });
-    const clientId = knownClient?.id ?? prospect.record.id;
-    const due = new Date().toISOString();
     const task = createChange('task', {
       title: taskTitle,
-      notes: message,
-      clientId,
-      due,
+      clientId: knownClient?.id ?? prospect.record.id,
+      due: new Date().toISOString(),
       done: false,
       source: 'enquiry',
     });
@@ -75,6 +70,5 @@ export async function recordEnquiry(
       lastRevision,
       knownClient ? [task] : [prospect, task],
     );
-    return { clientId, taskId: task.record.id };
   });
 }

@@ -70,6 +70,5 @@ export const templateQuerySchema = z.object({
   page: pageNumberSchema,
 });
 
-export type Zone = z.infer<typeof zoneSchema>;
 export type Template = z.infer<typeof templateSchema>;
 export type TemplateFilter = Omit<z.output<typeof templateQuerySchema>, 'page'>;

@@ -1,6 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
 import { HttpError } from '../../http/problem.js';
+import { openUploadedImage } from '../../http/uploadedImage.js';
 
 export interface FrameSize {
   width: number;
@@ -22,25 +23,10 @@ async function normalizePng(
   expectedSize: FrameSize,
   convertImage: (image: Sharp) => Sharp,
 ): Promise<Buffer> {
-  function throwUnsupportedImage(): never {
-    throw new HttpError(
-      415,
-      'unsupported_image',
-      `Expected a complete PNG image in "${field}"`,
-    );
-  }
-
-  if (upload.length === 0) {
-    throwUnsupportedImage();
-  }
-  // The size is checked from the header, before any pixel is decoded.
-  const image = sharp(upload, { failOn: 'truncated', limitInputPixels: false });
-  const { format, width, height } = await image
-    .metadata()
-    .catch(throwUnsupportedImage);
-  if (format !== 'png') {
-    throwUnsupportedImage();
-  }
+  const { image, metadata, encode } = await openUploadedImage(field, upload, [
+    'png',
+  ]);
+  const { width, height } = metadata;
   if (width !== expectedSize.width || height !== expectedSize.height) {
     throw new HttpError(
       422,
@@ -48,10 +34,7 @@ async function normalizePng(
       `"${field}" is ${width}x${height}; expected the template's ${expectedSize.width}x${expectedSize.height}`,
     );
   }
-  return convertImage(image)
-    .png(PNG_OPTIONS)
-    .toBuffer()
-    .catch(throwUnsupportedImage);
+  return encode(convertImage(image).png(PNG_OPTIONS));
 }
 
 export async function normalizeUploads(

@@ -1,13 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 
-import { createRequestQueue } from './requestQueue.js';
+import { createOperationQueue } from './operationQueue.js';
 
-describe('createRequestQueue', () => {
-  it('handles at most `concurrency` requests at a time', async () => {
-    const enqueue = createRequestQueue(2);
+describe('createOperationQueue', () => {
+  it('runs at most `concurrency` operations at a time', async () => {
+    const enqueue = createOperationQueue(2);
     let activeCount = 0;
-    const countActiveRequests = async () => {
+    const countActiveOperations = async () => {
       const countAtStart = (activeCount += 1);
       await setImmediate();
       activeCount -= 1;
@@ -15,14 +15,14 @@ describe('createRequestQueue', () => {
     };
 
     const counts = await Promise.all(
-      Array.from({ length: 6 }, () => enqueue(countActiveRequests)),
+      Array.from({ length: 6 }, () => enqueue(countActiveOperations)),
     );
 
     expect(Math.max(...counts)).toBe(2);
   });
 
-  it('starts waiting requests in order of arrival', async () => {
-    const enqueue = createRequestQueue(1);
+  it('starts waiting operations in order of arrival', async () => {
+    const enqueue = createOperationQueue(1);
     const startOrder: number[] = [];
 
     await Promise.all([1, 2, 3].map(id => enqueue(() => startOrder.push(id))));
@@ -30,8 +30,8 @@ describe('createRequestQueue', () => {
     expect(startOrder).toEqual([1, 2, 3]);
   });
 
-  it('continues after a request fails', async () => {
-    const enqueue = createRequestQueue(1);
+  it('continues after an operation fails', async () => {
+    const enqueue = createOperationQueue(1);
 
     await expect(
       enqueue(() => Promise.reject(new Error('Query failed'))),

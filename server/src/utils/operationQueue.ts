@@ -1,20 +1,20 @@
-export type RequestQueue = <Result>(
-  handleRequest: () => Result | Promise<Result>,
+type OperationQueue = <Result>(
+  operation: () => Result | Promise<Result>,
 ) => Promise<Result>;
 
-/** Handles at most `concurrency` requests at a time, and the others in order of arrival. */
-export function createRequestQueue(concurrency: number): RequestQueue {
+/** Runs at most `concurrency` operations at a time, and the others in order of arrival. */
+export function createOperationQueue(concurrency: number): OperationQueue {
   const waitingCallbacks: (() => void)[] = [];
   let activeCount = 0;
 
-  return async handleRequest => {
+  return async operation => {
     if (activeCount < concurrency) {
       activeCount += 1;
     } else {
       await new Promise<void>(resolve => waitingCallbacks.push(resolve));
     }
     try {
-      return await handleRequest();
+      return await operation();
     } finally {
       const startNext = waitingCallbacks.shift();
       if (startNext) {
