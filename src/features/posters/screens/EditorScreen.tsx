@@ -88,6 +88,7 @@ export default function EditorScreen({
               {template && <EditorNotices template={template} brand={brand} />}
               <TextControls
                 language={template?.language}
+                hasRecipient={isPoster(canvas)}
                 hasMessageField={hasStrip}
               />
               <StyleControls

@@ -17,11 +17,14 @@ import { isTextTooLong, type PosterText } from '../../posterSettings';
 interface TextControlsProps {
   /** The language in which a picked client is addressed. It defaults to the client's own. */
   language?: Language;
+  /** False for a profile image or a cover, whose heading is the agent's own tagline. */
+  hasRecipient: boolean;
   hasMessageField: boolean;
 }
 
 export function TextControls({
   language,
+  hasRecipient,
   hasMessageField,
 }: TextControlsProps): ReactElement {
   const { t } = useTranslation(['posters', 'common']);
@@ -34,7 +37,6 @@ export function TextControls({
     const maxLength = RECORD_LIMITS.creation[field];
     return {
       label: t(`editor.${field}`),
-      placeholder: t(`editor.${field}Placeholder`),
       value: text[field] ?? '',
       onChangeText: value => changeText({ [field]: value }),
       maxLength,
@@ -48,14 +50,21 @@ export function TextControls({
     <View style={isMessageOpen && styles.fields}>
       <TextField
         {...getFieldProps('heading')}
+        placeholder={t(
+          hasRecipient
+            ? 'editor.headingPlaceholder'
+            : 'editor.taglinePlaceholder',
+        )}
         returnKeyType="done"
         trailing={
-          <IconButton
-            icon="person-add-outline"
-            label={t('editor.pickClient')}
-            color={colors.primary}
-            onPress={() => setIsPickerOpen(true)}
-          />
+          hasRecipient && (
+            <IconButton
+              icon="person-add-outline"
+              label={t('editor.pickClient')}
+              color={colors.primary}
+              onPress={() => setIsPickerOpen(true)}
+            />
+          )
         }
       />
       {isPickerOpen && (
@@ -75,6 +84,7 @@ export function TextControls({
         (isMessageOpen ? (
           <TextField
             {...getFieldProps('message')}
+            placeholder={t('editor.messagePlaceholder')}
             multiline
             autoFocus={!text.message}
           />
