@@ -38,14 +38,16 @@ test('an article is inserted, edited and withdrawn by SQL', async ({
   await expect(findRow('Branches open on Sunday')).toHaveCount(0);
 });
 
-test('a malformed row does not break its list', async ({
+test('a malformed row is refused and does not break its list', async ({
   page,
   phone,
   server,
 }) => {
-  await server.runSql(
-    `insert into content (id, kind, title, details) values ('malformed-guide', 'guide', 'Malformed guide', '{"steps": "none"}') on conflict do nothing`,
-  );
+  await expect(
+    server.runSql(
+      `insert into content (id, kind, title, details) values ('malformed-guide', 'guide', 'Malformed guide', '{"steps": "none"}')`,
+    ),
+  ).rejects.toThrow('steps_have_title_and_text');
 
   await phone.open({ route: 'ReferenceList', params: { kind: 'guide' } });
 

@@ -55,7 +55,7 @@ forEachVariant(() => {
     await takeScreenshot(page, 'website-published');
 
     await page
-      .getByText(phone.translate('website:approvalNote'))
+      .getByText(phone.translate('website:unpublish.action'))
       .scrollIntoViewIfNeeded();
     await takeScreenshot(page, 'website-published-end');
 

@@ -76,7 +76,7 @@ export const ENGLISH_SITE_TEXT = {
       general: 'General enquiry',
       life: 'Life insurance',
       health: 'Health insurance',
-      child: "Children's future",
+      child: 'Children’s future',
       retirement: 'Retirement',
       service: 'Help with an existing policy',
     },
@@ -91,7 +91,7 @@ export const ENGLISH_SITE_TEXT = {
   footer: {
     solicitation: 'Insurance is the subject matter of solicitation.',
     independence:
-      "This is an agent's own page, not the website of an insurer or a fund house. Information is illustrative only; verify it with official sources.",
+      'This is an agent’s own page, not the website of an insurer or a fund house. Information is illustrative only; verify it with official sources.',
     credit: 'Made with Pehchaan',
   },
   notFound: {

@@ -41,6 +41,19 @@
   color: inherit;
   font: inherit;
 }
+.field > select {
+  appearance: none;
+  padding-right: 44px;
+  /* Two triangles draw the arrow, which the browser would place against the border. */
+  background-image:
+    linear-gradient(45deg, transparent 50%, currentColor 50%),
+    linear-gradient(135deg, currentColor 50%, transparent 50%);
+  background-position:
+    right 22px center,
+    right 16px center;
+  background-repeat: no-repeat;
+  background-size: 6px 6px;
+}
 .field > :focus-visible {
   outline-offset: 0;
 }

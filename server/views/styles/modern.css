@@ -131,6 +131,7 @@ h2 {
   border-color: #fca5a5;
 }
 .footer {
+  margin-top: 44px;
   border-top: 1px solid var(--line);
 }
 
