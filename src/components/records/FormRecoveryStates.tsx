@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  createId,
-  type RecordDraft,
-  type RecordOf,
-} from '../../database/records';
-import { useRecord, useSaveRecord } from '../../hooks/api/useRecords';
-import { Button, EmptyState, showSaveError } from '../common';
+import { createId, type RecordOf } from '../../database/records';
+import { useSaveRecord } from '../../hooks/api/useRecords';
+import { useAccountGetter } from '../../services/account';
+import { EmptyState, showSaveError } from '../common';
 
 export type FormEntity = 'client' | 'policy' | 'goal' | 'task';
 
@@ -45,23 +42,21 @@ export function DeletedRecordState({
 }: DeletedRecordStateProps): ReactElement {
   const { t } = useTranslation('clients');
   const saveRecord = useSaveRecord(entity);
+  const getAccount = useAccountGetter();
   // A repeated press saves the same copy again, rather than a second one.
   const [copyId] = useState(createId);
-  const linkedClientId = 'clientId' in record ? record.clientId : null;
-  const clientQuery = useRecord('client', clientId ?? linkedClientId);
 
-  function restoreRecord(): void {
-    // The server deletes a record that arrives for a deleted client.
-    const link = linkedClientId
-      ? { clientId: clientQuery.data?.id ?? null }
-      : {};
-    saveRecord.mutate(
-      { ...record, ...link, id: copyId } as RecordDraft<FormEntity>,
-      {
-        onSuccess: () => onRestored(copyId),
-        onError: showSaveError,
-      },
-    );
+  async function restoreRecord(): Promise<void> {
+    const copy = { ...record, id: copyId };
+    if ('clientId' in copy && copy.clientId) {
+      // The server deletes a record that arrives for a deleted client.
+      const client = await getAccount().repositories.client.get(
+        clientId ?? copy.clientId,
+      );
+      copy.clientId = client?.id ?? null;
+    }
+    await saveRecord.mutateAsync(copy);
+    onRestored(copyId);
   }
 
   return (
@@ -70,13 +65,10 @@ export function DeletedRecordState({
       accent="amber"
       title={t(`record.deletedTitles.${entity}`)}
       message={t('record.restoreMessage')}
-    >
-      <Button
-        icon="arrow-undo-outline"
-        label={t('record.restore')}
-        isLoading={clientQuery.isPending || saveRecord.isPending}
-        onPress={restoreRecord}
-      />
-    </EmptyState>
+      action={{
+        label: t('record.restore'),
+        onPress: () => restoreRecord().catch(showSaveError),
+      }}
+    />
   );
 }
