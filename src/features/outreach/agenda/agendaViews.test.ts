@@ -40,6 +40,26 @@ describe('selectHighlights', () => {
     expect(firstItem?.client?.name).toBe('Bina');
   });
 
+  it('keeps the pinned item beside the one that replaces it', () => {
+    const highlights = selectHighlights(agenda, {
+      today,
+      maxCount: 1,
+      isContacted: item => item.client?.name === 'Asha',
+      pinnedReference: `birthday:${clients[0]!.id}:${today}`,
+    });
+    expect(highlights.map(item => item.client?.name)).toEqual(['Asha', 'Bina']);
+  });
+
+  it('gives a task a row before a due date', () => {
+    expect(
+      selectHighlights(agenda, {
+        today,
+        maxCount: 2,
+        isContacted: () => false,
+      }),
+    ).toMatchObject([{ kind: 'birthday' }, { kind: 'task' }]);
+  });
+
   it('keeps a contacted item in its position when there is room', () => {
     const [firstItem] = selectHighlights(agenda, {
       today,

@@ -1,6 +1,16 @@
 import { compareText, groupItems } from '../../../utils/collections';
 import type { CalendarDate } from '../../../utils/dates';
-import { compareKinds, type AgendaItem } from './agenda';
+import { compareKinds, type AgendaItem, type AgendaKind } from './agenda';
+
+/** The order in which the kinds get a row on Home. Tasks come early, so that three rows include one. */
+const HIGHLIGHT_KINDS: readonly AgendaKind[] = [
+  'enquiry',
+  'birthday',
+  'task',
+  'anniversary',
+  'premiumDue',
+  'maturity',
+];
 
 /** Today first, then upcoming dates, then the most recently missed ones. */
 function compareUrgency(
@@ -28,20 +38,22 @@ export function selectHighlights(
     today: CalendarDate;
     maxCount: number;
     isContacted: (item: AgendaItem) => boolean;
+    /** This item is included in addition to `maxCount`. */
+    pinnedReference?: string;
   },
 ): AgendaItem[] {
-  const { today, maxCount, isContacted } = options;
+  const { today, maxCount, isContacted, pinnedReference } = options;
   const orderedItems = [...items].sort(
     (first, second) =>
       compareKinds(first, second) || compareUrgency(first, second, today),
   );
   const pendingItems = orderedItems.filter(item => !isContacted(item));
-  const interleavedItems = [
-    ...groupItems(pendingItems, item => item.kind).values(),
-  ]
-    .flatMap(kindItems =>
-      kindItems.slice(0, maxCount).map((item, rank) => ({ item, rank })),
-    )
+  const interleavedItems = HIGHLIGHT_KINDS.flatMap(kind =>
+    pendingItems
+      .filter(item => item.kind === kind)
+      .slice(0, maxCount)
+      .map((item, rank) => ({ item, rank })),
+  )
     .sort((first, second) => first.rank - second.rank)
     .map(({ item }) => item);
   const selectedItems = new Set(
@@ -50,7 +62,9 @@ export function selectHighlights(
       maxCount,
     ),
   );
-  return orderedItems.filter(item => selectedItems.has(item));
+  return orderedItems.filter(
+    item => selectedItems.has(item) || item.reference === pinnedReference,
+  );
 }
 
 interface AgendaSection {

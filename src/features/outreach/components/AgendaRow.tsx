@@ -176,7 +176,7 @@ export function AgendaRow({
           </View>
         )}
       </ListRow>
-      {item.kind === 'premiumDue' && (canMoveDue || item.date <= today) && (
+      {item.kind === 'premiumDue' && canMoveDue && (
         <MoveDueButton item={item} />
       )}
       {item.kind === 'enquiry' && isContacted && (

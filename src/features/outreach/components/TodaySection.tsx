@@ -19,7 +19,7 @@ import { useContactLog } from '../hooks/useContactLog';
 import { AgendaRow } from './AgendaRow';
 import { ComposeSheet, type ComposeTarget } from './ComposeSheet';
 
-const MAX_ROW_COUNT = 5;
+const MAX_ROW_COUNT = 3;
 
 /** Home's list of whom to contact and what to do today. */
 export function TodaySection(): ReactElement {
@@ -31,34 +31,36 @@ export function TodaySection(): ReactElement {
   const [target, setTarget] = useState<ComposeTarget | null>(null);
   const remainingCount = useCampaign().remainingRecipients.length;
   // The row that was used last stays in view with its mark; earlier ones give way to rows that wait.
-  const [lastReference, setLastReference] = useState<string | null>(null);
+  const [lastReference, setLastReference] = useState<string>();
   const highlights = useMemo(
     () =>
       selectHighlights(items ?? [], {
         today,
         maxCount: MAX_ROW_COUNT,
-        isContacted: item =>
-          item.reference !== lastReference && contactLog.isContacted(item),
+        isContacted: contactLog.isContacted,
+        pinnedReference: lastReference,
       }),
     [contactLog, items, lastReference, today],
   );
-  const hiddenCount = (items?.length ?? 0) - highlights.length;
-  const openToday = (): void => navigation.navigate('Today');
+  const seeAllLabel =
+    items && items.length > highlights.length
+      ? t('today.seeAll', { itemCount: formatNumber(items.length) })
+      : t('common:actions.seeAll');
 
   return (
     <Section
       title={t('today.title')}
       action={{
-        label: t('common:actions.seeAll'),
-        accessibilityLabel: `${t('common:actions.seeAll')}: ${t('today.title')}`,
-        onPress: openToday,
+        label: seeAllLabel,
+        accessibilityLabel: `${seeAllLabel}: ${t('today.title')}`,
+        onPress: () => navigation.navigate('Today'),
       }}
     >
       {!items &&
         (error ? (
           <ErrorState error={error} onRetry={refetch} isCompact />
         ) : (
-          <ListSkeleton rowCount={2} />
+          <ListSkeleton rowCount={MAX_ROW_COUNT} />
         ))}
       {items && (
         <RowGroup>
@@ -92,16 +94,6 @@ export function TodaySection(): ReactElement {
           )}
           {items.length === 0 && (
             <Button variant="text" size="small" icon="add" {...addTaskAction} />
-          )}
-          {hiddenCount > 0 && (
-            <Button
-              variant="text"
-              size="small"
-              label={t('today.more', {
-                hiddenCount: formatNumber(hiddenCount),
-              })}
-              onPress={openToday}
-            />
           )}
         </RowGroup>
       )}

@@ -14,8 +14,13 @@ import type {
 } from '../../calculators';
 import { html, type Html } from './html';
 
+interface LegendItem {
+  label: string;
+  color: SeriesColorName;
+}
+
 const RING_RADIUS = 50;
-const PLOT_HEIGHT = 90;
+const PLOT_HEIGHT = 80;
 const LINE_WIDTH = 2;
 
 /** Emerald becomes the agent's colour. That may be blue, so blue becomes slate. */
@@ -25,10 +30,7 @@ function getColor(name: SeriesColorName, brandColor: string): string {
     : lightChartColors.series[name === 'blue' ? 'slate' : name];
 }
 
-function renderLegend(
-  items: { label: string; color: SeriesColorName }[],
-  brandColor: string,
-): Html {
+function renderLegend(items: LegendItem[], brandColor: string): Html {
   return html`<div>
     ${items.map(({ label, color }) => html`<span class="legend"><i style="background: ${getColor(color, brandColor)}"></i>${label}</span>`)}
   </div>`;
@@ -116,23 +118,20 @@ function renderPlot(plot: PlotDescription, brandColor: string): Html {
     >
       ${plot.kind === 'bars' ? renderBars(plot, brandColor) : renderLines(plot, brandColor)}
     </svg>
-    ${renderAxis(plot)}
-    ${plot.series.length > 1 && renderLegend(plot.series, brandColor)}`;
+    ${renderAxis(plot)} `;
+}
+
+function listLegendItems(chart: ChartDescription): LegendItem[] {
+  const items = chart.kind === 'ring' ? chart.segments : chart.series;
+  return items.length > 1 ? items.filter(item => item.label !== '') : [];
 }
 
 export function renderChart(chart: ChartDescription, brandColor: string): Html {
   return html`<div class="chart" style="width: ${PLOT_WIDTH}px">
-    <b class="note">${chart.title}</b>
-    ${
-      chart.kind === 'ring'
-        ? [
-            renderRing(chart, brandColor),
-            renderLegend(
-              chart.segments.filter(segment => segment.label !== ''),
-              brandColor,
-            ),
-          ]
-        : renderPlot(chart, brandColor)
-    }
+    <div class="heading">
+      <b class="note">${chart.title}</b
+      >${renderLegend(listLegendItems(chart), brandColor)}
+    </div>
+    ${chart.kind === 'ring' ? renderRing(chart, brandColor) : renderPlot(chart, brandColor)}
   </div>`;
 }

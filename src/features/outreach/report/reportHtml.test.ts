@@ -105,11 +105,11 @@ it('draws the chart of a saved calculation', () => {
         kind: 'line',
         title: 'Growth',
         labels: [],
-        series: [{ label: 'Value', color: 'emerald', values: [0, 88] }],
+        series: [{ label: 'Value', color: 'emerald', values: [0, 78] }],
       },
     }),
   });
-  expect(report).toContain('points="0,0 330,-88"');
+  expect(report).toContain('points="0,0 330,-78"');
 });
 
 it('escapes names', () => {
