@@ -51,8 +51,8 @@ function drawEffigy(): string {
 function drawFlamingArrow(): string {
   return svg`
     ${drawGlow(130, '#FFE28A', 0.9)}${drawAt(0, 0, drawFlame(), 1.5, -90)}
-    <path d="M-290 0H-40" stroke="#FBD268" stroke-width="9"/><path d="M-290 0l-20-24h60l24 24l-24 24h-60Z" fill="#FFF3C4"/>
-    <path d="M16 0Q-26-8-52-28Q-40 0-52 28Q-26 8 16 0Z" fill="#FFFFFF"/>`;
+    <path d="M-290 0H-40" stroke="${EFFIGY_COLOR}" stroke-width="9"/><path d="M-290 0l-20-24h60l24 24l-24 24h-60Z" fill="#FFF3C4"/>
+    <path d="M16 0Q-26-8-52-28Q-40 0-52 28Q-26 8 16 0Z" fill="${EFFIGY_COLOR}"/>`;
 }
 
 export const dussehra = defineFestival({

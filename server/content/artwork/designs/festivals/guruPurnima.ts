@@ -29,7 +29,8 @@ function drawSage(): string {
     <path d="M44-238L78-226C50-170 0-120-62-96L-60-132C-20-156 20-196 44-238Z" fill="#F2731A"/>
     <path d="M-150-22Q-60-70 0-40Q60-70 150-22" fill="none" stroke="#F2731A" stroke-width="5"/>
     <path d="M-34-240Q-34-160 0-150Q34-160 34-240M-24-346Q0-336 24-346" fill="none" stroke="#F6C453" stroke-width="8" stroke-dasharray="0 11"/>
-    <path d="M-30-288Q0-270 30-288C32-250 16-220 0-200C-16-220-32-250-30-288Z" fill="#E9DDF5"/>
+    <path d="M-32-292Q-28-272-14-266Q0-258 14-266Q28-272 32-292C38-250 18-220 0-200C-18-220-38-250-32-292Z" fill="#E9DDF5"/>
+    ${mirrorShape('<path d="M0-284Q16-286 26-268Q10-268 0-277Z" fill="#FFFFFF"/><path d="M8-250Q10-234 3-220" fill="none" stroke="#B9A3D9" stroke-width="2"/>')}
     <path d="M-22-304q7 6 14 0M8-304q7 6 14 0" fill="none" stroke="#E9DDF5" stroke-width="2.5"/><path d="M0-330V-316" stroke="#F2731A" stroke-width="5"/>`;
 }
 
@@ -44,7 +45,7 @@ function drawPupil(): string {
     <path d="M-54-62Q-20-56 10-66L50-48C70-40 74-24 70-14H-40Q-60-30-54-62Z" fill="#F2731A"/>`;
 }
 
-/** A peepal bough that grows leftwards from the origin. */
+/** A leafy bough that grows leftwards from the origin. */
 function drawBough(): string {
   return svg`
     <path d="M20 0Q-200 70-480 10" fill="none" stroke="${SILHOUETTE_COLOR}" stroke-width="12"/>
@@ -81,7 +82,7 @@ export const guruPurnima = defineFestival({
     drawWaveBand(640, 20, 760, '#D9707A', 40),
     drawAt(1080, 20, drawBough()),
     svg`<path d="M580 636H1020V662H1046V700H554V662H580Z" fill="#4A2266"/>`,
-    drawAt(800, 628, drawSage(), 1.06),
+    drawAt(800, 640, drawSage(), 1.06),
     drawGarland([574, 640], [800, 640], 22),
     drawGarland([800, 640], [1026, 640], 22),
     drawAt(450, 700, drawPupil(), 0.9),

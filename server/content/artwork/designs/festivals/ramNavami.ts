@@ -70,7 +70,7 @@ export const ramNavami = defineFestival({
         drawRays(1100, 24, '#FFE28A', 0.07),
         drawGlow(420, '#FFB52E', 0.7),
         drawPetalRing(28, 170, 270, 22, '#F2701A'),
-        '<circle r="214" fill="#FFB52E"/><circle r="196" fill="#B3241A"/>',
+        '<circle r="214" fill="#FFB52E"/><circle r="196" fill="#4A0E1C"/>',
         drawDotRing(48, 205, 3, '#FFF3C4'),
         drawAt(0, 0, drawMandala('#FFB52E', 0.3), 0.62),
       ],

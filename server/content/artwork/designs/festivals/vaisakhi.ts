@@ -42,8 +42,8 @@ const BHANGRA_DANCER = drawPerson({
   stance: 'jumping',
   expression: 'laugh',
   headTiltDegrees: 8,
-  leftArm: { elbow: [70, -24], wrist: [84, -108], hand: 'pointing' },
-  rightArm: { elbow: [70, -24], wrist: [84, -108], hand: 'pointing' },
+  leftArm: { elbow: [70, -24], wrist: [84, -108], hand: 'open' },
+  rightArm: { elbow: [70, -24], wrist: [84, -108], hand: 'open' },
 });
 
 export const vaisakhi = defineFestival({

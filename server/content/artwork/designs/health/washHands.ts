@@ -14,8 +14,8 @@ import {
 import { drawChecklist, drawHeadline } from '../../typography/headline.js';
 
 const WASHING_ARM: ArmPose = {
-  elbow: [44, 76],
-  wrist: [-12, 104],
+  elbow: [40, 92],
+  wrist: [-14, 70],
   hand: 'open',
 };
 
@@ -86,18 +86,21 @@ export const washHands = defineDesign({
       1.96,
     ),
     scatterShapes(
-      { box: [240, 536, 140, 60], count: 12 },
+      { box: [262, 448, 96, 30], count: 8 },
       (_, random) =>
-        svg`<circle r="${14 + random() * 16}" fill="#FFFFFF" stroke="#CDEBFA" stroke-width="2"/>`,
+        svg`<circle r="${10 + random() * 10}" fill="#FFFFFF" stroke="#CDEBFA" stroke-width="2"/>`,
     ),
     drawAt(130, 610, TAP, 0.86),
     drawAt(300, 614, BASIN),
     scatterShapes(
       {
         box: [70, 200, 460, 380],
-        count: 18,
+        count: 30,
         seed: 4,
-        exclude: [[170, 120, 290, 330]],
+        exclude: [
+          [150, 120, 320, 500],
+          [60, 420, 120, 200],
+        ],
       },
       (_, random) => drawBubble(12 + random() * 24),
     ),

@@ -19,8 +19,8 @@ const MONTH_X_POSITIONS = [470, 640, 810, 980];
 const FLOWER_COLORS = ['#FF6B9D', '#FFC21A', '#FFFFFF', '#FF8A3D'];
 
 const WATERING_CAN = drawAt(
-  40,
-  40,
+  4,
+  52,
   `
   <path d="M-34-26C-60-70 20-80 20-34" fill="none" stroke="#1F6FB5" stroke-width="9"/>
   <path d="M-40-36H34L42 40H-48Z" fill="#2F8FE0"/><path d="M36 20L100-30" stroke="#2F8FE0" stroke-width="14"/><path d="M92-48L116-18" stroke="#1F6FB5" stroke-width="12"/>`,

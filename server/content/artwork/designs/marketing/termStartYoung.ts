@@ -56,7 +56,7 @@ const AGE_GROUPS = [
       accessories: ['moustache', 'glasses'],
       gaze: 1,
       leftArm: 'hip',
-      rightArm: 'point',
+      rightArm: 'chest',
     }),
   },
 ];

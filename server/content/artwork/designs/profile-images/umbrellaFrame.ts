@@ -1,6 +1,6 @@
 import { drawUmbrella } from '../../motifs/emblems.js';
 import { drawBackground } from '../../motifs/light.js';
-import { createJaliPattern, drawDotRing } from '../../motifs/ornaments.js';
+import { createJaliPattern } from '../../motifs/ornaments.js';
 import { BOY, drawPerson, GIRL } from '../../motifs/people/index.js';
 import { drawShrub } from '../../motifs/plants.js';
 import { drawCloud, drawRipples } from '../../motifs/scenery.js';
@@ -54,15 +54,11 @@ export const umbrellaFrame = defineDesign({
       ],
       540,
     ),
-    drawAt(540, PHOTO_CENTER_Y, [
-      drawDotRing(44, PHOTO_RADIUS + 20, 20, '#FFFFFF'),
-      svg`<circle r="${PHOTO_RADIUS + 22}" fill="#FFFFFF"/><circle r="${PHOTO_RADIUS + 10}" fill="#E23450"/>`,
-      drawDotRing(44, PHOTO_RADIUS + 26, 5, '#F2A413'),
-    ]),
+    svg`<circle cx="540" cy="${PHOTO_CENTER_Y}" r="${PHOTO_RADIUS + 18}" fill="#FFFFFF" stroke="#E23450" stroke-width="14"/>`,
     drawPhotoSilhouette(PHOTO_CENTER_Y, PHOTO_RADIUS, '#0B6E78'),
     drawAt(
       172,
-      792,
+      780,
       drawPerson({
         ...BOY,
         topColor: '#2F6FDE',
@@ -76,7 +72,7 @@ export const umbrellaFrame = defineDesign({
     ),
     drawAt(
       908,
-      792,
+      780,
       drawPerson({
         ...GIRL,
         gaze: -1,

@@ -52,7 +52,7 @@ const HAIR_STYLES = {
   },
   pigtails: {
     back: `<path d="M-40-26C-84-36-86 20-68 46C-52 30-50 10-40-4ZM40-26C84-36 86 20 68 46C52 30 50 10 40-4Z"/>
-      <path d="M-50-24l-22-18l-2 26ZM-50-24l-2-26l-16 8ZM50-24l22-18l2 26ZM50-24l2-26l16 8Z" fill="#EF3E4A" stroke="#EF3E4A" stroke-width="5"/>`,
+      <path d="M-52-27l-17-14v22ZM-52-27l6-22l12 17ZM52-27l17-14v22ZM52-27l-6-22l-12 17Z" fill="#EF3E4A" stroke="#EF3E4A" stroke-width="4"/><path d="M-52-27h0M52-27h0" stroke="#B91C2E" stroke-width="9"/>`,
     front: `<path d="${CENTER_PARTING}"/>`,
   },
 } as const;
