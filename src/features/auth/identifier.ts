@@ -6,6 +6,8 @@ import {
 } from '../../utils/phoneNumber';
 import { removeInvisibleCharacters } from '../../utils/text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export type IdentifierKind = 'phone' | 'email';
 
 /** Returns the E.164 form of an Indian mobile number or a lower-case e-mail address, else null. */
@@ -23,8 +25,9 @@ export function normalizeIdentifier(
   return isEmailAddress(address) ? address : null;
 }
 
+/** A phone number stays on one line. */
 export function formatIdentifier(identifier: string): string {
   return identifier.includes('@')
     ? identifier
-    : `+91 ${formatPhoneNumber(identifier)}`;
+    : `+91 ${formatPhoneNumber(identifier)}`.replace(/ /g, NO_BREAK_SPACE);
 }

@@ -9,8 +9,6 @@ import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
 import { StepHeading } from './StepHeading';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 interface CodeStepProps {
   identifier: string;
   onChangeIdentifier: () => void;
@@ -59,12 +57,7 @@ export function CodeStep({
       <StepHeading
         badge={<IconBadge icon="shield-checkmark-outline" size={64} />}
         title={t('enterCode')}
-        message={t('codeSentTo', {
-          identifier: formatIdentifier(identifier).replace(
-            / /g,
-            NO_BREAK_SPACE,
-          ),
-        })}
+        message={t('codeSentTo', { identifier: formatIdentifier(identifier) })}
       />
       <CodeInput
         label={t('codeLabel')}

@@ -28,7 +28,7 @@ export function CardPreview({
     (height - 2 * spacing.md) / size.height,
   );
   return (
-    <View style={[styles.previewArea, { height }]}>
+    <View style={[styles.previewArea, { minHeight: height }]}>
       <View
         accessible
         role="img"
@@ -43,6 +43,7 @@ export function CardPreview({
 
 const useStyles = createStyles(colors => ({
   previewArea: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     marginTop: -SCREEN_GUTTER,

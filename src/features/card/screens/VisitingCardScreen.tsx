@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
+  EmptyState,
   QueryState,
   Screen,
   SkeletonBlock,
@@ -8,7 +10,8 @@ import {
 } from '../../../components/common';
 import { useProfile } from '../../../hooks/api/useProfile';
 import { radii } from '../../../theme';
-import { BrandPrompt, useBrand, useSampleBrand } from '../../brand';
+import { useAccountGate } from '../../auth';
+import { useBrand, useSampleBrand } from '../../brand';
 import { CardEditor } from '../components/CardEditor';
 import { CardPreview } from '../components/CardPreview';
 import { CARD_DESIGNS } from '../components/designs';
@@ -20,15 +23,23 @@ const SAMPLE_CONTACT = {
 };
 
 export default function VisitingCardScreen(): ReactElement {
-  const { t } = useTranslation('card');
+  const { t } = useTranslation(['card', 'brand']);
   const profileQuery = useProfile();
   const brand = useBrand();
   const sampleBrand = useSampleBrand();
+  const { requireBrand } = useAccountGate();
   if (brand) {
     return <CardEditor brand={brand} />;
   }
   return (
-    <Screen title={t('title')}>
+    <Screen
+      title={t('title')}
+      footer={
+        profileQuery.isSuccess && (
+          <Button label={t('brand:prompt.action')} onPress={requireBrand} />
+        )
+      }
+    >
       <QueryState
         query={profileQuery}
         skeleton={
@@ -52,7 +63,12 @@ export default function VisitingCardScreen(): ReactElement {
                 qrValue: null,
               }}
             />
-            <BrandPrompt />
+            <EmptyState
+              isCompact
+              icon="id-card-outline"
+              title={t('brand:prompt.title')}
+              message={t('brand:prompt.message')}
+            />
           </>
         )}
       </QueryState>

@@ -66,7 +66,7 @@ function BrandCard({ brand }: { brand: Brand }): ReactElement {
     <HeroCard style={styles.brandCard}>
       <View style={styles.header}>
         <AppText
-          variant="subtitle"
+          variant="bodyStrong"
           role="heading"
           color={hero.text}
           style={styles.title}

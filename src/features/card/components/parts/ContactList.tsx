@@ -55,6 +55,7 @@ export function ContactList({
     width: maxWidth - badgeSize - gap,
     maxHeight: rowHeight,
     maxFontSize: rowHeight * 0.56,
+    maxLineCount: 1,
   };
   const textWidth = Math.ceil(
     Math.max(...rows.map(row => fitText(row.text, textBounds).width)),
