@@ -3,7 +3,7 @@ import { compareText, memoizeByIdentity } from '../../utils/collections';
 import { normalizeName } from '../../utils/text';
 import { createPhoneticKey, createPhoneticPattern } from './phoneticKey';
 
-interface SearchEntry {
+interface ClientKeys {
   client: Client;
   nameKey: string;
   /** Name, city and phone number. */
@@ -12,11 +12,12 @@ interface SearchEntry {
   phoneticKey: string;
 }
 
-export interface SearchIndex {
-  /** In name order. */
-  entries: readonly SearchEntry[];
-  policies: readonly Policy[];
+interface SearchEntry extends ClientKeys {
+  policyKey: string;
 }
+
+/** Entries in name order. */
+export type SearchIndex = readonly SearchEntry[];
 
 export interface ClientFilter {
   query: string;
@@ -28,7 +29,6 @@ interface SearchTerm {
   word: string;
   wordStart: string;
   phoneticPattern: RegExp | null;
-  policyOwnerIds: Set<string>;
 }
 
 /** From best to worst. */
@@ -40,7 +40,7 @@ export const getNameKey = memoizeByIdentity(
   (client: Pick<Client, 'name'>) => ` ${normalizeName(client.name)}`,
 );
 
-const getEntry = memoizeByIdentity((client: Client): SearchEntry => {
+const getClientKeys = memoizeByIdentity((client: Client): ClientKeys => {
   const nameKey = getNameKey(client);
   const nameAndCity = `${nameKey} ${normalizeName(client.city ?? '')}`;
   // A number may be typed with +91 or with the trunk prefix 0.
@@ -53,60 +53,56 @@ const getEntry = memoizeByIdentity((client: Client): SearchEntry => {
   };
 });
 
-const getSortedEntries = memoizeByIdentity((clients: readonly Client[]) =>
+const getSortedKeys = memoizeByIdentity((clients: readonly Client[]) =>
   clients
-    .map(getEntry)
+    .map(getClientKeys)
     .sort((first, second) => compareText(first.nameKey, second.nameKey)),
 );
+
+/** Maps a client id to that client's policy numbers, without their separators. */
+const getPolicyKeys = memoizeByIdentity((policies: readonly Policy[]) => {
+  const policyKeys = new Map<string, string>();
+  for (const { clientId, policyNo } of policies) {
+    const key = policyNo.toLowerCase().replace(/[\s./_-]/g, '');
+    policyKeys.set(clientId, [policyKeys.get(clientId), key].join(' '));
+  }
+  return policyKeys;
+});
 
 export function createSearchIndex(
   clients: readonly Client[],
   policies: readonly Policy[],
 ): SearchIndex {
-  return { entries: getSortedEntries(clients), policies };
-}
-
-/** Returns the ids of the clients with a policy number that contains `word`, whatever its separators. */
-function findPolicyOwners(
-  word: string,
-  policies: readonly Policy[],
-): Set<string> {
-  const pattern = new RegExp(
-    [...word]
-      .map(character => character.replace(/[\\^$*+?|[\]{}]/, '\\$&'))
-      .join('[\\s./_-]*'),
-    'i',
+  const policyKeys = getPolicyKeys(policies);
+  return getSortedKeys(clients).map(
+    ({ client, nameKey, textKey, phoneticKey }) => ({
+      client,
+      nameKey,
+      textKey,
+      phoneticKey,
+      policyKey: policyKeys.get(client.id) ?? '',
+    }),
   );
-  const clientIds = new Set<string>();
-  for (const { policyNo, clientId } of policies) {
-    if (pattern.test(policyNo)) {
-      clientIds.add(clientId);
-    }
-  }
-  return clientIds;
 }
 
-function parseQuery(query: string, policies: readonly Policy[]): SearchTerm[] {
+function parseQuery(query: string): SearchTerm[] {
   // The groups of a phone number form one word.
   const words = normalizeName(query)
     .replace(/(\d) (?=\d)/g, '$1')
     .split(' ')
     .filter(Boolean);
-  // A policy number has digits, so a query without any skips the scan.
-  const hasDigit = words.some(word => /\d/.test(word));
   return words.map(word => ({
     word,
     wordStart: ` ${word}`,
     phoneticPattern: createPhoneticPattern(word),
-    policyOwnerIds: findPolicyOwners(word, hasDigit ? policies : []),
   }));
 }
 
 /** Returns the rank of the term that matches worst. */
 function rankEntry(entry: SearchEntry, terms: SearchTerm[]): number {
   let rank = MATCH_RANKS.nameStart;
-  for (const { word, wordStart, phoneticPattern, policyOwnerIds } of terms) {
-    if (entry.textKey.includes(word) || policyOwnerIds.has(entry.client.id)) {
+  for (const { word, wordStart, phoneticPattern } of terms) {
+    if (entry.textKey.includes(word) || entry.policyKey.includes(word)) {
       rank = entry.nameKey.includes(wordStart)
         ? rank
         : Math.max(rank, MATCH_RANKS.text);
@@ -124,13 +120,13 @@ function rankEntry(entry: SearchEntry, terms: SearchTerm[]): number {
  * starts with it, then other literal matches, then names and cities that only sound like it.
  */
 export function searchClients(
-  { entries, policies }: SearchIndex,
+  index: SearchIndex,
   { query, stage, tag }: ClientFilter,
 ): Client[] {
-  const terms = parseQuery(query, policies);
+  const terms = parseQuery(query);
 
   const clientsByRank: Client[][] = [[], [], []];
-  for (const entry of entries) {
+  for (const entry of index) {
     const { client } = entry;
     if (
       (!stage || client.pipelineStage === stage) &&

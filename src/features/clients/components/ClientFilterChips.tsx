@@ -21,8 +21,8 @@ export const ClientFilterChips = memo(function ClientFilterChipsContent({
 }: ClientFilterChipsProps): ReactElement {
   const { t } = useTranslation(['clients', 'common']);
   const tags = useMemo(
-    () => listByFrequency(index.entries.flatMap(entry => entry.client.tags)),
-    [index.entries],
+    () => listByFrequency(index.flatMap(entry => entry.client.tags)),
+    [index],
   );
   // A selected tag stays visible after its last use is removed, so that it can be deselected.
   const visibleTags = tag && !tags.includes(tag) ? [tag, ...tags] : tags;

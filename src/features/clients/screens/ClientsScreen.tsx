@@ -36,10 +36,10 @@ export default function ClientsScreen(): ReactElement {
   const { requireAccount } = useAccountGate();
   const indexQuery = useRestoredQuery(
     useSearchIndex(),
-    index => index.entries.length === 0,
+    index => index.length === 0,
   );
   const [isToolSheetOpen, setIsToolSheetOpen] = useState(false);
-  const hasClients = Boolean(indexQuery.data?.entries.length);
+  const hasClients = Boolean(indexQuery.data?.length);
 
   async function openRoute(route: AccountRoute): Promise<void> {
     if (await requireAccount()) {
