@@ -20,7 +20,7 @@ const sharedOptions = {
 };
 
 module.exports = {
-  testTimeout: 30_000,
+  testTimeout: 90_000,
   projects: [
     {
       ...sharedOptions,

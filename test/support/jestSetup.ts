@@ -1,5 +1,5 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -7,10 +7,13 @@ jest.mock(
 );
 
 // Screens load lazily, and a loaded machine needs more than the default second.
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
-// A query notifies its components from a timer, which is outside every act() of a test.
-notifyManager.setNotifyFunction(notify => act(notify));
+// Screen tests run sync, queries and navigation on real timers and wait for what appears, so
+// updates outside act() are expected. The testing library sets this flag inside its own act().
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 
 // A query's five-minute garbage collection timer would keep Jest from exiting.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({

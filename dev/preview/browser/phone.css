@@ -10,6 +10,8 @@ body {
 
 #root {
   display: flex;
+  /* The closed drawer lies beside the screen and must not make the page scrollable. */
+  overflow: clip;
 }
 
 * {
