@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Chip,
   ChipWrap,
   Field as LabelledControl,
 } from '../../../components/common';
+import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { useTextFormatter } from '../hooks/useTextFormatter';
 import type { ChoiceField } from '../model/fields';
 
@@ -23,7 +24,10 @@ export function ChoiceInput({
   onChange,
 }: ChoiceInputProps): ReactElement {
   const formatText = useTextFormatter();
-  const minWidth = options.length % 3 === 0 ? '31%' : '48%';
+  const rowWidth = useWindowDimensions().width - 2 * SCREEN_GUTTER;
+  const columnCount = options.length % 3 === 0 ? 3 : 2;
+  // One dp of slack keeps rounding from wrapping the last column.
+  const minWidth = (rowWidth + spacing.sm) / columnCount - spacing.sm - 1;
   return (
     <LabelledControl label={formatText(label)} error={error}>
       <View role="radiogroup" aria-label={formatText(label)}>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FundPage } from '../../../api/endpoints/funds';
 import {
@@ -24,14 +24,17 @@ interface FundPickerSheetProps {
   onClose: () => void;
 }
 
-function FundPicker({
+type FundPickerProps = Pick<FundPickerSheetProps, 'onSelect'>;
+
+/** Memoised, so that a keystroke does not render the rows. */
+const FundLists = memo(function FundListsView({
+  search,
   onSelect,
-}: Pick<FundPickerSheetProps, 'onSelect'>): ReactElement {
+}: FundPickerProps & { search: string }): ReactElement {
   const { t } = useTranslation('calculators');
   const formatText = useTextFormatter();
   const [recentFunds] = useRecentFunds();
-  const [search, setSearch] = useState('');
-  const query = useFundSearch(useServerSearch(search));
+  const query = useFundSearch(search);
 
   function renderMatches({ items, nextPage }: FundPage): ReactElement {
     if (items.length === 0) {
@@ -72,11 +75,6 @@ function FundPicker({
 
   return (
     <>
-      <SearchField
-        label={t('funds.search')}
-        value={search}
-        onChangeText={setSearch}
-      />
       {search === '' && recentFunds.length > 0 && (
         <Section title={t('funds.recent')}>
           <RowGroup>
@@ -95,6 +93,22 @@ function FundPicker({
       <QueryState query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {renderMatches}
       </QueryState>
+    </>
+  );
+});
+
+function FundPicker({ onSelect }: FundPickerProps): ReactElement {
+  const { t } = useTranslation('calculators');
+  const [text, setText] = useState('');
+  const search = useServerSearch(text);
+  return (
+    <>
+      <SearchField
+        label={t('funds.search')}
+        value={text}
+        onChangeText={setText}
+      />
+      <FundLists search={search} onSelect={onSelect} />
     </>
   );
 }
