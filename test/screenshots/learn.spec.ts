@@ -57,6 +57,7 @@ forEachVariant(() => {
   });
 
   test('mock test', async ({ page, phone, server }) => {
+    await page.clock.install();
     await phone.open({ account: await server.createAccount(), ...LIFE_EXAM });
     const questionsUrl = `${server.apiUrl}/questions?exam=life&language=${await readQuestionLanguage(phone)}`;
     await pressLearnButton(phone, 'start.action');

@@ -69,6 +69,7 @@ describe('a clock that is set back', () => {
     [['10:40:00', '10:05:00'], '20:00'],
     [['10:40:00', '08:00:00'], '20:00'],
     [['10:40:00', '10:05:00', '10:10:00'], '15:00'],
+    [['10:40:00', '08:00:00', '10:41:00'], '19:00'],
     [['11:05:00', '10:05:00'], '00:00'],
   ])('after the readings %j leaves %s', (times, clock) => {
     expect(formatClock(getRemainingMs(getSessionAt(...times)))).toBe(clock);

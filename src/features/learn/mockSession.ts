@@ -21,6 +21,8 @@ export interface MockSession {
   currentIndex: number;
   startTime: number;
   deadline: number;
+  /** Follows the phone's clock, but never decreases. */
+  currentTime: number;
   /** The latest reading of the phone's clock. */
   clockTime: number;
 }
@@ -39,23 +41,27 @@ export function createMockSession(
     currentIndex: 0,
     startTime: now,
     deadline: now + MOCK_DURATION_MS,
+    currentTime: now,
     clockTime: now,
   };
 }
 
-/** When the clock was set back, the start and the deadline move back with it, so the time left never grows. */
+/**
+ * While the phone's clock is behind `currentTime`, only its forward steps count. Setting it back
+ * therefore adds no time, and correcting it afterwards costs none.
+ */
 export function setClockTime(session: MockSession, now: number): MockSession {
-  const rewindMs = Math.max(session.clockTime - now, 0);
+  const { currentTime, clockTime } = session;
   return {
     ...session,
-    startTime: session.startTime - rewindMs,
-    deadline: session.deadline - rewindMs,
+    currentTime:
+      now >= currentTime ? now : currentTime + Math.max(now - clockTime, 0),
     clockTime: now,
   };
 }
 
-export function getRemainingMs({ deadline, clockTime }: MockSession): number {
-  return Math.max(deadline - clockTime, 0);
+export function getRemainingMs({ deadline, currentTime }: MockSession): number {
+  return Math.max(deadline - currentTime, 0);
 }
 
 /** Ignores an answer given at or after the deadline. */
@@ -84,7 +90,7 @@ export function finishMockSession(session: MockSession): ScoredAttempt {
     answers: session.answers,
     startedAt: new Date(session.startTime).toISOString(),
     finishedAt: new Date(
-      Math.min(session.clockTime, session.deadline),
+      Math.min(session.currentTime, session.deadline),
     ).toISOString(),
   });
 }

@@ -32,8 +32,7 @@ function DeadlineMonitor({
 }): null {
   const { attemptId } = session;
   const isExpired = getRemainingMs(session) === 0;
-  // `setClockTime` can move `startTime` before `launchTime`, so only the first render counts.
-  const [isRestored] = useState(session.startTime < launchTime);
+  const isRestored = session.startTime < launchTime;
   const { mutateAsync: submitSession } = useSubmitMockSession();
   useMockSessionClock();
 

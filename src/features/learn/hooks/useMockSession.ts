@@ -84,7 +84,7 @@ export function useUpdateMockSession(): (update?: SessionUpdate) => void {
 }
 
 /**
- * Keeps the session's `clockTime` current. It is stored when the app leaves the foreground,
+ * Keeps the session's time current. It is stored when the app leaves the foreground,
  * where timers stop and the user can change the clock or close the app.
  */
 export function useMockSessionClock(): void {
