@@ -134,14 +134,14 @@ const styles = StyleSheet.create({
   },
   regular: {
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.sm,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
     borderRadius: radii.md,
   },
   small: {
     minHeight: 32,
     paddingVertical: spacing.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: radii.pill,
   },
   textFace: { paddingHorizontal: 0, borderWidth: 0 },

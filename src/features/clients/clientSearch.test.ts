@@ -56,6 +56,7 @@ describe('search by name', () => {
     ['મિસ્ત્રી', 'Mistry'],
     ['kapadia', 'કાપડિયા'],
     ['vyas', 'વ્યાસ'],
+    ['rao', 'राव'],
   ])('%s finds %s', (query, name) => {
     expect(searchNames([name, 'Rohit Vora'], query)).toEqual([name]);
   });

@@ -28,6 +28,7 @@ const SPELLING_VARIANTS: [RegExp, string][] = [
   [/ee/g, 'i'],
   [/oo/g, 'u'],
   [/ou/g, 'au'],
+  [/([ae])o$/g, '$1v'],
   [/iy/g, 'i'],
   [/w/g, 'v'],
   [/z/g, 'j'],
