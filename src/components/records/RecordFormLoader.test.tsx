@@ -8,7 +8,7 @@ import {
   fakeSignInCode,
 } from '../../../dev/fake-server/fixtures/account';
 import { createSyncRoutes } from '../../../dev/fake-server/routes/sync';
-import { getRouteName } from '../../../dev/navigateToRoute';
+import { getRouteName, navigateToRoute } from '../../../dev/navigateToRoute';
 import { setSwitches } from '../../../dev/stand-ins/deviceStore';
 import type { FakePlatform } from '../../../test/support/fakePlatform';
 import { pressButton } from '../../../test/support/pressButton';
@@ -16,6 +16,7 @@ import {
   buildClient,
   buildGoal,
   buildPolicy,
+  buildTask,
 } from '../../../test/support/recordBuilders';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schemas } from '../../api/types';
@@ -120,6 +121,20 @@ function getLastPushedRecord({ server }: FakePlatform, entity: Entity) {
     .filter(mutation => mutation.entity === entity)
     .at(-1)?.record;
 }
+
+it('opens with a change that was made since the form was last open', async () => {
+  const task = buildTask({ title: 'Call Asha' });
+  await renderScreen('Tasks', { isSignedIn: true, records: { task: [task] } });
+  await screen.findByText(task.title);
+  act(() => navigateToRoute('TaskForm', { taskId: task.id }));
+  await pressButton('Cancel');
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Call Asha/ }));
+  await waitFor(() => expect(screen.queryByText(task.title)).toBeNull());
+
+  act(() => navigateToRoute('TaskForm', { taskId: task.id }));
+
+  expect(await screen.findByRole('switch')).toBeChecked();
+});
 
 describe('after a 401', () => {
   it.each(Object.keys(FORMS) as FormName[])(
