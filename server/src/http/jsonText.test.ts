@@ -11,17 +11,22 @@ describe('serializeJsonBody', () => {
         fc.jsonValue(),
         (fields, items) => {
           const itemsText = new JsonText(JSON.stringify(items));
-          expect(serializeJsonBody({ ...fields, items: itemsText })).toBe(
-            JSON.stringify({ ...fields, items }),
-          );
+          expect(
+            serializeJsonBody({ ...fields, items: itemsText }).toString(),
+          ).toBe(JSON.stringify({ ...fields, items }));
         },
       ),
       { seed: 1 },
     );
   });
 
+  it('inserts UTF-8 bytes unchanged', () => {
+    const body = { items: new JsonText(Buffer.from('["વીમો"]')) };
+    expect(serializeJsonBody(body).toString()).toBe('{"items":["વીમો"]}');
+  });
+
   it('omits an undefined field', () => {
     const body = { items: new JsonText('[]'), nextPage: undefined };
-    expect(serializeJsonBody(body)).toBe('{"items":[]}');
+    expect(serializeJsonBody(body).toString()).toBe('{"items":[]}');
   });
 });

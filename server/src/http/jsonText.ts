@@ -1,12 +1,12 @@
 /**
- * A `Value` that PostgreSQL has already serialised. For a long list, this spares the process
- * from parsing the rows and serialising them again.
+ * A `Value` that PostgreSQL has already serialised, as a string or as UTF-8 bytes. For a long list,
+ * this spares the process from parsing the rows and serialising them again.
  */
 export class JsonText<Value> {
   /** Exists only for the type checker, which compares it with the route's response schema. */
   declare readonly valueType?: Value;
 
-  constructor(readonly text: string) {}
+  constructor(readonly text: string | Buffer) {}
 }
 
 /** A response body in which any top-level field may be `JsonText`. */
@@ -15,16 +15,19 @@ export type JsonBody<Body> = {
 };
 
 /** Serialises `body` like `JSON.stringify`, but inserts each top-level `JsonText` unchanged. */
-export function serializeJsonBody(body: object): string {
+export function serializeJsonBody(body: object): Buffer {
   if (!Object.values(body).some(value => value instanceof JsonText)) {
-    return JSON.stringify(body);
+    return Buffer.from(JSON.stringify(body));
   }
-  const fields = Object.entries(body)
+  const fieldParts = Object.entries(body)
     .filter(([, value]) => value !== undefined)
-    .map(([key, value]) => {
-      const text =
-        value instanceof JsonText ? value.text : JSON.stringify(value);
-      return `${JSON.stringify(key)}:${text}`;
-    });
-  return `{${fields.join(',')}}`;
+    .flatMap(([key, value], index) => [
+      `${index === 0 ? '' : ','}${JSON.stringify(key)}:`,
+      value instanceof JsonText ? value.text : JSON.stringify(value),
+    ]);
+  return Buffer.concat(
+    ['{', ...fieldParts, '}'].map(part =>
+      typeof part === 'string' ? Buffer.from(part) : part,
+    ),
+  );
 }

@@ -102,7 +102,7 @@ function createRequestHandler(
       // Given a string, Express would parse and rewrite Content-Type and then copy it to a Buffer.
       response
         .setHeader('Content-Type', 'application/json; charset=utf-8')
-        .send(Buffer.from(serializeJsonBody(result as object)));
+        .send(serializeJsonBody(result as object));
     } else if (route.contentType) {
       await sendRawResponse(
         response.type(route.contentType),

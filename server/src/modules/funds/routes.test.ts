@@ -94,6 +94,12 @@ describe('GET /funds/:code/navs', () => {
 });
 
 describe('GET /funds/:code/dividends', () => {
+  it('returns an empty list for a fund without dividends', async () => {
+    await request
+      .get('/funds/900001/dividends')
+      .expect(200, { items: [], nextPage: null });
+  });
+
   it('returns the dividends of the fund', async () => {
     const response = await request.get('/funds/900002/dividends').expect(200);
     expect(response.body).toEqual({

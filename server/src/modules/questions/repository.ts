@@ -12,7 +12,8 @@ import type {
 } from './schemas.js';
 
 interface ExamRow {
-  questionsJson: string;
+  /** Passing Base64 on is several times as fast as decoding and encoding text that is not ASCII. */
+  questionsBase64: string;
   chapters: Chapter[];
   translationLanguages: Language[];
 }
@@ -25,7 +26,7 @@ export async function loadQuestionPage(
   const query = sql<ExamRow>`
     with question as (select * from questions where exam = ${exam} and not is_hidden)
     select
-      to_json(array(
+      encode(convert_to(to_json(array(
         select item from (
           select question.id, exam, chapter, coalesce(translation.language, 'en') as language,
             coalesce(translation.text, question.text) as text,
@@ -34,7 +35,7 @@ export async function loadQuestionPage(
           from question left join question_translations as translation
             on question_id = question.id and translation.language = ${language} and not is_outdated
         ) as item order by id
-      ))::text as "questionsJson",
+      ))::text, 'UTF8'), 'base64') as "questionsBase64",
       to_json(array(
         select json_build_object('id', id, 'titles', json_build_object(
           'en', title_en, 'hi', coalesce(title_hi, title_en), 'gu', coalesce(title_gu, title_en)
@@ -52,7 +53,9 @@ export async function loadQuestionPage(
     isPlanReusable: true,
   });
   return {
-    items: new JsonText<Question[]>(row?.questionsJson ?? '[]'),
+    items: new JsonText<Question[]>(
+      row ? Buffer.from(row.questionsBase64, 'base64') : '[]',
+    ),
     nextPage: null,
     chapters: row?.chapters ?? [],
     languages: ['en', ...(row?.translationLanguages ?? [])],
