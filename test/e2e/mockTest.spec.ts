@@ -19,15 +19,24 @@ function setVisibility(page: Page, visibilityState: DocumentVisibilityState) {
   }, visibilityState);
 }
 
-/** As on a locked phone, no timer runs in between. Timers stay paused until `page.clock.resume()`. */
-async function lockPhone(page: Page, lockTime: string, unlockTime: string) {
-  await page.clock.setSystemTime(parseTime(lockTime).getTime() - 5000);
-  await page.clock.pauseAt(parseTime(lockTime));
+/** Timers stay paused until `page.clock.resume()`. */
+async function leaveApp(page: Page, time: string) {
+  await page.clock.setSystemTime(parseTime(time).getTime() - 5000);
+  await page.clock.pauseAt(parseTime(time));
   await setVisibility(page, 'hidden');
-  await page.clock.setSystemTime(parseTime(unlockTime));
+}
+
+async function returnToApp(page: Page, time: string) {
+  await page.clock.setSystemTime(parseTime(time));
   await setVisibility(page, 'visible');
   // A query notifies its components from a zero-delay timer.
   await page.clock.runFor(1);
+}
+
+/** As on a locked phone, no timer runs in between. */
+async function lockPhone(page: Page, lockTime: string, unlockTime: string) {
+  await leaveApp(page, lockTime);
+  await returnToApp(page, unlockTime);
 }
 
 test.describe('a mock test started at 10:00', () => {
@@ -70,10 +79,10 @@ test.describe('a mock test started at 10:00', () => {
     server,
   }) => {
     const account = await startAndAnswer(phone, server);
-    await page.clock.setFixedTime(parseTime('10:59:59'));
+    await lockPhone(page, '10:59:59', '10:59:59');
     await expect(page.getByRole('timer')).toContainText('00:01');
 
-    await page.clock.setFixedTime(parseTime('11:00'));
+    await page.clock.resume();
 
     await expect(
       page.getByText('Time ran out, so the test was submitted automatically.'),
@@ -98,15 +107,17 @@ test.describe('a mock test started at 10:00', () => {
     await expect(page.getByRole('timer')).toContainText('20:00');
   });
 
-  test('gains no time when the clock is set back at 10:40', async ({
+  test('counts the five minutes in which the clock was set back from another app', async ({
     page,
     phone,
     server,
   }) => {
     await startAndAnswer(phone, server);
+    await leaveApp(page, '10:40');
 
-    await lockPhone(page, '10:40', '10:05');
-    await lockPhone(page, '10:06', '10:10');
+    await page.clock.setSystemTime(parseTime('08:00'));
+    await page.clock.fastForward('05:00');
+    await returnToApp(page, '08:05');
 
     await expect(page.getByRole('timer')).toContainText('15:00');
   });
@@ -136,14 +147,16 @@ test.describe('a mock test started at 10:00', () => {
     server,
   }) => {
     await startAndAnswer(phone, server);
-    await page.clock.setFixedTime(parseTime('10:40'));
+    await page.clock.setFixedTime(parseTime('10:30'));
 
     await phone.restart();
     await phone.navigate('Learn');
     await getButton(page, 'Continue test').click();
 
-    await expect(page.getByRole('timer')).toContainText('20:00');
     await expect(page.getByText('Question 4 of 50')).toBeVisible();
+    await lockPhone(page, '10:40', '10:40');
+    await expect(page.getByRole('timer')).toContainText('20:00');
+    await page.clock.resume();
     await getButton(page, 'All questions').click();
     await expect(getButton(page, /· Answered$/)).toHaveCount(3);
   });

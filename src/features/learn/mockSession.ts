@@ -21,10 +21,8 @@ export interface MockSession {
   currentIndex: number;
   startTime: number;
   deadline: number;
-  /** Follows the phone's clock, but never decreases. */
+  /** Never decreases, even when the phone's clock is set back. */
   currentTime: number;
-  /** The latest reading of the phone's clock. */
-  clockTime: number;
 }
 
 export function createMockSession(
@@ -42,22 +40,11 @@ export function createMockSession(
     startTime: now,
     deadline: now + MOCK_DURATION_MS,
     currentTime: now,
-    clockTime: now,
   };
 }
 
-/**
- * While the phone's clock is behind `currentTime`, only its forward steps count. Setting it back
- * therefore adds no time, and correcting it afterwards costs none.
- */
-export function setClockTime(session: MockSession, now: number): MockSession {
-  const { currentTime, clockTime } = session;
-  return {
-    ...session,
-    currentTime:
-      now >= currentTime ? now : currentTime + Math.max(now - clockTime, 0),
-    clockTime: now,
-  };
+export function advanceTime(session: MockSession, time: number): MockSession {
+  return { ...session, currentTime: Math.max(session.currentTime, time) };
 }
 
 export function getRemainingMs({ deadline, currentTime }: MockSession): number {

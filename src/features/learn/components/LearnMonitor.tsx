@@ -34,7 +34,7 @@ function DeadlineMonitor({
   const isExpired = getRemainingMs(session) === 0;
   const isRestored = session.startTime < launchTime;
   const { mutateAsync: submitSession } = useSubmitMockSession();
-  useMockSessionClock();
+  useMockSessionClock(session);
 
   useEffect(() => {
     if (isExpired) {

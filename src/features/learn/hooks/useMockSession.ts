@@ -8,7 +8,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { showSaveError } from '../../../components/common';
 import {
@@ -18,10 +18,11 @@ import {
   type Account,
 } from '../../../services/account';
 import {
+  advanceTime,
   finishMockSession,
-  setClockTime,
   type MockSession,
 } from '../mockSession';
+import { createMonotonicClock } from '../monotonicClock';
 
 const VALUE_KEY = 'mockSession';
 const TICK_INTERVAL_MS = 1000;
@@ -55,20 +56,20 @@ export function useHasMockSession(): boolean {
   return data;
 }
 
-/** Reads the clock, then applies `update`. It does nothing once the session has ended. */
+/** Applies `update` at the current time. It does nothing once the session has ended. */
 function updateCachedSession(
   queryClient: QueryClient,
   account: Account,
-  update: SessionUpdate = session => session,
+  update: SessionUpdate,
 ): MockSession | null | undefined {
   return queryClient.setQueryData<MockSession | null>(
     getSessionQueryKey(account),
-    session => session && update(setClockTime(session, Date.now())),
+    session => session && update(advanceTime(session, Date.now())),
   );
 }
 
 /** Returns a function that shows the change at once and stores it in the background. */
-export function useUpdateMockSession(): (update?: SessionUpdate) => void {
+export function useUpdateMockSession(): (update: SessionUpdate) => void {
   const getAccount = useAccountGetter();
   const queryClient = useQueryClient();
   return useCallback(
@@ -87,27 +88,30 @@ export function useUpdateMockSession(): (update?: SessionUpdate) => void {
  * Keeps the session's time current. It is stored when the app leaves the foreground,
  * where timers stop and the user can change the clock or close the app.
  */
-export function useMockSessionClock(): void {
+export function useMockSessionClock({ currentTime }: MockSession): void {
   const account = useAccount();
   const queryClient = useQueryClient();
   const updateSession = useUpdateMockSession();
+  const [getTime] = useState(() => createMonotonicClock(currentTime));
   useEffect(() => {
     if (!account) {
       return undefined;
     }
-    updateCachedSession(queryClient, account);
+    const updateTime: SessionUpdate = session =>
+      advanceTime(session, getTime());
+    updateCachedSession(queryClient, account, updateTime);
     const timer = setInterval(
-      () => updateCachedSession(queryClient, account),
+      () => updateCachedSession(queryClient, account, updateTime),
       TICK_INTERVAL_MS,
     );
     const subscription = AppState.addEventListener('change', () =>
-      updateSession(),
+      updateSession(updateTime),
     );
     return () => {
       clearInterval(timer);
       subscription.remove();
     };
-  }, [account, queryClient, updateSession]);
+  }, [account, getTime, queryClient, updateSession]);
 }
 
 /** Runs one operation at a time on the current session, and stores the session that `getNextSession` resolves to. */
@@ -164,7 +168,7 @@ export function useSubmitMockSession(): UseMutationResult<
   return useSessionMutation(async (session, { repositories }) => {
     if (session && !(await repositories.attempt.get(session.attemptId))) {
       await repositories.attempt.save(
-        finishMockSession(setClockTime(session, Date.now())),
+        finishMockSession(advanceTime(session, Date.now())),
       );
     }
     return null;
