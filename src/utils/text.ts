@@ -83,3 +83,8 @@ export function joinDetails(
 ): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Replaces spaces with no-break spaces, so that a phone number in a sentence stays on one line. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}

@@ -100,6 +100,20 @@ test('a poster reaches an unsaved number in two steps', async ({
   expect(await phone.readDevice('openedLinks')).toHaveLength(1);
 });
 
+test('the second step keeps the recipient’s number on one line', async ({
+  page,
+  phone,
+  server,
+}) => {
+  await openShareScreen(phone, await server.createAccount());
+
+  await sendMessage(page, '9876543210');
+
+  expect(await page.getByText('Now send the file').textContent()).toContain(
+    '98765\u00A043210',
+  );
+});
+
 test('where a caption would be dropped, the file goes alone and the caption is copied', async ({
   page,
   phone,

@@ -4,9 +4,7 @@ import {
   isIndianMobileNumber,
   normalizePhoneNumber,
 } from '../../utils/phoneNumber';
-import { removeInvisibleCharacters } from '../../utils/text';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { preventLineBreaks, removeInvisibleCharacters } from '../../utils/text';
 
 export type IdentifierKind = 'phone' | 'email';
 
@@ -25,9 +23,8 @@ export function normalizeIdentifier(
   return isEmailAddress(address) ? address : null;
 }
 
-/** A phone number stays on one line. */
 export function formatIdentifier(identifier: string): string {
   return identifier.includes('@')
     ? identifier
-    : `+91 ${formatPhoneNumber(identifier)}`.replace(/ /g, NO_BREAK_SPACE);
+    : preventLineBreaks(`+91 ${formatPhoneNumber(identifier)}`);
 }

@@ -1,5 +1,5 @@
 import type { Bank } from '../../api/endpoints/banks';
-import { getInitials } from '../../utils/text';
+import { getInitials, preventLineBreaks } from '../../utils/text';
 
 const ABBREVIATION_PATTERN = /^[A-Z]{3,5}$/;
 
@@ -15,9 +15,11 @@ export function getBankMonogram({
   );
 }
 
-/** Groups a toll-free or mobile number with no-break spaces, and leaves a short code unchanged. */
+/** Groups a toll-free or mobile number, and leaves a short code unchanged. */
 export function formatDialNumber(number: string): string {
-  return number
-    .replace(/^(1800)(\d{3})(\d{4})$/, '$1\u00A0$2\u00A0$3')
-    .replace(/^(0?\d{5})(\d{5})$/, '$1\u00A0$2');
+  return preventLineBreaks(
+    number
+      .replace(/^(1800)(\d{3})(\d{4})$/, '$1 $2 $3')
+      .replace(/^(0?\d{5})(\d{5})$/, '$1 $2'),
+  );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common';
 import { formatPhoneNumber } from '../../../utils/phoneNumber';
+import { preventLineBreaks } from '../../../utils/text';
 import type { LikelyDuplicate } from '../duplicates';
 
 export function DuplicateNotice({
@@ -18,7 +19,7 @@ export function DuplicateNotice({
       tone={reason === 'samePhone' ? 'info' : 'warning'}
       message={t(`duplicate.${reason}`, {
         name,
-        phone: formatPhoneNumber(client.phone),
+        phone: preventLineBreaks(formatPhoneNumber(client.phone)),
       })}
       action={{
         label: t('duplicate.open', { name }),

@@ -7,6 +7,7 @@ import { Button, Notice, Screen } from '../../../components/common';
 import { FormTextField } from '../../../components/form';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatPhoneNumber } from '../../../utils/phoneNumber';
+import { preventLineBreaks } from '../../../utils/text';
 import {
   createPhoneRule,
   createTextRule,
@@ -42,7 +43,9 @@ export default function DirectMessageScreen({
   });
 
   const fileNotice = recipientPhone
-    ? t('direct.secondStep', { phoneNumber: formatPhoneNumber(recipientPhone) })
+    ? t('direct.secondStep', {
+        phoneNumber: preventLineBreaks(formatPhoneNumber(recipientPhone)),
+      })
     : t('direct.firstStep');
 
   return (
