@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { sampleImageColors } from '../../dev/api/sampleImages';
 import { lightChartColors } from '../../src/theme/chartColors';
 import { expect, test } from '../support/e2e';
+import { countPixels } from '../support/imageRegions';
 
 async function openCalculator(page: Page, name: string) {
   await page.getByRole('button', { name, exact: true }).last().click();
@@ -16,16 +17,6 @@ async function fillFields(page: Page, textsByLabel: Record<string, string>) {
 
 function getResult(page: Page) {
   return page.getByTestId('calculator-result');
-}
-
-async function countPixels(png: Buffer, hexColor: string) {
-  const pixels = await sharp(png).removeAlpha().raw().toBuffer();
-  const expectedValue = parseInt(hexColor.slice(1), 16);
-  let count = 0;
-  for (let offset = 0; offset < pixels.length; offset += 3) {
-    count += Number(pixels.readUIntBE(offset, 3) === expectedValue);
-  }
-  return count;
 }
 
 test.describe('a visitor who is offline on a fresh install', () => {
@@ -153,14 +144,15 @@ test('the shared poster is a PNG with the chart and the logo', async ({
     .click();
 
   const { bytes } = await phone.waitForFile('sharedFiles');
-  expect(await sharp(bytes).metadata()).toMatchObject({
-    format: 'png',
-    width: 1080,
-  });
+  const { format, width, height } = await sharp(bytes).metadata();
+  const wholeImage = { x: 0, y: 0, w: width, h: height };
+  expect({ format, width }).toEqual({ format: 'png', width: 1080 });
   expect(
-    await countPixels(bytes, lightChartColors.series.amber),
+    await countPixels(bytes, wholeImage, lightChartColors.series.amber),
   ).toBeGreaterThan(20_000);
-  expect(await countPixels(bytes, sampleImageColors.logo)).toBeGreaterThan(500);
+  expect(
+    await countPixels(bytes, wholeImage, sampleImageColors.logo),
+  ).toBeGreaterThan(500);
 });
 
 test('a calculation that is saved to a client syncs and reopens', async ({

@@ -1,19 +1,17 @@
 import type { Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
-import sharp from 'sharp';
 import type { ApiAccount } from '../../dev/api/apiAccount';
 import { sampleImageColors } from '../../dev/api/sampleImages';
 import { expect, test } from '../support/e2e';
 import { fetchArtwork, fetchTemplate } from '../support/e2e/editor';
 import type { Phone } from '../support/e2e/phone';
-import type { Region } from '../support/imageRegions';
+import { countPixels, measureMeanDifference } from '../support/imageRegions';
 
 const TEMPLATE_ID = 'kites-video-en';
 const END_FRAME_SECONDS = 3;
 const RENDER_TIMEOUT_MS = 90_000;
 const BRAND_COLOR = '#9F1239';
-const COLOR_TOLERANCE = 10;
 const WHOLE_FRAME = { x: 0, y: 0, w: 1080, h: 1080 };
 
 test.slow();
@@ -71,53 +69,6 @@ function extractFrame(filePath: string, seekArguments: string[]): Buffer {
       '-',
     ],
     { maxBuffer: Infinity },
-  );
-}
-
-function readPixels(image: Buffer, { x, y, w, h }: Region): Promise<Buffer> {
-  return sharp(image)
-    .extract({ left: x, top: y, width: w, height: h })
-    .removeAlpha()
-    .raw()
-    .toBuffer();
-}
-
-async function countPixels(
-  image: Buffer,
-  region: Region,
-  color: string,
-): Promise<number> {
-  const pixels = await readPixels(image, region);
-  const channels = [...Buffer.from(color.slice(1), 'hex')];
-  let pixelCount = 0;
-  for (let offset = 0; offset < pixels.length; offset += 3) {
-    if (
-      channels.every(
-        (value, index) =>
-          Math.abs(pixels.readUInt8(offset + index) - value) <= COLOR_TOLERANCE,
-      )
-    ) {
-      pixelCount += 1;
-    }
-  }
-  return pixelCount;
-}
-
-async function measureMeanDifference(
-  first: Buffer,
-  second: Buffer,
-  region: Region,
-): Promise<number> {
-  const [firstPixels, secondPixels] = await Promise.all([
-    readPixels(first, region),
-    readPixels(second, region),
-  ]);
-  return (
-    firstPixels.reduce(
-      (sum, value, index) =>
-        sum + Math.abs(value - secondPixels.readUInt8(index)),
-      0,
-    ) / firstPixels.length
   );
 }
 

@@ -9,6 +9,8 @@ export interface Region {
 
 /** Above the difference between two JPEG decoders. */
 const CHANNEL_TOLERANCE = 24;
+/** Above the error that video encoding adds to a flat colour. */
+const COLOR_TOLERANCE = 10;
 
 async function decodePixels(
   image: Buffer,
@@ -69,5 +71,52 @@ export function isInside(inner: Region | null, outer: Region): boolean {
     inner.y >= outer.y &&
     inner.x + inner.w <= outer.x + outer.w &&
     inner.y + inner.h <= outer.y + outer.h
+  );
+}
+
+function readPixels(image: Buffer, { x, y, w, h }: Region): Promise<Buffer> {
+  return sharp(image)
+    .extract({ left: x, top: y, width: w, height: h })
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+}
+
+export async function countPixels(
+  image: Buffer,
+  region: Region,
+  color: string,
+): Promise<number> {
+  const pixels = await readPixels(image, region);
+  const channels = [...Buffer.from(color.slice(1), 'hex')];
+  let pixelCount = 0;
+  for (let offset = 0; offset < pixels.length; offset += 3) {
+    if (
+      channels.every(
+        (value, index) =>
+          Math.abs(pixels.readUInt8(offset + index) - value) <= COLOR_TOLERANCE,
+      )
+    ) {
+      pixelCount += 1;
+    }
+  }
+  return pixelCount;
+}
+
+export async function measureMeanDifference(
+  first: Buffer,
+  second: Buffer,
+  region: Region,
+): Promise<number> {
+  const [firstPixels, secondPixels] = await Promise.all([
+    readPixels(first, region),
+    readPixels(second, region),
+  ]);
+  return (
+    firstPixels.reduce(
+      (sum, value, index) =>
+        sum + Math.abs(value - secondPixels.readUInt8(index)),
+      0,
+    ) / firstPixels.length
   );
 }
