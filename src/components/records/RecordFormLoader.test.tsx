@@ -20,7 +20,12 @@ import {
 } from '../../../test/support/recordBuilders';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schemas } from '../../api/types';
-import { createId, type Entity, type RecordKey } from '../../database/records';
+import {
+  createId,
+  type Entity,
+  type RecordKey,
+  type RecordOf,
+} from '../../database/records';
 
 const client = buildClient();
 const policy = buildPolicy({ clientId: client.id });
@@ -119,7 +124,7 @@ function getLastPushedRecord({ server }: FakePlatform, entity: Entity) {
     .filter(request => request.path === '/sync')
     .flatMap(request => (request.body as Schemas['SyncRequest']).mutations)
     .filter(mutation => mutation.entity === entity)
-    .at(-1)?.record;
+    .at(-1)?.record as RecordOf<Entity> | undefined;
 }
 
 it('opens with a change that was made since the form was last open', async () => {

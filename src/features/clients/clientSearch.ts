@@ -35,6 +35,7 @@ interface SearchTerm {
 const MATCH_RANKS = { nameStart: 0, text: 1, sound: 2, none: 3 };
 
 // An unchanged record or list keeps its identity, so an edit recomputes the keys of one record.
+
 /** The normalised name after a space, so that a word start is a substring. */
 export const getNameKey = memoizeByIdentity(
   (client: Pick<Client, 'name'>) => ` ${normalizeName(client.name)}`,
@@ -64,7 +65,7 @@ const getPolicyKeys = memoizeByIdentity((policies: readonly Policy[]) => {
   const policyKeys = new Map<string, string>();
   for (const { clientId, policyNo } of policies) {
     const key = policyNo.toLowerCase().replace(/[\s./_-]/g, '');
-    policyKeys.set(clientId, [policyKeys.get(clientId), key].join(' '));
+    policyKeys.set(clientId, `${policyKeys.get(clientId) ?? ''} ${key}`);
   }
   return policyKeys;
 });
@@ -124,7 +125,6 @@ export function searchClients(
   { query, stage, tag }: ClientFilter,
 ): Client[] {
   const terms = parseQuery(query);
-
   const clientsByRank: Client[][] = [[], [], []];
   for (const entry of index) {
     const { client } = entry;

@@ -147,9 +147,9 @@ export function createVideoExporter({
 
   /** Resolves to the id of a render that is ready. */
   async function finishRender(run: VideoRun): Promise<string> {
-    const earlierId = videoId;
-    if (earlierId && (await waitForRender(earlierId, run))) {
-      return earlierId;
+    const previousId = videoId;
+    if (previousId && (await waitForRender(previousId, run))) {
+      return previousId;
     }
     discardRender();
     const id = await startRender(run);

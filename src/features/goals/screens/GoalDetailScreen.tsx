@@ -59,7 +59,7 @@ function GoalDetail({ goal }: { goal: Goal }): ReactElement {
                   )
               : undefined
           }
-        />{' '}
+        />
       </RowGroup>
       <GoalHero goal={goal} />
       <Card title={t('progress')}>

@@ -12,10 +12,12 @@ const FONT_SIZE = Math.ceil((12 / 72) * PIXELS_PER_INCH);
 const LINE_HEIGHT = 100;
 const VERTICAL_PADDING = 22;
 
+/** On a portrait card, the first word takes a line of its own. */
 function listLines({ width, height }: PixelSize): string[] {
+  const [firstWord = '', ...otherWords] = FUND_DISTRIBUTOR_TAGLINE.split(' ');
   return width > height
     ? [FUND_DISTRIBUTOR_TAGLINE]
-    : FUND_DISTRIBUTOR_TAGLINE.replace(' ', '\n').split('\n');
+    : [firstWord, otherWords.join(' ')];
 }
 
 export function getTaglineBandHeight(designSize: PixelSize): number {
