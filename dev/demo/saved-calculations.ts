@@ -14,11 +14,12 @@ export async function seedDemoData(account: ApiAccount): Promise<void> {
   const context = buildCalculatorContext(getToday());
   const drafts = DEMO_CALCULATOR_IDS.flatMap(calcType => {
     const definition = DEFINITIONS[calcType];
-    const texts = buildInitialTexts(definition.getFields(context));
+    const fields = definition.getFields(context);
     const { calculation } = evaluateCalculator({
       definition,
       context,
-      texts,
+      fields,
+      texts: buildInitialTexts(fields),
       language: 'en',
     });
     return calculation && analysis

@@ -91,7 +91,6 @@ export function Button({
           styles.face,
           styles[size],
           variant === 'text' && styles.textFace,
-
           { backgroundColor: fill, borderColor: border },
         ]}
       >
@@ -145,6 +144,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   textFace: { paddingHorizontal: 0, borderWidth: 0 },
-
   label: { flexShrink: 1 },
 });

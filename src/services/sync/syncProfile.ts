@@ -215,7 +215,7 @@ export async function downloadMissingImages({
   }
 }
 
-/** Sends a pending profile after its images, or fetches the server's.  */
+/** Sends a pending profile after its images, or fetches the server's. */
 export async function syncProfile(context: SyncContext): Promise<void> {
   const { apiClient, profileStore, requestConfig } = context;
   if ((await profileStore.getProfile())?.syncStatus !== 'pending') {

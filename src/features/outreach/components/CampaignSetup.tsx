@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import {
   AppText,
   Button,
@@ -10,7 +9,6 @@ import {
   showSaveError,
   showToast,
 } from '../../../components/common';
-
 import { createId, type Client } from '../../../database/records';
 import { useLanguage } from '../../../hooks/useLanguage';
 import {

@@ -17,7 +17,6 @@ import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n/languages';
 import { usePlatform } from '../../../platform/context';
 import type { FilePath } from '../../../platform/types';
 import { createStyles, SCREEN_GUTTER, spacing } from '../../../theme';
-
 import { useShareActions } from '../../share';
 import { useReportPdf } from '../hooks/useReportPdf';
 import type { MemberRecords } from '../report/reportRecords';
