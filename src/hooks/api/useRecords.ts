@@ -49,8 +49,6 @@ export function useRecord<E extends Entity>(
     ),
     queryFn: async () =>
       account && id ? account.repositories[entity].get(id) : null,
-    // A write refetches only observed queries. A form would take its initial values from an outdated one.
-    gcTime: 0,
   });
 }
 

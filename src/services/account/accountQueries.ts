@@ -8,11 +8,16 @@ export function getAccountQueryKey(
   return ['account', account?.userId ?? null, ...parts];
 }
 
-/** Cancels first, because invalidation alone lets a first read that began before the write finish as fresh. */
 async function refreshQueries(
   queryClient: QueryClient,
   queryKey: QueryKey,
 ): Promise<void> {
+  // Only observed queries are refetched, and a form would take its initial values from an outdated one.
+  queryClient.removeQueries({
+    queryKey,
+    predicate: query => query.getObserversCount() === 0,
+  });
+  // Invalidation alone lets a first read that began before the write finish as fresh.
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
 }
