@@ -192,9 +192,7 @@ test('a session that ends while the form is open keeps the input through sign-in
   await phone.open({ account, route: 'BrandKit' });
   const nameField = page.getByRole('textbox', { name: 'Name', exact: true });
   await nameField.fill('Priya Mehta');
-  await phone.setSwitches({ isOnline: false });
-  await account.apiClient.post('/auth/logout');
-  await phone.setSwitches({ isOnline: true });
+  await phone.expireSession(account);
 
   await page.getByText('Please sign in again').waitFor();
   await page.getByRole('button', { name: 'Save' }).click();

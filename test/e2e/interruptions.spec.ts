@@ -1,14 +1,6 @@
 import type { Locator } from '@playwright/test';
-import type { ApiAccount } from '../../dev/api/apiAccount';
-import { expect, test, type Phone } from '../support/e2e';
+import { expect, test } from '../support/e2e';
 import { startMockTest } from '../support/e2e/learn';
-
-/** Reconnecting starts a sync, which the server answers with 401. */
-async function expireSession(phone: Phone, account: ApiAccount): Promise<void> {
-  await phone.setSwitches({ isOnline: false });
-  await account.apiClient.post('/auth/logout');
-  await phone.setSwitches({ isOnline: true });
-}
 
 /** Both presses arrive before the first one's asynchronous work has finished. */
 function pressTwice(button: Locator): Promise<void> {
@@ -36,7 +28,7 @@ test.describe('when the session expires', () => {
     const deleteButton = page.getByRole('button', { name: 'Delete client' });
     await deleteButton.waitFor();
 
-    await expireSession(phone, account);
+    await phone.expireSession(account);
     await page.getByRole('button', { name: 'Sign in' }).click();
     await phone.signIn(account.identifier.slice(-10));
 
@@ -54,7 +46,7 @@ test.describe('when the session expires', () => {
       .getByLabel(phone.translate('tasks:form.title'))
       .fill('Call Asha');
 
-    await expireSession(phone, account);
+    await phone.expireSession(account);
     await page.getByText('Please sign in again').waitFor();
     await page.getByRole('button', { name: 'Save' }).click();
     await phone.signIn(account.identifier.slice(-10));
@@ -73,7 +65,7 @@ test.describe('when the session expires', () => {
     await startMockTest(phone);
     await page.getByRole('radio').first().click();
 
-    await expireSession(phone, account);
+    await phone.expireSession(account);
     await page.getByRole('button', { name: 'Sign in' }).click();
     await phone.signIn(account.identifier.slice(-10));
 

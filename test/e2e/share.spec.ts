@@ -100,6 +100,23 @@ test('a poster reaches an unsaved number in two steps', async ({
   expect(await phone.readDevice('openedLinks')).toHaveLength(1);
 });
 
+test('the second step opens also when the share cannot be logged', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await openShareScreen(phone, account);
+  await phone.expireSession(account);
+  await page.getByText('Please sign in again').waitFor();
+
+  await sendMessage(page, '9876543210');
+
+  await expect(
+    page.getByRole('button', { name: 'Send the file' }),
+  ).toBeEnabled();
+});
+
 test('the second step keeps the recipient’s number on one line', async ({
   page,
   phone,

@@ -1,1 +1,1 @@
-export { useShareActions } from './hooks/useShareActions';
+export { useShareActions, type ShareResult } from './hooks/useShareActions';

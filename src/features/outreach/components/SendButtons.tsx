@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Template } from '../../../api/endpoints/templates';
 import { AppText, Button, ButtonRow } from '../../../components/common';
 import { showExportError, usePosterExporter } from '../../posters';
-import { useShareActions } from '../../share';
+import { useShareActions, type ShareResult } from '../../share';
 import { createHeading } from '../agenda/messages';
 import type { Outgoing } from './OutgoingPreview';
 
@@ -38,17 +38,19 @@ export function SendButtons({
 
   async function openTarget(
     target: 'chat' | 'poster',
-    share: () => Promise<string | null>,
+    share: () => Promise<ShareResult | null>,
   ): Promise<void> {
     setActiveTarget(target);
-    const eventId = await share();
+    const result = await share();
     setActiveTarget(null);
-    if (eventId) {
-      onOpened(eventId);
+    if (result?.eventId) {
+      onOpened(result.eventId);
     }
   }
 
-  async function sharePoster(posterTemplate: Template): Promise<string | null> {
+  async function sharePoster(
+    posterTemplate: Template,
+  ): Promise<ShareResult | null> {
     try {
       const file = await exportPoster({
         template: posterTemplate,

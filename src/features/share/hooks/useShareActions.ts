@@ -23,18 +23,22 @@ export type FileShare = SharedFile & ShareDetails & { caption?: string };
 type TextShare = ShareDetails & { text: string };
 type ChatShare = TextShare & { phoneNumber: string };
 
+export interface ShareResult {
+  /** The logged ShareEvent. Null for a visitor, and when it could not be stored. */
+  eventId: string | null;
+}
+
 /**
- * Each action shows its own failure and resolves to the id of the logged ShareEvent,
- * or to null for a visitor, after a failure or while another action is pending.
+ * Each action shows its own failure, and resolves to null after one or while another is pending.
  * An event means opened, never delivered.
  */
 interface ShareActions {
-  shareFile(share: FileShare): Promise<string | null>;
-  shareText(share: TextShare): Promise<string | null>;
+  shareFile(share: FileShare): Promise<ShareResult | null>;
+  shareText(share: TextShare): Promise<ShareResult | null>;
   /** Opens the share sheet instead when WhatsApp is missing. */
-  openChat(share: ChatShare): Promise<string | null>;
+  openChat(share: ChatShare): Promise<ShareResult | null>;
   /** Opens the share sheet instead when the permission is denied. */
-  saveToGallery(share: FileShare): Promise<string | null>;
+  saveToGallery(share: FileShare): Promise<ShareResult | null>;
   copyText(text: string): void;
 }
 
@@ -68,7 +72,7 @@ export function useShareActions(): ShareActions {
     async function runShare(
       details: ShareDetails,
       openTarget: () => Promise<ShareChannel>,
-    ): Promise<string | null> {
+    ): Promise<ShareResult | null> {
       const account = accountRef.current;
       const channel = await openExclusively(openTarget);
       if (!channel) {
@@ -78,7 +82,7 @@ export function useShareActions(): ShareActions {
       const event = await account?.repositories.shareEvent
         .save({ ...details, channel, at: new Date().toISOString() })
         .catch(showSaveError);
-      return event?.id ?? null;
+      return { eventId: event?.id ?? null };
     }
 
     async function openFileSheet(

@@ -38,8 +38,8 @@ export default function DirectMessageScreen({
   });
 
   const submitForm = handleSubmit(async values => {
-    const eventId = await openChat({ ...values, creationId: file?.creationId });
-    setRecipientPhone(eventId ? values.phoneNumber : null);
+    const result = await openChat({ ...values, creationId: file?.creationId });
+    setRecipientPhone(result ? values.phoneNumber : null);
   });
 
   const fileNotice = recipientPhone
