@@ -25,7 +25,7 @@ export default function BrandKitScreen(): ReactElement {
   ) {
     setSnapshot({ userId: account.userId, profile });
   }
-  if (snapshot) {
+  if (snapshot && (!account || account.userId === snapshot.userId)) {
     return <BrandKitForm key={snapshot.userId} profile={snapshot.profile} />;
   }
   return (
