@@ -6,6 +6,8 @@ const DEVANAGARI_ZERO = 0x0966;
 const GUJARATI_ZERO = 0x0ae6;
 /** Spaces, dashes, dots, brackets and invisible format characters such as direction marks. */
 const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}.()]/gu;
+/** The form in which the app sends every Indian number. */
+const INDIAN_E164_PATTERN = /^\+91[1-9]\d{9}$/;
 const INDIAN_NUMBER_PATTERN = /^(?:\+91|0091|91)?0?([1-9]\d{9})$/;
 
 export function toAsciiDigits(text: string): string {
@@ -16,6 +18,9 @@ export function toAsciiDigits(text: string): string {
 
 /** Returns the E.164 form of ten Indian digits or of an explicit foreign `+` number, else null. */
 export function normalizePhoneNumber(text: string): string | null {
+  if (INDIAN_E164_PATTERN.test(text)) {
+    return text;
+  }
   const compactText = toAsciiDigits(text).replace(SEPARATOR_PATTERN, '');
   const nationalNumber = INDIAN_NUMBER_PATTERN.exec(compactText)?.[1];
   if (nationalNumber) {

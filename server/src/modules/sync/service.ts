@@ -49,13 +49,28 @@ async function selectMissingWinners(
     : [];
 }
 
+/** Compares field by field, because most fields are primitives that need no deep comparison. */
+function isSameRecord(sentRecord: unknown, record: object): boolean {
+  const sentFields = (sentRecord ?? {}) as Record<string, unknown>;
+  const fields = record as Record<string, unknown>;
+  const names = Object.keys(fields);
+  return (
+    Object.keys(sentFields).length === names.length &&
+    names.every(
+      name =>
+        sentFields[name] === fields[name] ||
+        isDeepStrictEqual(sentFields[name], fields[name]),
+    )
+  );
+}
+
 function removeEchoes(changes: Change[], push: PushOutcome): Change[] {
   const sentRecords = new Map(
     push.changes.map(change => [getChangeKey(change), change.sentRecord]),
   );
   return changes.filter(
     change =>
-      !isDeepStrictEqual(sentRecords.get(getChangeKey(change)), change.record),
+      !isSameRecord(sentRecords.get(getChangeKey(change)), change.record),
   );
 }
 
