@@ -1,6 +1,6 @@
 import { v5 as createNameUuid } from 'uuid';
-import { DownloadError } from '../../api/errors';
 import type { FilePath, FileSystem } from '../../platform/types';
+import { downloadFile } from '../../services/downloadFile';
 
 /** The PDF of one content row. */
 export interface ReferenceFile {
@@ -32,11 +32,7 @@ export async function loadReferenceFile(
   const path = getReferenceFilePath(file);
   if (!(await fileSystem.hasFile(path))) {
     await removeReferenceFile(fileSystem, file);
-    await fileSystem
-      .downloadFile({ url: file.fileUrl, path })
-      .catch((cause: unknown) => {
-        throw new DownloadError(file.fileUrl, cause);
-      });
+    await downloadFile(fileSystem, { url: file.fileUrl, path });
   }
   return path;
 }

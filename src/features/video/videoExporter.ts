@@ -5,12 +5,9 @@ import {
   getVideo,
   getVideoFileUrl,
 } from '../../api/endpoints/videos';
-import {
-  DownloadError,
-  getResponseStatus,
-  isTransientError,
-} from '../../api/errors';
+import { getResponseStatus, isTransientError } from '../../api/errors';
 import type { FilePath, FileSystem } from '../../platform/types';
+import { downloadFile } from '../../services/downloadFile';
 import { useSessionStore } from '../../store/sessionStore';
 
 const POLL_INTERVAL_MS = 700;
@@ -121,21 +118,16 @@ export function createVideoExporter({
   ): Promise<void> {
     const reportProgress = (fraction: number): void =>
       onProgress({ stage: 'downloading', fraction });
-    const url = getVideoFileUrl(apiClient, id);
     reportProgress(0);
-    await fileSystem
-      .downloadFile({
-        url,
-        path: outputPath,
-        headers: {
-          Authorization: `Bearer ${useSessionStore.getState().session?.token}`,
-        },
-        onProgress: reportProgress,
-        signal,
-      })
-      .catch((cause: unknown) => {
-        throw new DownloadError(url, cause);
-      });
+    await downloadFile(fileSystem, {
+      url: getVideoFileUrl(apiClient, id),
+      path: outputPath,
+      headers: {
+        Authorization: `Bearer ${useSessionStore.getState().session?.token}`,
+      },
+      onProgress: reportProgress,
+      signal,
+    });
   }
 
   function discardRender(): void {

@@ -1,6 +1,6 @@
 import { v5 as createNameUuid } from 'uuid';
-import { DownloadError } from '../../api/errors';
 import type { FileInfo, FilePath, FileSystem } from '../../platform/types';
+import { downloadFile } from '../downloadFile';
 
 export interface MediaCache {
   /** Returns the local copy of `url`, downloading it first if there is none. */
@@ -53,9 +53,7 @@ export function createMediaCache(
     if (await fileSystem.hasFile(path)) {
       return;
     }
-    await fileSystem.downloadFile({ url, path }).catch((cause: unknown) => {
-      throw new DownloadError(url, cause);
-    });
+    await downloadFile(fileSystem, { url, path });
     hasNewFiles = true;
   }
 

@@ -3,11 +3,7 @@ import {
   putProfile,
   uploadMedia,
 } from '../../api/endpoints/profile';
-import {
-  DownloadError,
-  getProblemCode,
-  getResponseStatus,
-} from '../../api/errors';
+import { getProblemCode, getResponseStatus } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import {
   NO_IMAGE,
@@ -19,6 +15,7 @@ import {
   type StoredProfile,
 } from '../../database/profileStore';
 import type { FilePath } from '../../platform/fileSystem';
+import { downloadFile } from '../downloadFile';
 import type { SyncContext } from './syncContext';
 
 const IMAGE_REJECTIONS: Partial<Record<number, ImageRejection>> = {
@@ -203,13 +200,11 @@ export async function downloadMissingImages({
   for (const name of PROFILE_IMAGE_NAMES) {
     const image = (await profileStore.getProfile())?.[name];
     if (image?.url && !image.path) {
-      const { url } = image;
-      const path = profileStore.createImagePath(name, url.endsWith('.png'));
-      await fileSystem
-        .downloadFile({ url, path, signal })
-        .catch((cause: unknown) => {
-          throw new DownloadError(url, cause);
-        });
+      const path = profileStore.createImagePath(
+        name,
+        image.url.endsWith('.png'),
+      );
+      await downloadFile(fileSystem, { url: image.url, path, signal });
       await updateImage(profileStore, name, image, { path });
     }
   }
