@@ -2,7 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import {
   createContext,
   useCallback,
-  useContext,
   useMemo,
   type PropsWithChildren,
   type ReactElement,
@@ -10,6 +9,7 @@ import {
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useFundFeeds } from '../../../hooks/api/useFunds';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { useRequiredContext } from '../../../hooks/useRequiredContext';
 import { buildFundHistory, type FundHistory } from '../formulas/navSeries';
 import type {
   CalculatorContext,
@@ -41,11 +41,7 @@ const CalculatorFormContext = createContext<CalculatorForm | null>(null);
 
 /** Renders its caller on every keystroke, so call it in the smallest component that shows a value. */
 export function useCalculatorForm(): CalculatorForm {
-  const form = useContext(CalculatorFormContext);
-  if (!form) {
-    throw new Error('useCalculatorForm needs a CalculatorFormProvider');
-  }
-  return form;
+  return useRequiredContext(CalculatorFormContext, 'CalculatorFormContext');
 }
 
 function listFundCodes(fields: [string, Field][], texts: InputTexts): string[] {

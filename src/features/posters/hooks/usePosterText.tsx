@@ -1,11 +1,11 @@
 import {
   createContext,
-  useContext,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import { useLeaveGuard } from '../../../components/form';
+import { useRequiredContext } from '../../../hooks/useRequiredContext';
 import type { PosterText } from '../posterSettings';
 
 interface PosterTextState {
@@ -20,11 +20,7 @@ const PosterTextContext = createContext<PosterTextState | null>(null);
 
 /** Renders its caller on every keystroke in the editor. */
 export function usePosterText(): PosterTextState {
-  const state = useContext(PosterTextContext);
-  if (!state) {
-    throw new Error('usePosterText needs a PosterTextProvider');
-  }
-  return state;
+  return useRequiredContext(PosterTextContext, 'PosterTextContext');
 }
 
 /** Holds the heading and the message below the editor's screen, which a keystroke therefore does not render. */
